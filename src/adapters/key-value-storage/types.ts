@@ -1,0 +1,6 @@
+/** Has the method names that Zustand's and TanStack Query's persisters expect. */
+export interface KeyValueStorage {
+  getItem(key: string): Promise<string | null>;
+  setItem(key: string, value: string): Promise<void>;
+  removeItem(key: string): Promise<void>;
+}

@@ -1,0 +1,12 @@
+export type SharedMimeType = 'application/pdf' | 'application/zip' | 'text/csv';
+
+export interface ShareFileOptions {
+  uri: string;
+  mimeType: SharedMimeType;
+  dialogTitle: string;
+}
+
+export interface Sharing {
+  /** Opens the share sheet. The recipient sees the file name of `uri`. */
+  shareFile(options: ShareFileOptions): Promise<void>;
+}
