@@ -1,0 +1,68 @@
+import { useEffect, useEffectEvent, type ComponentProps } from 'react';
+import { Pressable, View } from 'react-native';
+
+import type { MapAdapter, MapSource, MapViewProps } from '~/adapters/map/types';
+
+export const FAKE_STYLE_URLS = {
+  light: 'mapbox://styles/example/light',
+  dark: 'mapbox://styles/example/dark',
+};
+
+/** Puts values on a host view, where a test reads them from `props` or calls them with `fireEvent`. */
+function DataView(props: ComponentProps<typeof View> & Record<string, unknown>) {
+  return <View {...props} />;
+}
+
+function FakeSource({ source: { id, data, onFeaturePress } }: { source: MapSource }) {
+  return (
+    <DataView testID={`map-source-${id}`} features={data.features}>
+      {onFeaturePress &&
+        data.features.map(({ properties, geometry }) => (
+          <Pressable
+            key={properties?.id}
+            role="button"
+            accessibilityLabel={properties?.label}
+            accessibilityValue={{ text: JSON.stringify(geometry) }}
+            testID={`map-feature-${properties?.id}`}
+            onPress={() => onFeaturePress(properties?.id)}
+          />
+        ))}
+    </DataView>
+  );
+}
+
+/**
+ * Renders no tiles. Each pressable feature is a button named by its `label`, with its geometry as
+ * its accessibility value. Tests drive it with:
+ * - `fireEvent(getByTestId('map-view'), 'cameraChange', { center, zoom })`
+ * - `fireEvent(getByTestId('map-view'), 'mapPress', [lng, lat])`
+ * - `fireEvent(getByTestId('map-marker-pin'), 'dragEnd', [lng, lat])`
+ */
+function FakeMapView({ camera, sources, markers, ...props }: MapViewProps) {
+  const reportCamera = useEffectEvent(props.onCameraChange);
+  useEffect(() => reportCamera(camera), [camera]);
+
+  return (
+    <DataView
+      testID="map-view"
+      accessibilityLabel={props.accessibilityLabel}
+      camera={camera}
+      styleUrl={props.styleUrl}
+      onCameraChange={props.onCameraChange}
+      onMapPress={props.onPress}
+    >
+      {sources.map((source) => (
+        <FakeSource key={source.id} source={source} />
+      ))}
+      {markers.map(({ id, position, content, onDragEnd }) => (
+        <DataView key={id} testID={`map-marker-${id}`} position={position} onDragEnd={onDragEnd}>
+          {content}
+        </DataView>
+      ))}
+    </DataView>
+  );
+}
+
+export function createFakeMap(): MapAdapter {
+  return { MapView: FakeMapView, styleUrls: FAKE_STYLE_URLS };
+}
