@@ -1,0 +1,9 @@
+/** Runs the main function of a command. A failure prints its message alone and exits with 1. */
+export function runCommandLine(main: () => Promise<void> | void): void {
+  Promise.resolve()
+    .then(main)
+    .catch((error: unknown) => {
+      console.error(error instanceof Error ? error.message : error);
+      process.exit(1);
+    });
+}
