@@ -15,6 +15,9 @@ export type FontWeight = 'regular' | 'semibold';
 /** Leaves room for the vowel signs above and below Indic letters. */
 export const LINE_HEIGHT_RATIO = 1.5;
 
+/** The largest system text size that the app follows, on top of its own setting. */
+export const MAX_SYSTEM_FONT_SCALE = 2;
+
 const SCRIPT_FONTS = [
   // U+0964 and U+0965 are left out: these full stops are shared by several scripts.
   { family: 'NotoSansDevanagari', pattern: /[\u0904-\u0939]/ },

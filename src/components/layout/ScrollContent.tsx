@@ -1,0 +1,42 @@
+import type { ReactNode, Ref } from 'react';
+import { RefreshControl, View } from 'react-native';
+import {
+  KeyboardAwareScrollView,
+  type KeyboardAwareScrollViewRef,
+} from 'react-native-keyboard-controller';
+
+import { useBottomSpacing } from './useBottomSpacing';
+
+/** Keeps the focused field clear of a BottomBar that rides above the keyboard. */
+const FOCUSED_FIELD_CLEARANCE = 104;
+
+const END_PADDING = 24;
+
+type Props = {
+  children: ReactNode;
+  className?: string;
+  /** Enables pull to refresh. */
+  refresh?: { isRefreshing: boolean; onRefresh: () => void };
+  ref?: Ref<KeyboardAwareScrollViewRef>;
+};
+
+/** The scrolling body of a screen. It keeps the focused field above the keyboard. */
+export function ScrollContent({ children, className, refresh, ref }: Props) {
+  const { bottomInset } = useBottomSpacing();
+  return (
+    <KeyboardAwareScrollView
+      ref={ref}
+      bottomOffset={FOCUSED_FIELD_CLEARANCE}
+      keyboardShouldPersistTaps="handled"
+      style={{ flex: 1 }}
+      contentContainerStyle={{ flexGrow: 1, paddingBottom: bottomInset + END_PADDING }}
+      refreshControl={
+        refresh && (
+          <RefreshControl refreshing={refresh.isRefreshing} onRefresh={refresh.onRefresh} />
+        )
+      }
+    >
+      <View className={className}>{children}</View>
+    </KeyboardAwareScrollView>
+  );
+}

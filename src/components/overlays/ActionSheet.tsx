@@ -1,0 +1,31 @@
+import { Icon, type IconName } from '../Icon';
+import { Row } from '../lists/Row';
+import { Sheet, type SheetProps } from './Sheet';
+
+export type Action = {
+  label: string;
+  icon: IconName;
+  description?: string;
+  isDestructive?: boolean;
+  onPress: () => void;
+};
+
+export function ActionSheet({ actions, ...sheet }: SheetProps & { actions: Action[] }) {
+  return (
+    <Sheet {...sheet}>
+      {actions.map(({ label, icon, description, isDestructive, onPress }) => (
+        <Row
+          key={label}
+          label={label}
+          description={description}
+          labelTone={isDestructive ? 'danger' : 'primary'}
+          leading={<Icon name={icon} size={22} tone={isDestructive ? 'danger' : 'brand'} />}
+          onPress={() => {
+            sheet.onClose();
+            onPress();
+          }}
+        />
+      ))}
+    </Sheet>
+  );
+}

@@ -1,0 +1,81 @@
+import { BottomSheetModal, BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useRef, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useBackButton } from '~/hooks/useBackButton';
+
+import { IconButton } from '../IconButton';
+import { Text } from '../Text';
+import { SheetBackdrop, SheetBackground, SheetHandle } from './SheetParts';
+
+const MAX_HEIGHT_FRACTION = 0.82;
+
+export type SheetProps = { isOpen: boolean; onClose: () => void; title?: string };
+
+type Props = SheetProps & { children: ReactNode; className?: string };
+
+/**
+ * A draggable bottom sheet as tall as its content, which scrolls when it is long. It is hidden while
+ * another screen is on top. Typing belongs on a screen, where the keyboard has room.
+ */
+export function Sheet({ isOpen, ...props }: Props) {
+  const isFocused = useIsFocused();
+  return isOpen && isFocused ? <OpenSheet {...props} /> : null;
+}
+
+function OpenSheet({ onClose, title, children, className }: Omit<Props, 'isOpen'>) {
+  const { t } = useTranslation();
+  const { height } = useWindowDimensions();
+  const { bottom } = useSafeAreaInsets();
+  const modalRef = useRef<BottomSheetModal>(null);
+  const isMountedRef = useRef(false);
+  useBackButton(onClose);
+
+  useEffect(() => {
+    isMountedRef.current = true;
+    Keyboard.dismiss();
+    modalRef.current?.present();
+    return () => {
+      isMountedRef.current = false;
+    };
+  }, []);
+
+  // The modal also reports the end of its exit animation, when another sheet may be open already.
+  const handleDismiss = () => {
+    if (isMountedRef.current) onClose();
+  };
+
+  return (
+    <BottomSheetModal
+      ref={modalRef}
+      onDismiss={handleDismiss}
+      stackBehavior="push"
+      accessible={false}
+      accessibilityRole="none"
+      accessibilityLabel={null}
+      maxDynamicContentSize={height * MAX_HEIGHT_FRACTION}
+      backdropComponent={SheetBackdrop}
+      backgroundComponent={SheetBackground}
+      handleComponent={SheetHandle}
+    >
+      <BottomSheetScrollView
+        accessibilityViewIsModal
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={{ paddingBottom: bottom + 12 }}
+      >
+        {title !== undefined && (
+          <View className="flex-row items-center gap-2 pb-1 pl-4 pr-2">
+            <Text role="heading" variant="heading" className="flex-1">
+              {title}
+            </Text>
+            <IconButton icon="close" label={t('common.close')} onPress={onClose} />
+          </View>
+        )}
+        <View className={className}>{children}</View>
+      </BottomSheetScrollView>
+    </BottomSheetModal>
+  );
+}

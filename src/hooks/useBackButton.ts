@@ -1,0 +1,15 @@
+import { useEffect, useEffectEvent } from 'react';
+import { BackHandler } from 'react-native';
+
+/** Takes over Android's back button while the component is mounted and `isEnabled` is true. */
+export function useBackButton(onPress: () => void, isEnabled = true): void {
+  const handlePress = useEffectEvent(onPress);
+  useEffect(() => {
+    if (!isEnabled) return;
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      handlePress();
+      return true;
+    });
+    return () => subscription.remove();
+  }, [isEnabled]);
+}

@@ -1,0 +1,7 @@
+/* eslint-disable @typescript-eslint/no-require-imports -- Unlike an import, `require` in a function evaluates a locale only when it is used. */
+import type { ResourceKey } from 'i18next';
+
+export const LOCALE_LOADERS: Record<string, () => ResourceKey> = {
+  en: () => require('./locales/en.json'),
+  hi: () => require('./locales/hi.json'),
+};
