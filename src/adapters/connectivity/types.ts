@@ -1,5 +1,5 @@
 export interface ConnectivityState {
-  /** True when the device has a network connection. The server can still be unreachable. */
+  /** True when there is a network and the server's latest periodic health check did not fail. */
   isOnline: boolean;
   isWifi: boolean;
 }

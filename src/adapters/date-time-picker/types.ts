@@ -1,5 +1,7 @@
 import type { ComponentType } from 'react';
 
+export const PICKER_TIME_ZONE = 'Asia/Kolkata';
+
 export interface DateTimePickerProps {
   /** `date` keeps the time of day of `value`; `time` keeps its day. */
   mode: 'date' | 'time';
