@@ -17,8 +17,13 @@ export function PreviewMarker({ map, marker }: { map: MapLibreMap; marker: MapMa
   }, [anchor, isDraggable]);
 
   const reportDragEnd = useEffectEvent(() => onDragEnd?.(instance.getLngLat().toArray()));
+  const reportPress = useEffectEvent((event: MouseEvent) => {
+    event.stopPropagation();
+    marker.onPress?.();
+  });
 
   useEffect(() => {
+    instance.getElement().addEventListener('click', (event) => reportPress(event));
     const subscription = instance.addTo(map).on('dragend', () => reportDragEnd());
     // MapLibre names every marker "Map marker", which would hide its text.
     instance.getElement().removeAttribute('role');

@@ -54,8 +54,14 @@ function FakeMapView({ camera, sources, markers, ...props }: MapViewProps) {
       {sources.map((source) => (
         <FakeSource key={source.id} source={source} />
       ))}
-      {markers.map(({ id, position, content, onDragEnd }) => (
-        <DataView key={id} testID={`map-marker-${id}`} position={position} onDragEnd={onDragEnd}>
+      {markers.map(({ id, position, content, onDragEnd, onPress }) => (
+        <DataView
+          key={id}
+          testID={`map-marker-${id}`}
+          position={position}
+          onDragEnd={onDragEnd}
+          onPress={onPress}
+        >
           {content}
         </DataView>
       ))}

@@ -13,6 +13,7 @@ const ANCHOR_TRANSFORMS: Record<MapMarker['anchor'], ViewStyle['transform']> = {
   center: [{ translateX: '-50%' }, { translateY: '-50%' }],
   bottom: [{ translateX: '-50%' }, { translateY: '-100%' }],
   left: [{ translateY: '-50%' }],
+  right: [{ translateX: '-100%' }, { translateY: '-50%' }],
 };
 
 type MapDrawingProps = Pick<MapViewProps, 'camera' | 'sources' | 'onPress'> & { size: Size };

@@ -14,6 +14,7 @@ const ANCHORS = {
   center: { x: 0.5, y: 0.5 },
   bottom: { x: 0.5, y: 1 },
   left: { x: 0, y: 0.5 },
+  right: { x: 1, y: 0.5 },
 };
 
 /** A style with no source, sprite or glyphs loads without a network. */
@@ -27,7 +28,7 @@ function buildLocalStyleJson(backgroundColor: string): string {
   });
 }
 
-function renderMarker({ id, position, anchor, content, onDragEnd }: MapMarker) {
+function renderMarker({ id, position, anchor, content, onDragEnd, onPress }: MapMarker) {
   if (!onDragEnd) {
     return (
       <Mapbox.MarkerView
@@ -48,6 +49,7 @@ function renderMarker({ id, position, anchor, content, onDragEnd }: MapMarker) {
       coordinate={position}
       anchor={ANCHORS[anchor]}
       draggable
+      onSelected={onPress}
       onDragEnd={(feature) => onDragEnd(toLngLat(feature.geometry.coordinates))}
     >
       {/* Android rasterises this child, which a flattened view would leave empty. */}
@@ -98,8 +100,8 @@ export function MapboxMapView(props: MapViewProps) {
       // Mapbox's terms require both; the attribution control holds the telemetry opt-out.
       logoEnabled
       attributionEnabled
-      logoPosition={{ bottom: 8, left: 8 }}
-      attributionPosition={{ bottom: 8, left: 100 }}
+      logoPosition={{ bottom: props.bottomInset + 8, left: 8 }}
+      attributionPosition={{ bottom: props.bottomInset + 8, left: 100 }}
       // On Android a texture view takes part in clipping, and the map keeps drags from a scroll view.
       surfaceView={false}
       requestDisallowInterceptTouchEvent={isInteractive}

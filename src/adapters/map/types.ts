@@ -63,9 +63,11 @@ export interface MapSource {
 export interface MapMarker {
   id: string;
   position: LngLat;
-  anchor: 'center' | 'bottom' | 'left';
+  anchor: 'center' | 'bottom' | 'left' | 'right';
   content: ReactElement;
   onDragEnd?: (position: LngLat) => void;
+  /** Applies only together with `onDragEnd`. */
+  onPress?: () => void;
 }
 
 export interface MapViewProps {
@@ -78,6 +80,8 @@ export interface MapViewProps {
   sources: MapSource[];
   markers: MapMarker[];
   isInteractive: boolean;
+  /** The height of whatever covers the bottom edge; the provider's logo stays above it. */
+  bottomInset: number;
   accessibilityLabel: string;
   /** Called when the camera comes to rest. */
   onCameraChange: (camera: MapCamera) => void;
