@@ -18,6 +18,8 @@ export type TextProps = NativeTextProps & {
   /** Headings are semibold and the other variants regular, unless this is set. */
   weight?: FontWeight;
   isItalic?: boolean;
+  /** Ignores the text size settings. Only for a slot that cannot grow, such as a tab's label. */
+  isFixedSize?: boolean;
   ref?: Ref<NativeText>;
 };
 
@@ -29,12 +31,14 @@ export function Text({
   tone = 'primary',
   weight = HEADING_VARIANTS.includes(variant) ? 'semibold' : 'regular',
   isItalic = false,
+  isFixedSize = false,
   style,
   children,
   ...props
 }: TextProps) {
   const { colors, textScale } = useTheme();
-  const fontSize = Math.max(FONT_SIZES.caption, FONT_SIZES[variant] * textScale);
+  const scale = isFixedSize ? 1 : textScale;
+  const fontSize = Math.max(FONT_SIZES.caption, FONT_SIZES[variant] * scale);
   const content = Children.toArray(children).filter((child) => typeof child === 'string');
   const textStyle = {
     color: colors[tone],
@@ -44,7 +48,12 @@ export function Text({
   };
 
   return (
-    <NativeText maxFontSizeMultiplier={MAX_SYSTEM_FONT_SCALE} style={[textStyle, style]} {...props}>
+    <NativeText
+      allowFontScaling={!isFixedSize}
+      maxFontSizeMultiplier={MAX_SYSTEM_FONT_SCALE}
+      style={[textStyle, style]}
+      {...props}
+    >
       {children}
     </NativeText>
   );

@@ -1,0 +1,4 @@
+import { createNavigationContainerRef } from '@react-navigation/native';
+
+/** Navigates from outside a screen: the status strip and a tapped notification. */
+export const navigationRef = createNavigationContainerRef();

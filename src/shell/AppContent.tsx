@@ -1,0 +1,30 @@
+import { StatusBar } from 'expo-status-bar';
+import { ErrorBoundary } from 'react-error-boundary';
+import { useColorScheme } from 'react-native';
+
+import { ToastProvider } from '~/components/overlays/ToastProvider';
+import { OnboardingScreen } from '~/features/onboarding/OnboardingScreen';
+import { useSettings } from '~/hooks/useSettings';
+import { AppNavigation } from '~/navigation/AppNavigation';
+import { ThemeProvider } from '~/theme/ThemeProvider';
+
+import { FailureView } from './FailureView';
+
+export function AppContent() {
+  const hasFinishedOnboarding = useSettings((settings) => settings.hasFinishedOnboarding);
+  const preferredScheme = useSettings((settings) => settings.colorScheme);
+  const textScale = useSettings((settings) => settings.textScale);
+  const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
+  const scheme = preferredScheme === 'system' ? systemScheme : preferredScheme;
+
+  return (
+    <ThemeProvider scheme={scheme} textScale={textScale}>
+      <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
+      <ErrorBoundary FallbackComponent={FailureView}>
+        <ToastProvider>
+          {hasFinishedOnboarding ? <AppNavigation /> : <OnboardingScreen />}
+        </ToastProvider>
+      </ErrorBoundary>
+    </ThemeProvider>
+  );
+}
