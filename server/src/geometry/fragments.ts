@@ -1,0 +1,12 @@
+import sql, { type Sql } from 'sql-template-tag';
+import type { BoundingBox } from '../lib/coordinates.js';
+
+export function makeEnvelope([west, south, east, north]: BoundingBox): Sql {
+  return sql`ST_MakeEnvelope(${west}, ${south}, ${east}, ${north}, 4326)`;
+}
+
+/** The geometry's bounding box as an array of west, south, east and north. */
+export function selectBounds(geometry: Sql): Sql {
+  return sql`ARRAY[
+    ST_XMin(${geometry}), ST_YMin(${geometry}), ST_XMax(${geometry}), ST_YMax(${geometry})]`;
+}
