@@ -35,11 +35,21 @@ CREATE TABLE species (
 
 CREATE INDEX ON species (group_id);
 
+-- The form in which local names are compared: lower-case words, each preceded by a space, without
+-- apostrophes and zero-width joiners. Indic vowel signs are kept.
+CREATE FUNCTION normalize_species_name(name text) RETURNS text
+LANGUAGE sql IMMUTABLE PARALLEL SAFE
+RETURN rtrim(regexp_replace(
+  ' ' || lower(translate(normalize(name, NFC), U&'\0027\2019\200C\200D', '')),
+  '[\s.,()-]+', ' ', 'g'));
+
 CREATE TABLE species_names (
   species_id text NOT NULL REFERENCES species ON DELETE CASCADE,
   language text NOT NULL
     CHECK (language IN ('en', 'hi', 'bn', 'ta', 'te', 'mr', 'kn', 'ml', 'gu', 'or')),
   name text NOT NULL,
+  normalized_name text NOT NULL GENERATED ALWAYS AS (normalize_species_name(name)) STORED,
+  -- The name that is displayed. The others serve search.
   is_preferred boolean NOT NULL DEFAULT false,
   source text NOT NULL,
   licence text,
@@ -48,6 +58,8 @@ CREATE TABLE species_names (
 
 CREATE UNIQUE INDEX species_names_preferred ON species_names (species_id, language)
   WHERE is_preferred;
+
+CREATE INDEX ON species_names (normalized_name);
 
 CREATE TABLE species_synonyms (
   synonym text PRIMARY KEY,
