@@ -6,7 +6,7 @@ import type { Print } from './types';
 
 const A4_SIZE_POINTS = { width: 595, height: 842 };
 
-/** iOS ignores the CSS `@page` margin, and Android ignores this option. 42 pt is about 15 mm. */
+/** About 15 mm. The option is iOS-only; Android takes its margin from the CSS `@page` rule. */
 const IOS_MARGINS_POINTS = { top: 42, right: 42, bottom: 42, left: 42 };
 
 export function createNativePrint(): Print {
