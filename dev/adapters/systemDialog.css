@@ -1,7 +1,7 @@
 dialog.system-dialog {
   --accent: light-dark(#007a45, #34d399);
   --muted: light-dark(#414942, #c0c9c0);
-  color-scheme: light;
+  color-scheme: light dark;
   box-sizing: border-box;
   width: min(328px, 100vw - 32px);
   margin: auto;
@@ -13,9 +13,6 @@ dialog.system-dialog {
   color: light-dark(#181d19, #e0e4de);
   font-size: 14px;
   line-height: 1.5;
-}
-.dark dialog.system-dialog {
-  color-scheme: dark;
 }
 .system-dialog::backdrop {
   background: #00000080;
