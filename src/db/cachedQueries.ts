@@ -1,0 +1,63 @@
+import type { KeyValueStorage } from '~/adapters/key-value-storage/types';
+
+import type { Database, SqlExecutor } from './connection';
+
+export const MAX_CACHE_BYTES = 10_000_000;
+export const MAX_CACHE_ENTRY_BYTES = 500_000;
+
+/** An upper bound for the memory that the string takes: two bytes per UTF-16 code unit. */
+function getSizeBytes(value: string): number {
+  return value.length * 2;
+}
+
+/** REPLACE gives a rewritten entry a new rowid, so rowid order is least recently written first. */
+async function evictOldestEntries(db: SqlExecutor): Promise<void> {
+  await db.run(
+    `DELETE FROM cached_queries WHERE rowid IN (
+       SELECT entry_id FROM (
+         SELECT rowid AS entry_id, sum(size_bytes) OVER (ORDER BY rowid DESC) AS total_bytes
+         FROM cached_queries)
+       WHERE total_bytes > ?)`,
+    [MAX_CACHE_BYTES],
+  );
+}
+
+/** One account's saved server responses. All accounts together stay under `MAX_CACHE_BYTES`. */
+export function createQueryStorage(database: Database, accountId: string): KeyValueStorage {
+  async function removeItem(key: string) {
+    await database.run('DELETE FROM cached_queries WHERE account_id = ? AND key = ?', [
+      accountId,
+      key,
+    ]);
+  }
+
+  return {
+    removeItem,
+    async getItem(key) {
+      const row = await database.getFirst<{ value: string }>(
+        'SELECT value FROM cached_queries WHERE account_id = ? AND key = ?',
+        [accountId, key],
+      );
+      return row?.value ?? null;
+    },
+    async setItem(key, value) {
+      const sizeBytes = getSizeBytes(value);
+      if (sizeBytes > MAX_CACHE_ENTRY_BYTES) return removeItem(key);
+      await database.transaction(async (transaction) => {
+        await transaction.run(
+          'REPLACE INTO cached_queries (account_id, key, size_bytes, value) VALUES (?, ?, ?, ?)',
+          [accountId, key, sizeBytes, value],
+        );
+        await evictOldestEntries(transaction);
+      });
+    },
+  };
+}
+
+export async function listCachedQueryKeys(db: SqlExecutor, accountId: string): Promise<string[]> {
+  const rows = await db.getAll<{ key: string }>(
+    'SELECT key FROM cached_queries WHERE account_id = ?',
+    [accountId],
+  );
+  return rows.map((row) => row.key);
+}

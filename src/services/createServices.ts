@@ -1,0 +1,79 @@
+import { openDatabase } from '~/db/connection';
+import { migrateDatabase } from '~/db/migrate';
+import { migrations } from '~/db/migrations';
+import type { SettingsStore } from '~/stores/settingsStore';
+import { createQueueActions } from '~/sync/createQueueActions';
+import { createRecordStore, createWriteRunner } from '~/sync/createRecordStore';
+import { createSyncEngine } from '~/sync/createSyncEngine';
+
+import { createDatabaseQueryClient } from './createDatabaseQueryClient';
+import { createDrafts } from './createDrafts';
+import { createQueryClient } from './createQueryClient';
+import { createSession } from './createSession';
+import { revalidateCachedObservations } from './observationCache';
+import type { ServiceAdapters } from './types';
+
+export type Services = Awaited<ReturnType<typeof createServices>>;
+
+/** Opens the phone's data layer and starts syncing. It never waits for the network. */
+export async function createServices(adapters: ServiceAdapters, settingsStore: SettingsStore) {
+  const { appState, clock, connectivity, device, files } = adapters;
+  const database = await openDatabase(adapters.database);
+  await migrateDatabase(database, migrations);
+
+  const session = await createSession(adapters, database);
+  const databaseQueryClient = createDatabaseQueryClient(database);
+  const queryClient = createQueryClient({
+    database,
+    getAccountId: () => session.store.getState().accountId,
+    appVersion: device.appVersion,
+  });
+  const syncEngine = createSyncEngine({
+    adapters,
+    database,
+    sessionStore: session.store,
+    settingsStore,
+    onServerChange: () => void queryClient.invalidateQueries(),
+  });
+  const runWrite = createWriteRunner(adapters, database, syncEngine.startSending);
+
+  function refreshServerData() {
+    if (!connectivity.getState().isOnline) return;
+    void queryClient.invalidateQueries(undefined, { cancelRefetch: false });
+    // After a failure the saved copies stay until the next refresh, as they do offline.
+    revalidateCachedObservations(database, queryClient, session.store.getState()).catch(
+      () => undefined,
+    );
+  }
+
+  const unsubscribers = [
+    connectivity.subscribe(refreshServerData),
+    appState.subscribe((isForeground) => isForeground && refreshServerData()),
+    session.store.subscribe((state, previous) => {
+      if (state.accountId !== previous.accountId) void queryClient.resetQueries();
+      if (state.token !== previous.token && state.status !== 'expired') refreshServerData();
+    }),
+  ];
+  refreshServerData();
+  void syncEngine.syncNow();
+
+  return {
+    database,
+    api: session.api,
+    session,
+    records: createRecordStore(database, runWrite),
+    drafts: createDrafts(database, clock),
+    queue: createQueueActions(files, runWrite),
+    /** For a feature that adds its own kind of outbox item: commits, then starts sending. */
+    runWrite,
+    syncEngine,
+    queryClient,
+    databaseQueryClient,
+    dispose() {
+      syncEngine.stop();
+      unsubscribers.forEach((unsubscribe) => unsubscribe());
+      queryClient.clear();
+      databaseQueryClient.clear();
+    },
+  };
+}

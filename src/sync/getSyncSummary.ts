@@ -1,0 +1,30 @@
+import type { QueueCounts } from '~/db/syncQueue';
+
+export interface SyncConditions extends QueueCounts {
+  sessionStatus: 'signedOut' | 'signedIn' | 'expired';
+  isOnline: boolean;
+  canUpload: boolean;
+  isSending: boolean;
+  pauseCode: string | null;
+}
+
+export type SyncSummary =
+  | { kind: 'offline' | 'signIn' | 'failed' | 'sending' | 'retrying' | 'wifi'; count: number }
+  | { kind: 'expired' }
+  | { kind: 'paused'; code: string };
+
+/** Returns the one thing that the user most needs to know about syncing, or null if all is well. */
+export function getSyncSummary(conditions: SyncConditions): SyncSummary | null {
+  const { totalCount, failedCount, retryCount, uploadCount, sessionStatus, pauseCode } = conditions;
+  const pendingCount = totalCount - failedCount;
+
+  if (!conditions.isOnline) return { kind: 'offline', count: totalCount };
+  if (sessionStatus !== 'signedIn' && totalCount > 0) return { kind: 'signIn', count: totalCount };
+  if (sessionStatus === 'expired') return { kind: 'expired' };
+  if (pendingCount > 0 && pauseCode) return { kind: 'paused', code: pauseCode };
+  if (pendingCount > 0 && conditions.isSending) return { kind: 'sending', count: pendingCount };
+  if (failedCount > 0) return { kind: 'failed', count: failedCount };
+  if (uploadCount > 0 && !conditions.canUpload) return { kind: 'wifi', count: uploadCount };
+  if (retryCount > 0) return { kind: 'retrying', count: retryCount };
+  return null;
+}
