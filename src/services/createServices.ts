@@ -2,6 +2,7 @@ import { openDatabase } from '~/db/connection';
 import { migrateDatabase } from '~/db/migrate';
 import { migrations } from '~/db/migrations';
 import type { SettingsStore } from '~/stores/settingsStore';
+import { createCatalogueUpdater } from '~/sync/createCatalogueUpdater';
 import { createQueueActions } from '~/sync/createQueueActions';
 import { createRecordStore, createWriteRunner } from '~/sync/createRecordStore';
 import { createSyncEngine } from '~/sync/createSyncEngine';
@@ -35,6 +36,7 @@ export async function createServices(adapters: ServiceAdapters, settingsStore: S
     settingsStore,
     onServerChange: () => void queryClient.invalidateQueries(),
   });
+  const catalogueUpdater = createCatalogueUpdater(adapters, database, session.api);
   const runWrite = createWriteRunner(adapters, database, syncEngine.startSending);
 
   function refreshServerData() {
@@ -67,10 +69,12 @@ export async function createServices(adapters: ServiceAdapters, settingsStore: S
     /** For a feature that adds its own kind of outbox item: commits, then starts sending. */
     runWrite,
     syncEngine,
+    catalogueUpdater,
     queryClient,
     databaseQueryClient,
     dispose() {
       syncEngine.stop();
+      catalogueUpdater.stop();
       unsubscribers.forEach((unsubscribe) => unsubscribe());
       queryClient.clear();
       databaseQueryClient.clear();

@@ -1,0 +1,9 @@
+import { Text } from '~/components/Text';
+
+export function ListHeading({ title }: { title: string }) {
+  return (
+    <Text role="heading" variant="small" weight="semibold" tone="muted" className="px-1 pt-1.5">
+      {title}
+    </Text>
+  );
+}

@@ -1,0 +1,43 @@
+import { View } from 'react-native';
+
+import { Icon, type IconName } from '~/components/Icon';
+import { TaxonThumbnail } from '~/components/TaxonThumbnail';
+import type { OwnAnnotation, OwnRecord } from '~/db/recordTypes';
+import type { TaxonGroup } from '~/lib/taxonGroups';
+import { usePhotoSource } from '~/services/usePhotoSource';
+
+const CATEGORY_ICONS: Record<OwnAnnotation['category'], IconName> = {
+  habitat: 'leaf-outline',
+  water_source: 'water-outline',
+  threat: 'warning-outline',
+  sacred_grove: 'flower-outline',
+  other: 'location-outline',
+};
+
+const TILE_STYLE = { width: '100%', aspectRatio: 1.1 } as const;
+const TILE_ICON_SIZE = 56;
+
+type Props = {
+  record: OwnRecord;
+  group: TaxonGroup | null;
+  /** The side of a rounded square. Without it the picture fills the width of a grid tile. */
+  size?: number;
+};
+
+export function RecordThumbnail({ record, group, size }: Props) {
+  const source = usePhotoSource(record.photos[0], 'thumbnail');
+  const style = size ? { width: size, height: size, borderRadius: size * 0.2 } : TILE_STYLE;
+
+  if (record.kind === 'observation') {
+    return <TaxonThumbnail group={group} source={source} style={style} />;
+  }
+  return (
+    <View className="items-center justify-center bg-link-soft" style={style}>
+      <Icon
+        name={CATEGORY_ICONS[record.category]}
+        size={size ? size / 2 : TILE_ICON_SIZE}
+        tone="link"
+      />
+    </View>
+  );
+}

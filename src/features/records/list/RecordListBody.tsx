@@ -1,0 +1,61 @@
+import { type ReactElement, useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { List } from '~/components/lists/List';
+import { useServices } from '~/services/useServices';
+
+import { ListHeading } from '../ListHeading';
+import { buildListItems, type RecordListItem, type RecordsLayout } from './buildListItems';
+import { DayHeading } from './DayHeading';
+import { DraftRow } from './DraftRow';
+import type { RecordList } from './loadRecordList';
+import { RecordRow } from './RecordRow';
+import { RecordTiles } from './RecordTiles';
+
+function ListItem({ item }: { item: RecordListItem }) {
+  const { t } = useTranslation();
+  switch (item.type) {
+    case 'draftsHeading':
+      return <ListHeading title={t('records.drafts')} />;
+    case 'draft':
+      return <DraftRow draft={item.draft} />;
+    case 'dayHeading':
+      return <DayHeading day={item.day} />;
+    case 'row':
+      return <RecordRow record={item.record} />;
+    case 'tiles':
+      return <RecordTiles records={item.records} />;
+  }
+}
+
+type Props = {
+  list: RecordList;
+  layout: RecordsLayout;
+  emptyState: ReactElement;
+  onEndReached: () => void;
+};
+
+export function RecordListBody({ list, layout, emptyState, onEndReached }: Props) {
+  const { syncEngine } = useServices();
+  const [isRefreshing, setIsRefreshing] = useState(false);
+  const items = useMemo(() => buildListItems(list.drafts, list.records, layout), [list, layout]);
+
+  async function refreshRecords() {
+    setIsRefreshing(true);
+    syncEngine.startSending();
+    await syncEngine.pullChanges();
+    setIsRefreshing(false);
+  }
+
+  return (
+    <List
+      hasCards
+      data={items}
+      renderItem={({ item }) => <ListItem item={item} />}
+      ListEmptyComponent={emptyState}
+      refreshing={isRefreshing}
+      onRefresh={() => void refreshRecords()}
+      onEndReached={onEndReached}
+    />
+  );
+}
