@@ -1,5 +1,4 @@
 import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
-import type { StaticParamList } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
 import { stackScreens } from './stackScreens';
@@ -14,11 +13,9 @@ export const RootStack = createNativeStackNavigator({
   screens: { Tabs, ...stackScreens },
 });
 
-type RootStackParamList = StaticParamList<typeof RootStack>;
+type RootStackType = typeof RootStack;
 
-/* eslint-disable @typescript-eslint/no-namespace, @typescript-eslint/no-empty-object-type -- React Navigation types `useNavigation` through this declaration. */
-declare global {
-  namespace ReactNavigation {
-    interface RootParamList extends RootStackParamList {}
-  }
+declare module '@react-navigation/core' {
+  // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- This declaration types `useNavigation`.
+  interface RootNavigator extends RootStackType {}
 }

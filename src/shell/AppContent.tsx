@@ -3,6 +3,7 @@ import { ErrorBoundary } from 'react-error-boundary';
 import { useColorScheme } from 'react-native';
 
 import { ToastProvider } from '~/components/overlays/ToastProvider';
+import { useAccountSync } from '~/features/auth/useAccountSync';
 import { OnboardingScreen } from '~/features/onboarding/OnboardingScreen';
 import { useSettings } from '~/hooks/useSettings';
 import { AppNavigation } from '~/navigation/AppNavigation';
@@ -16,6 +17,8 @@ export function AppContent() {
   const textScale = useSettings((settings) => settings.textScale);
   const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const scheme = preferredScheme === 'system' ? systemScheme : preferredScheme;
+
+  useAccountSync();
 
   return (
     <ThemeProvider scheme={scheme} textScale={textScale}>

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { NetworkError } from '~/api/errors';
+import { apiLimits } from '~/api/generated/limits';
 import { getErrorMessage } from '~/api/getErrorMessage';
 import { Button } from '~/components/Button';
 import { TextField } from '~/components/forms/TextField';
@@ -12,7 +13,7 @@ import { Notice } from '~/components/Notice';
 import { normalizeDigits } from '~/lib/numbers';
 import { useSession } from '~/services/useSession';
 
-const CODE_LENGTH = 6;
+const CODE_LENGTH = apiLimits.signInCodeLength;
 
 type Props = { email: string; onSignedIn: () => void; onChangeEmail: () => void };
 

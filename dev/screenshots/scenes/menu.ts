@@ -1,0 +1,7 @@
+import type { Scene } from '../scene';
+
+export const scenes: Scene[] = [
+  { name: 'visitor', route: 'Menu' },
+  { name: 'signed-in', user: 'contributor', route: 'Menu' },
+  { name: 'create', route: 'Menu', steps: (app) => app.longPress('navigation.newObservation') },
+];

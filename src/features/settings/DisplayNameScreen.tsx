@@ -1,0 +1,61 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useNavigation } from '@react-navigation/native';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+
+import { fieldLimits } from '~/api/generated/limits';
+import { getErrorMessage } from '~/api/getErrorMessage';
+import { Button } from '~/components/Button';
+import { ControlledTextField } from '~/components/forms/ControlledTextField';
+import { Screen } from '~/components/layout/Screen';
+import { ScrollContent } from '~/components/layout/ScrollContent';
+import { Notice } from '~/components/Notice';
+import { useToast } from '~/components/overlays/ToastProvider';
+import { useUpdateProfile } from '~/features/auth/useUpdateProfile';
+import { useSession } from '~/services/useSession';
+
+export function DisplayNameScreen() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const showToast = useToast();
+  const { user } = useSession();
+  const profileUpdate = useUpdateProfile();
+  const schema = z.object({
+    displayName: z.string().trim().min(1, t('settings.displayNameRequired')),
+  });
+  const { control, handleSubmit } = useForm({
+    resolver: zodResolver(schema),
+    defaultValues: { displayName: user?.displayName ?? '' },
+  });
+
+  const save = handleSubmit((profile) =>
+    profileUpdate.mutate(profile, {
+      onSuccess: () => {
+        showToast({ message: t('settings.nameSaved') });
+        navigation.goBack();
+      },
+    }),
+  );
+
+  return (
+    <Screen title={t('settings.account')}>
+      <ScrollContent className="gap-5 p-4">
+        <ControlledTextField
+          control={control}
+          name="displayName"
+          label={t('settings.displayName')}
+          hint={t('settings.displayNameHint')}
+          maxLength={fieldLimits.ProfileInput.displayName.maxLength}
+          autoComplete="name"
+          autoCapitalize="words"
+          onSubmitEditing={() => save()}
+        />
+        {profileUpdate.isError && (
+          <Notice tone="danger" message={getErrorMessage(profileUpdate.error, t)} />
+        )}
+        <Button label={t('common.save')} isLoading={profileUpdate.isPending} onPress={save} />
+      </ScrollContent>
+    </Screen>
+  );
+}
