@@ -7,6 +7,7 @@ const UNIT_TESTS = '**/*.test.{ts,tsx}';
 
 /** Directories of src/, highest layer first. A layer imports only itself and the layers below. */
 const LAYERS = [
+  ['shell'],
   ['navigation'],
   ['features'],
   ['api', 'components', 'db', 'hooks', 'i18n', 'services', 'stores', 'sync'],

@@ -1,0 +1,55 @@
+// What the shell and Chromium's driver know about the page that runs the app.
+import type { PermissionStatus } from '~/adapters/permissions/types';
+import type { AppRuntime } from '~/shell/createAppRuntime';
+import type { Settings } from '~/stores/settingsStore';
+
+import type { Credentials } from '../serverClient';
+
+export const DEVICE_PAGE_PATH = '/?device';
+
+export const SCREEN_SIZES = {
+  '390x844': { width: 390, height: 844 },
+  '360x640': { width: 360, height: 640 },
+};
+
+export interface ApiFault {
+  /** `failing` answers 500, `stalled` never answers, `unreachable` is a network error. */
+  mode: 'failing' | 'stalled' | 'unreachable';
+  /** Affects the requests whose path starts with this. Defaults to every request. */
+  path?: string;
+}
+
+export type Permissions = Partial<
+  Record<'camera' | 'location' | 'notifications', PermissionStatus>
+>;
+
+export interface AutomationSetup {
+  apiUrl: string;
+  settings: Partial<Settings>;
+  credentials?: Credentials;
+  isOffline?: boolean;
+  apiFault?: ApiFault;
+  permissions?: Permissions;
+}
+
+export interface DeviceControls {
+  setOnline(isOnline: boolean): void;
+  setApiFault(fault: ApiFault | undefined): void;
+}
+
+export interface DeviceAutomation {
+  runtime: AppRuntime;
+  navigate(route: string, params?: object): void;
+  translate(key: string, values: object): string;
+  /** Resolves once requests, queries, maps, images and rendering have all come to rest. */
+  waitUntilIdle(): Promise<void>;
+}
+
+declare global {
+  interface Window {
+    deviceControls?: DeviceControls;
+    /** Injected by Chromium's driver before the page loads. */
+    automationSetup?: AutomationSetup;
+    deviceAutomation?: DeviceAutomation;
+  }
+}

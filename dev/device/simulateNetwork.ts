@@ -1,0 +1,65 @@
+import type { Connectivity, ConnectivityState } from '~/adapters/connectivity/types';
+import type { Adapters } from '~/adapters/types';
+
+import type { ApiFault } from './devicePage';
+
+const OFFLINE_STATE: ConnectivityState = { isOnline: false, isWifi: false };
+
+function waitForAbort(signal: AbortSignal): Promise<never> {
+  return new Promise((_resolve, reject) => {
+    signal.addEventListener('abort', () => reject(signal.reason));
+  });
+}
+
+/** Adds an airplane mode and server faults, which `window.deviceControls` switches. */
+export function simulateNetwork(adapters: Adapters): Adapters {
+  const airplaneModeEvents = new EventTarget();
+  let isAirplaneMode = false;
+  let apiFault: ApiFault | undefined;
+
+  const connectivity: Connectivity = {
+    getState: () => (isAirplaneMode ? OFFLINE_STATE : adapters.connectivity.getState()),
+    subscribe(listener) {
+      const notify = () => listener(connectivity.getState());
+      const unsubscribe = adapters.connectivity.subscribe(notify);
+      airplaneModeEvents.addEventListener('change', notify);
+      return () => {
+        unsubscribe();
+        airplaneModeEvents.removeEventListener('change', notify);
+      };
+    },
+  };
+
+  async function applyFault(
+    { url, signal }: { url: string; signal: AbortSignal },
+    send: () => Promise<Response>,
+  ): Promise<Response> {
+    const isAffected = new URL(url).pathname.startsWith(apiFault?.path ?? '/');
+    const mode = isAffected ? apiFault?.mode : undefined;
+    if (isAirplaneMode || mode === 'unreachable') {
+      throw new TypeError('Network request failed');
+    }
+    if (mode === 'failing') {
+      return Response.json({ status: 500, code: 'internal_error' }, { status: 500 });
+    }
+    return mode === 'stalled' ? waitForAbort(signal) : send();
+  }
+
+  const http: Adapters['http'] = {
+    apiBaseUrl: adapters.http.apiBaseUrl,
+    fetch: (request) => applyFault(request, () => adapters.http.fetch(request)),
+    uploadPhoto: (request) => applyFault(request, () => adapters.http.uploadPhoto(request)),
+  };
+
+  window.deviceControls = {
+    setOnline(isOnline) {
+      isAirplaneMode = !isOnline;
+      airplaneModeEvents.dispatchEvent(new Event('change'));
+    },
+    setApiFault(fault) {
+      apiFault = fault;
+    },
+  };
+
+  return { ...adapters, connectivity, http };
+}
