@@ -1,0 +1,100 @@
+import type { Queryable } from '../../db/pool.js';
+import { withTransaction } from '../../db/transaction.js';
+import type { Dependencies } from '../../dependencies.js';
+import { ApiError } from '../../http/problems.js';
+import { getIndiaDay } from '../../lib/dates.js';
+import { limits } from '../../limits.js';
+import { reserveChangeVersions } from '../../records/changeVersions.js';
+import { resolveEdit } from '../../records/edits.js';
+import { resolveSharing } from '../../records/sharing.js';
+import { assertNotDeleted, insertTombstone } from '../../records/tombstones.js';
+import type { Account } from '../../visibility/viewer.js';
+import { deleteUnattachedMedia } from '../media/removal.js';
+import { attachPhotos, detachPhotos } from './photos.js';
+import { getOwnObservation, listVisibleIds } from './queries.js';
+import type { ObservationInput, OwnObservation } from './schemas.js';
+import {
+  deleteObservationRow,
+  findSpeciesKey,
+  findWriteState,
+  upsertObservation,
+} from './writeQueries.js';
+
+type WriteDependencies = Pick<Dependencies, 'database' | 'clock'>;
+
+export async function saveObservation(
+  { database, clock }: WriteDependencies,
+  owner: Account,
+  id: string,
+  input: ObservationInput,
+): Promise<OwnObservation> {
+  assertNotInFuture(input, clock.now());
+
+  return withTransaction(database, async (transaction) => {
+    const changeVersion = await reserveChangeVersions(transaction, owner.id);
+    const stored = await findOwnWriteState(transaction, owner, id);
+    if (!stored) await assertNotDeleted(transaction, 'observation', id);
+
+    const editState = resolveEdit(input, stored, clock.now());
+    if (editState) {
+      await upsertObservation(transaction, {
+        ...input,
+        ...editState,
+        ...resolveSharing(input, owner),
+        id,
+        userId: owner.id,
+        speciesKey: await resolveSpeciesKey(transaction, input.speciesId),
+        changeVersion,
+      });
+      const previousKeys = stored ? await detachPhotos(transaction, id) : [];
+      await attachPhotos(transaction, owner.id, id, input.photoKeys);
+      await deleteUnattachedMedia(transaction, previousKeys);
+    }
+    return getOwnObservation(transaction, owner.id, id);
+  });
+}
+
+/** An id that was never stored gets a tombstone too, because its PUT may still be in transit. */
+export function deleteObservation({ database }: WriteDependencies, owner: Account, id: string) {
+  return withTransaction(database, async (transaction) => {
+    const changeVersion = await reserveChangeVersions(transaction, owner.id);
+    if (await findOwnWriteState(transaction, owner, id)) {
+      const photoKeys = await detachPhotos(transaction, id);
+      await deleteObservationRow(transaction, id);
+      await deleteUnattachedMedia(transaction, photoKeys);
+    }
+    await insertTombstone(transaction, owner.id, { kind: 'observation', id, changeVersion });
+  });
+}
+
+/** Returns undefined for an unused id, and throws when the record is another account's. */
+async function findOwnWriteState(transaction: Queryable, account: Account, id: string) {
+  const stored = await findWriteState(transaction, id);
+  if (!stored || stored.userId === account.id) return stored;
+
+  const visibleIds = await listVisibleIds(transaction, account, [id]);
+  throw visibleIds.includes(id)
+    ? new ApiError('forbidden', `Only the owner may change the observation ${id}`)
+    : new ApiError('not_found', `No visible observation has the id ${id}`);
+}
+
+async function resolveSpeciesKey(database: Queryable, speciesId: string | null) {
+  if (speciesId === null) return null;
+  const speciesKey = await findSpeciesKey(database, speciesId);
+  if (speciesKey === undefined) {
+    throw new ApiError('unknown_species', `speciesId ${speciesId} is not in the catalogue`);
+  }
+  return speciesKey;
+}
+
+function assertNotInFuture({ observedAt, isDateOnly }: ObservationInput, now: Date): void {
+  const observedTime = new Date(observedAt);
+  const latestTime = new Date(now.getTime() + limits.clockSkewMs);
+  const isToday = getIndiaDay(observedTime) === getIndiaDay(latestTime);
+  if (observedTime > latestTime && !(isDateOnly && isToday)) {
+    throw new ApiError(
+      'date_in_future',
+      `observedAt must not be after ${latestTime.toISOString()}, received ${observedAt}`,
+    );
+  }
+}

@@ -1,0 +1,37 @@
+import type { ErrorRequestHandler } from 'express';
+import { getErrorCode } from '../lib/errorCodes.js';
+import { ApiError } from './problems.js';
+
+// Socket failures, and the SQLSTATE classes for connection exceptions and server shutdown.
+const CONNECTION_ERROR_CODE = /^(ECONNREFUSED|ECONNRESET|ETIMEDOUT|EPIPE|08...|57P0.|53300)$/;
+// pg gives these failures no code.
+const CONNECTION_ERROR_MESSAGE = /^(Connection terminated|timeout exceeded when trying to connect)/;
+
+export const handleError: ErrorRequestHandler = (error: unknown, request, response, next) => {
+  if (response.headersSent) return next(error);
+
+  const { problem } = toApiError(error);
+  if (problem.status >= 500) request.log.error({ err: error }, problem.title);
+  if (problem.status === 401) response.set('WWW-Authenticate', 'Bearer');
+  if (problem.retryAfterSeconds) response.set('Retry-After', String(problem.retryAfterSeconds));
+  response.status(problem.status).type('application/problem+json').json(problem);
+};
+
+function toApiError(error: unknown): ApiError {
+  if (error instanceof ApiError) return error;
+  if (!(error instanceof Error)) return new ApiError('internal_error', 'Unexpected error');
+
+  // Express and its body parser mark the client's errors with a 4xx `status`.
+  if ('status' in error && typeof error.status === 'number' && error.status < 500) {
+    return 'limit' in error
+      ? new ApiError('body_too_large', `body must be at most ${Number(error.limit)} bytes`)
+      : new ApiError('invalid_request', error.message);
+  }
+  if (
+    CONNECTION_ERROR_CODE.test(getErrorCode(error) ?? '') ||
+    CONNECTION_ERROR_MESSAGE.test(error.message)
+  ) {
+    return new ApiError('database_unavailable', 'The database did not answer; retry later');
+  }
+  return new ApiError('internal_error', 'Unexpected error');
+}

@@ -1,0 +1,17 @@
+const MEGABYTE = 1024 * 1024;
+
+/** Limits that no field's schema expresses. openapi.json publishes them as `x-limits`. */
+export const limits = {
+  jsonBodyBytes: MEGABYTE,
+  photoBytes: 10 * MEGABYTE,
+  photoPixels: 50_000_000,
+  photoLongEdgePx: 2048,
+  thumbnailLongEdgePx: 400,
+  drawnGeometryVertices: 2000,
+  pageSize: 200,
+  clockSkewMs: 5 * 60_000,
+  earliestObservationDay: '1900-01-01',
+  signInCodeLength: 6,
+  signInCodeLifetimeMinutes: 10,
+  signInCodeAttempts: 5,
+} as const;
