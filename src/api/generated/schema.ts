@@ -1,0 +1,2368 @@
+// Generated from server/openapi.json by `npm run generate:api`. Do not edit.
+
+export interface paths {
+  '/annotations': {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    /** Lists annotations */
+    get: operations['listAnnotations'];
+    put?: never;
+    post?: never;
+    delete?: never;
+    options?: never;
+    head?: never;
+    patch?: never;
+    trace?: never;
+  };
+  '/annotations/{id}': {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    /** Returns one annotation */
+    get: operations['getAnnotation'];
+    /** Creates or edits an annotation, and returns the server's current version */
+    put: operations['saveAnnotation'];
+    post?: never;
+    /** Deletes an annotation permanently */
+    delete: operations['deleteAnnotation'];
+    options?: never;
+    head?: never;
+    patch?: never;
+    trace?: never;
+  };
+  '/areas': {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    /** Lists the whole outlines of one kind that touch a viewport, simplified for its zoom */
+    get: operations['listAreas'];
+    put?: never;
+    post?: never;
+    delete?: never;
+    options?: never;
+    head?: never;
+    patch?: never;
+    trace?: never;
+  };
+  '/state-borders': {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    /** Lists every state and union territory, for the phone to cache */
+    get: operations['listStateBorders'];
+    put?: never;
+    post?: never;
+    delete?: never;
+    options?: never;
+    head?: never;
+    patch?: never;
+    trace?: never;
+  };
+  '/areas/search': {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    /** Searches areas by name in any language, best match first */
+    get: operations['searchAreas'];
+    put?: never;
+    post?: never;
+    delete?: never;
+    options?: never;
+    head?: never;
+    patch?: never;
+    trace?: never;
+  };
+  '/areas/at-point': {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    /** Lists the areas that contain a point, smallest first */
+    get: operations['listAreasAtPoint'];
+    put?: never;
+    post?: never;
+    delete?: never;
+    options?: never;
+    head?: never;
+    patch?: never;
+    trace?: never;
+  };
+  '/areas/{id}': {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    /** Returns an area with its full outline */
+    get: operations['getArea'];
+    put?: never;
+    post?: never;
+    delete?: never;
+    options?: never;
+    head?: never;
+    patch?: never;
+    trace?: never;
+  };
+  '/auth/request-code': {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    get?: never;
+    put?: never;
+    /** Emails a sign-in code, which replaces any earlier one */
+    post: operations['requestSignInCode'];
+    delete?: never;
+    options?: never;
+    head?: never;
+    patch?: never;
+    trace?: never;
+  };
+  '/auth/verify': {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    get?: never;
+    put?: never;
+    /** Exchanges a code for a session, and creates the account on first use */
+    post: operations['verifySignInCode'];
+    delete?: never;
+    options?: never;
+    head?: never;
+    patch?: never;
+    trace?: never;
+  };
+  '/auth/sign-out': {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    get?: never;
+    put?: never;
+    /** Ends the current session */
+    post: operations['signOut'];
+    delete?: never;
+    options?: never;
+    head?: never;
+    patch?: never;
+    trace?: never;
+  };
+  '/changes': {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    /** Lists the account's edits and deletions after a version, oldest first */
+    get: operations['listChanges'];
+    put?: never;
+    post?: never;
+    delete?: never;
+    options?: never;
+    head?: never;
+    patch?: never;
+    trace?: never;
+  };
+  '/credits': {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    /** Lists the sources and licences of the loaded reference data */
+    get: operations['listCredits'];
+    put?: never;
+    post?: never;
+    delete?: never;
+    options?: never;
+    head?: never;
+    patch?: never;
+    trace?: never;
+  };
+  '/health': {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    /** Answers 204, to HEAD too, when the database answers */
+    get: operations['getHealth'];
+    put?: never;
+    post?: never;
+    delete?: never;
+    options?: never;
+    head?: never;
+    patch?: never;
+    trace?: never;
+  };
+  '/map/observations': {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    /** Returns a viewport's observations as clusters and single points */
+    get: operations['getObservationMap'];
+    put?: never;
+    post?: never;
+    delete?: never;
+    options?: never;
+    head?: never;
+    patch?: never;
+    trace?: never;
+  };
+  '/media': {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    get?: never;
+    put?: never;
+    /** Stores a photo without its metadata. The same bytes return the same key */
+    post: operations['uploadPhoto'];
+    delete?: never;
+    options?: never;
+    head?: never;
+    patch?: never;
+    trace?: never;
+  };
+  '/media/{key}': {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    /** Returns a photo or its thumbnail */
+    get: operations['getPhoto'];
+    put?: never;
+    post?: never;
+    delete?: never;
+    options?: never;
+    head?: never;
+    patch?: never;
+    trace?: never;
+  };
+  '/obis/occurrences': {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    /** Returns a sample of the marine occurrences that OBIS holds around a viewport */
+    get: operations['listObisOccurrences'];
+    put?: never;
+    post?: never;
+    delete?: never;
+    options?: never;
+    head?: never;
+    patch?: never;
+    trace?: never;
+  };
+  '/observations': {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    /** Lists observations, newest day first */
+    get: operations['listObservations'];
+    put?: never;
+    post?: never;
+    delete?: never;
+    options?: never;
+    head?: never;
+    patch?: never;
+    trace?: never;
+  };
+  '/observations/revalidate': {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    get?: never;
+    put?: never;
+    /** Returns which of the cached ids the caller may still see */
+    post: operations['revalidateObservations'];
+    delete?: never;
+    options?: never;
+    head?: never;
+    patch?: never;
+    trace?: never;
+  };
+  '/observations/{id}': {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    /** Returns one observation */
+    get: operations['getObservation'];
+    /** Creates or edits an observation, and returns the server's current version */
+    put: operations['saveObservation'];
+    post?: never;
+    /** Deletes an observation and its photos permanently */
+    delete: operations['deleteObservation'];
+    options?: never;
+    head?: never;
+    patch?: never;
+    trace?: never;
+  };
+  '/projects': {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    /** Lists the caller's projects by name, in one page */
+    get: operations['listProjects'];
+    put?: never;
+    post?: never;
+    delete?: never;
+    options?: never;
+    head?: never;
+    patch?: never;
+    trace?: never;
+  };
+  '/species/{id}/range': {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    /** Returns a species' published range, or else one derived from its records */
+    get: operations['getSpeciesRange'];
+    put?: never;
+    post?: never;
+    delete?: never;
+    options?: never;
+    head?: never;
+    patch?: never;
+    trace?: never;
+  };
+  '/species': {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    /** List species, or search them by scientific name, local name or synonym */
+    get: operations['listSpecies'];
+    put?: never;
+    post?: never;
+    delete?: never;
+    options?: never;
+    head?: never;
+    patch?: never;
+    trace?: never;
+  };
+  '/species/{id}': {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    /** Get a species with its records by month, recent photos and local knowledge */
+    get: operations['getSpecies'];
+    put?: never;
+    post?: never;
+    delete?: never;
+    options?: never;
+    head?: never;
+    patch?: never;
+    trace?: never;
+  };
+  '/species/catalogue': {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    /** Get the version of the catalogue and of each of its pages */
+    get: operations['getSpeciesCatalogue'];
+    put?: never;
+    post?: never;
+    delete?: never;
+    options?: never;
+    head?: never;
+    patch?: never;
+    trace?: never;
+  };
+  '/species/catalogue/pages/{index}': {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    /** Get one page of the catalogue, which is empty past the last one */
+    get: operations['getSpeciesCataloguePage'];
+    put?: never;
+    post?: never;
+    delete?: never;
+    options?: never;
+    head?: never;
+    patch?: never;
+    trace?: never;
+  };
+  '/species/matches': {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    get?: never;
+    put?: never;
+    /** Match names as survey files write them to species */
+    post: operations['matchSpeciesNames'];
+    delete?: never;
+    options?: never;
+    head?: never;
+    patch?: never;
+    trace?: never;
+  };
+  '/me': {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    /** Returns the signed-in account */
+    get: operations['getCurrentUser'];
+    put?: never;
+    post?: never;
+    delete?: never;
+    options?: never;
+    head?: never;
+    /** Changes the display name or language */
+    patch: operations['updateCurrentUser'];
+    trace?: never;
+  };
+}
+export type webhooks = Record<string, never>;
+export interface components {
+  schemas: {
+    /** @description An annotation as one viewer may see it. A withheld field is null. */
+    Annotation: {
+      /** Format: uuid */
+      id: string;
+      isOwner: boolean;
+      /** @description Whether viewers other than the owner get only the category and rounded centre. */
+      isObscured: boolean;
+      isSample: boolean;
+      category: components['schemas']['AnnotationCategory'];
+      geometry: components['schemas']['AnnotationGeometry'];
+      sharing: components['schemas']['Sharing'];
+      status: components['schemas']['RecordStatus'];
+      title: string | null;
+      note: string | null;
+      /** Format: uuid */
+      projectId: string | null;
+      /** Format: uuid */
+      userId: string | null;
+      authorName: string | null;
+      blurLocation: boolean | null;
+      /** Format: date-time */
+      updatedAt: string | null;
+    };
+    /** @enum {string} */
+    AnnotationCategory: 'habitat' | 'water_source' | 'threat' | 'sacred_grove' | 'other';
+    AnnotationGeometry:
+      | components['schemas']['Point']
+      | components['schemas']['LineString']
+      | components['schemas']['Polygon'];
+    Point: {
+      /**
+       * @description discriminator enum property added by openapi-typescript
+       * @enum {string}
+       */
+      type: 'Point';
+      /** @description Longitude and latitude in WGS 84 */
+      coordinates: number[];
+    };
+    LineString: {
+      /**
+       * @description discriminator enum property added by openapi-typescript
+       * @enum {string}
+       */
+      type: 'LineString';
+      coordinates: number[][];
+    };
+    Polygon: {
+      /**
+       * @description discriminator enum property added by openapi-typescript
+       * @enum {string}
+       */
+      type: 'Polygon';
+      coordinates: number[][][];
+    };
+    /** @enum {string} */
+    Sharing: 'open' | 'project' | 'private';
+    /** @enum {string} */
+    RecordStatus: 'synced' | 'flagged' | 'hidden';
+    /** @description RFC 9457 problem details. */
+    Problem: {
+      type: string;
+      title: string;
+      status: number;
+      code: components['schemas']['ProblemCode'];
+      detail: string;
+      errors?: {
+        /** @description A dot-separated path, such as `photoKeys.0`. */
+        field: string;
+        message: string;
+      }[];
+      retryAfterSeconds?: number;
+    };
+    /** @enum {string} */
+    ProblemCode:
+      | 'invalid_request'
+      | 'invalid_code'
+      | 'expired_code'
+      | 'too_many_attempts'
+      | 'date_in_future'
+      | 'unauthenticated'
+      | 'forbidden'
+      | 'not_found'
+      | 'edit_conflict'
+      | 'record_deleted'
+      | 'body_too_large'
+      | 'photo_too_large'
+      | 'invalid_photo'
+      | 'unknown_species'
+      | 'unknown_photo_key'
+      | 'invalid_geometry'
+      | 'self_intersecting_geometry'
+      | 'too_many_vertices'
+      | 'rate_limited'
+      | 'internal_error'
+      | 'obis_unavailable'
+      | 'database_unavailable'
+      | 'mail_unavailable'
+      | 'obis_timeout'
+      | 'storage_full';
+    /** @description The owner's complete copy. */
+    OwnAnnotation: {
+      /** Format: uuid */
+      id: string;
+      isOwner: boolean;
+      /** @description Whether viewers other than the owner get only the category and rounded centre. */
+      isObscured: boolean;
+      isSample: boolean;
+      category: components['schemas']['AnnotationCategory'];
+      geometry: components['schemas']['AnnotationGeometry'];
+      sharing: components['schemas']['Sharing'];
+      status: components['schemas']['RecordStatus'];
+      title: string;
+      note: string;
+      /** Format: uuid */
+      projectId: string | null;
+      /** Format: uuid */
+      userId: string | null;
+      authorName: string | null;
+      blurLocation: boolean;
+      /** Format: date-time */
+      updatedAt: string;
+      changeVersion: number;
+    };
+    AnnotationInput: {
+      /** Format: date-time */
+      updatedAt: string;
+      /**
+       * Format: uuid
+       * @description New for each edit and the same on its retries. Defaults to a hash of the body.
+       */
+      editId?: string;
+      geometry: components['schemas']['AnnotationGeometry'];
+      category: components['schemas']['AnnotationCategory'];
+      title: string;
+      /** @default  */
+      note?: string;
+      /**
+       * Format: uuid
+       * @default null
+       */
+      projectId?: string | null;
+      sharing?: components['schemas']['Sharing'];
+      /** @description Defaults to true for an open sacred grove or threat. */
+      blurLocation?: boolean;
+    };
+    Area: {
+      id: string;
+      kind: components['schemas']['AreaKind'];
+      name: string;
+      /** @description Names by language code. */
+      localNames: {
+        [key: string]: string;
+      };
+      /** @enum {string|null} */
+      zoneType: 'protected_area' | 'community_reserve' | 'wetland' | 'other' | null;
+      /** @description A zone's legal designation or a habitat's biome, in English. */
+      designation: string | null;
+      stateName: string | null;
+      color: string | null;
+      /** @description Of the outline; null for a point. */
+      areaKm2: number | null;
+      /** @description West, south, east and north */
+      bbox: [number, number, number, number];
+      isSample: boolean;
+      geometry:
+        | components['schemas']['Point']
+        | components['schemas']['Polygon']
+        | components['schemas']['MultiPolygon'];
+      source: string;
+      licence: string;
+    };
+    /** @enum {string} */
+    AreaKind: 'state' | 'district' | 'zone' | 'habitat';
+    MultiPolygon: {
+      /**
+       * @description discriminator enum property added by openapi-typescript
+       * @enum {string}
+       */
+      type: 'MultiPolygon';
+      coordinates: number[][][][];
+    };
+    AreaSummary: {
+      id: string;
+      kind: components['schemas']['AreaKind'];
+      name: string;
+      /** @description Names by language code. */
+      localNames: {
+        [key: string]: string;
+      };
+      /** @enum {string|null} */
+      zoneType: 'protected_area' | 'community_reserve' | 'wetland' | 'other' | null;
+      /** @description A zone's legal designation or a habitat's biome, in English. */
+      designation: string | null;
+      stateName: string | null;
+      color: string | null;
+      /** @description Of the outline; null for a point. */
+      areaKm2: number | null;
+      /** @description West, south, east and north */
+      bbox: [number, number, number, number];
+      isSample: boolean;
+    };
+    /** @description `language` is that of the email. */
+    CodeRequestInput: {
+      /** Format: email */
+      email: string;
+      language?: components['schemas']['Language'];
+    };
+    /**
+     * @default en
+     * @enum {string}
+     */
+    Language: 'en' | 'hi' | 'bn' | 'ta' | 'te' | 'mr' | 'kn' | 'ml' | 'gu' | 'or';
+    Session: {
+      token: string;
+      user: components['schemas']['User'];
+    };
+    /** @description An account, as only its holder sees it. */
+    User: {
+      /** Format: uuid */
+      id: string;
+      email: string;
+      /** @description null until the user chooses one. */
+      displayName: string | null;
+      language: components['schemas']['Language'];
+      roles: components['schemas']['Role'][];
+      /** Format: date-time */
+      createdAt: string;
+    };
+    /** @enum {string} */
+    Role: 'contributor' | 'curator';
+    /** @description `language` applies only to a new account. */
+    VerificationInput: {
+      /** Format: email */
+      email: string;
+      code: string;
+      language?: components['schemas']['Language'];
+    };
+    ChangePage: {
+      items: components['schemas']['Change'][];
+      nextVersion: number;
+      hasMore: boolean;
+    };
+    Change:
+      | {
+          /** @enum {string} */
+          kind: 'observation';
+          /** Format: uuid */
+          id: string;
+          changeVersion: number;
+          record: components['schemas']['OwnObservation'] | null;
+        }
+      | {
+          /** @enum {string} */
+          kind: 'annotation';
+          /** Format: uuid */
+          id: string;
+          changeVersion: number;
+          record: null;
+        };
+    /** @description The owner's complete copy. */
+    OwnObservation: {
+      /** Format: uuid */
+      id: string;
+      isOwner: boolean;
+      /** @description Whether viewers other than the owner get the position rounded to 0.1 degrees. */
+      isObscured: boolean;
+      isSample: boolean;
+      speciesId: string | null;
+      species: components['schemas']['ObservedSpecies'] | null;
+      freeTextName: string | null;
+      count: number;
+      /**
+       * Format: date
+       * @description The day in India.
+       */
+      observedOn: string;
+      /**
+       * Format: date-time
+       * @description The start of observedOn if isDateOnly.
+       */
+      observedAt: string;
+      /** @description The time of day is unknown or withheld. */
+      isDateOnly: boolean;
+      season: components['schemas']['Season'];
+      lifeStage: components['schemas']['LifeStage'] | null;
+      lat: number;
+      lng: number;
+      photoKeys: string[];
+      photoCredits: components['schemas']['PhotoCredit'][];
+      sharing: components['schemas']['Sharing'];
+      status: components['schemas']['RecordStatus'];
+      /** @description Such as `CC-BY-4.0`; null if none. */
+      licence: string | null;
+      sourceDataset: components['schemas']['SourceDataset'] | null;
+      localKnowledge: string | null;
+      /** @description The credit for localKnowledge. */
+      communityName: string | null;
+      /** Format: uuid */
+      projectId: string | null;
+      projectName: string | null;
+      /**
+       * Format: uuid
+       * @description null if withheld or a former contributor.
+       */
+      userId: string | null;
+      observerName: string | null;
+      accuracyM: number;
+      notes: string;
+      blurLocation: boolean;
+      /** @enum {string} */
+      source: 'field' | 'import';
+      /** Format: date-time */
+      updatedAt: string;
+      changeVersion: number;
+    };
+    ObservedSpecies: {
+      id: string;
+      scientificName: string;
+      kingdom: components['schemas']['Kingdom'];
+      group: components['schemas']['TaxonGroup'];
+      status: components['schemas']['RedListStatus'];
+      isSensitive: boolean;
+      /** @description Preferred name by language. */
+      names: {
+        [key: string]: string;
+      };
+    };
+    /** @enum {string} */
+    Kingdom: 'plant' | 'animal' | 'fungi' | 'other';
+    /** @enum {string} */
+    TaxonGroup:
+      | 'algae'
+      | 'amphibians'
+      | 'arachnids'
+      | 'birds'
+      | 'butterflies'
+      | 'cnidarians'
+      | 'crustaceans'
+      | 'echinoderms'
+      | 'fishes'
+      | 'fungi'
+      | 'insects'
+      | 'mammals'
+      | 'molluscs'
+      | 'moths'
+      | 'odonates'
+      | 'other'
+      | 'plants'
+      | 'reptiles';
+    /**
+     * @description NE also when no source states a category.
+     * @enum {string}
+     */
+    RedListStatus: 'LC' | 'NT' | 'VU' | 'EN' | 'CR' | 'DD' | 'NE';
+    /** @enum {string} */
+    Season: 'winter' | 'summer' | 'monsoon' | 'post_monsoon';
+    /** @enum {string} */
+    LifeStage:
+      | 'new_leaves'
+      | 'flowering'
+      | 'fruiting'
+      | 'leaf_fall'
+      | 'nesting'
+      | 'young'
+      | 'arrival'
+      | 'departure';
+    PhotoCredit: {
+      /** Format: uuid */
+      key: string;
+      credit: string;
+      licence: string | null;
+    };
+    SourceDataset: {
+      name: string | null;
+      url: string | null;
+      credit: string | null;
+    };
+    Credit: {
+      /** @enum {string} */
+      topic: 'species' | 'local_names' | 'state' | 'district' | 'zone' | 'habitat' | 'range';
+      source: string;
+      /** @description null when the source states none. */
+      licence: string | null;
+      rowCount: number;
+    };
+    ObservationMap: {
+      clusters: components['schemas']['MapCluster'][];
+      points: components['schemas']['MapPoint'][];
+    };
+    /** @description Several observations, at their mean position. */
+    MapCluster: {
+      lat: number;
+      lng: number;
+      count: number;
+      /** @description West, south, east, north. GET /observations with it lists the records. */
+      bbox: number[];
+      /** @description false when zooming in cannot separate them. */
+      canSplit: boolean;
+      /** @description All are obscured, and lie in one 0.1° cell. */
+      isObscured: boolean;
+    };
+    /** @description One observation. */
+    MapPoint: {
+      /** Format: uuid */
+      id: string;
+      lat: number;
+      lng: number;
+      group: components['schemas']['TaxonGroup'] | null;
+      /** @description lat and lng are rounded. false for the owner. */
+      isObscured: boolean;
+    };
+    UploadedPhoto: {
+      /** Format: uuid */
+      key: string;
+    };
+    /**
+     * @default full
+     * @enum {string}
+     */
+    PhotoSize: 'full' | 'thumbnail';
+    ObisSample: {
+      /** @description At most 100 of `total`. */
+      items: components['schemas']['ObisOccurrence'][];
+      total: number;
+      /** @description The requested box, expanded to the cache grid. */
+      bbox: [number, number, number, number];
+      /** Format: date-time */
+      accessedAt: string;
+      credit: string;
+    };
+    ObisOccurrence: {
+      id: string;
+      scientificName: string;
+      lat: number;
+      lng: number;
+      /** @description Free text: a year, a month, a day, a timestamp or an interval. */
+      eventDate: string | null;
+      datasetId: string | null;
+      datasetName: string | null;
+      licence: string | null;
+    };
+    /** @description An observation as one viewer may see it. A withheld field is null. */
+    Observation: {
+      /** Format: uuid */
+      id: string;
+      isOwner: boolean;
+      /** @description Whether viewers other than the owner get the position rounded to 0.1 degrees. */
+      isObscured: boolean;
+      isSample: boolean;
+      speciesId: string | null;
+      species: components['schemas']['ObservedSpecies'] | null;
+      freeTextName: string | null;
+      count: number;
+      /**
+       * Format: date
+       * @description The day in India.
+       */
+      observedOn: string;
+      /**
+       * Format: date-time
+       * @description The start of observedOn if isDateOnly.
+       */
+      observedAt: string;
+      /** @description The time of day is unknown or withheld. */
+      isDateOnly: boolean;
+      season: components['schemas']['Season'];
+      lifeStage: components['schemas']['LifeStage'] | null;
+      lat: number;
+      lng: number;
+      photoKeys: string[];
+      photoCredits: components['schemas']['PhotoCredit'][];
+      sharing: components['schemas']['Sharing'];
+      status: components['schemas']['RecordStatus'];
+      /** @description Such as `CC-BY-4.0`; null if none. */
+      licence: string | null;
+      sourceDataset: components['schemas']['SourceDataset'] | null;
+      localKnowledge: string | null;
+      /** @description The credit for localKnowledge. */
+      communityName: string | null;
+      /** Format: uuid */
+      projectId: string | null;
+      projectName: string | null;
+      /**
+       * Format: uuid
+       * @description null if withheld or a former contributor.
+       */
+      userId: string | null;
+      observerName: string | null;
+      accuracyM: number | null;
+      notes: string | null;
+      blurLocation: boolean | null;
+      /** @enum {string|null} */
+      source: 'field' | 'import' | null;
+      /** Format: date-time */
+      updatedAt: string | null;
+    };
+    Revalidation: {
+      visibleIds: string[];
+    };
+    RevalidationInput: {
+      ids: string[];
+    };
+    /** @description The server derives id, userId, season, status and source, and ignores them here. */
+    ObservationInput: {
+      /** Format: date-time */
+      updatedAt: string;
+      /**
+       * Format: uuid
+       * @description New for each edit and the same on its retries. Defaults to a hash of the body.
+       */
+      editId?: string;
+      speciesId?: string | null;
+      freeTextName?: string | null;
+      count: number;
+      /** Format: date-time */
+      observedAt: string;
+      /** @default false */
+      isDateOnly?: boolean;
+      lat: number;
+      lng: number;
+      /**
+       * @description -1 when placed by hand.
+       * @default -1
+       */
+      accuracyM?: number;
+      /** @default null */
+      lifeStage?: components['schemas']['LifeStage'] | null;
+      /** @default  */
+      notes?: string;
+      localKnowledge?: string | null;
+      /** @default [] */
+      photoKeys?: string[];
+      /**
+       * Format: uuid
+       * @default null
+       */
+      projectId?: string | null;
+      sharing: components['schemas']['Sharing'];
+      /** @default false */
+      blurLocation?: boolean;
+      /** @enum {boolean} */
+      deleted?: false;
+    };
+    ProjectSummary: {
+      /** Format: uuid */
+      id: string;
+      name: string;
+      defaultSharing: components['schemas']['Sharing'];
+      allowsLocalKnowledge: boolean;
+      communityName: string | null;
+    };
+    SpeciesRange: {
+      /**
+       * @description `derived` is the 0.5° cells that hold open records at their public positions.
+       * @enum {string}
+       */
+      origin: 'sourced' | 'sample' | 'derived' | 'none';
+      geometry: components['schemas']['MultiPolygon'] | null;
+      /** @description West, south, east and north */
+      bbox: [number, number, number, number] | null;
+      source: string | null;
+      licence: string | null;
+    };
+    Species: {
+      id: string;
+      scientificName: string;
+      kingdom: components['schemas']['Kingdom'];
+      group: components['schemas']['TaxonGroup'];
+      family: string | null;
+      status: components['schemas']['RedListStatus'];
+      /** @description Records are obscured whatever the status. */
+      isSensitive: boolean;
+      localNames: {
+        en?: string;
+        hi?: string;
+        bn?: string;
+        ta?: string;
+        te?: string;
+        mr?: string;
+        kn?: string;
+        ml?: string;
+        gu?: string;
+        or?: string;
+      };
+    };
+    SpeciesDetail: {
+      id: string;
+      scientificName: string;
+      kingdom: components['schemas']['Kingdom'];
+      group: components['schemas']['TaxonGroup'];
+      family: string | null;
+      status: components['schemas']['RedListStatus'];
+      /** @description Records are obscured whatever the status. */
+      isSensitive: boolean;
+      localNames: {
+        en?: string;
+        hi?: string;
+        bn?: string;
+        ta?: string;
+        te?: string;
+        mr?: string;
+        kn?: string;
+        ml?: string;
+        gu?: string;
+        or?: string;
+      };
+      otherNames: {
+        en?: string[];
+        hi?: string[];
+        bn?: string[];
+        ta?: string[];
+        te?: string[];
+        mr?: string[];
+        kn?: string[];
+        ml?: string[];
+        gu?: string[];
+        or?: string[];
+      };
+      /** @description The languages whose entry in localNames no source confirms. */
+      modelLabelledLanguages: components['schemas']['NameLanguage'][];
+      synonyms: string[];
+      /** @description On the seed list of widely known species. */
+      isSeed: boolean;
+      /** @description The credit of the checklist that lists the species. */
+      source: string;
+      licence: string | null;
+      monthCounts: components['schemas']['SpeciesMonthCount'][];
+      recentPhotos: components['schemas']['SpeciesPhoto'][];
+      localKnowledge: components['schemas']['SpeciesLocalKnowledge'][];
+    };
+    /** @enum {string} */
+    NameLanguage: 'en' | 'hi' | 'bn' | 'ta' | 'te' | 'mr' | 'kn' | 'ml' | 'gu' | 'or';
+    SpeciesMonthCount: {
+      /** @description 1 for January, over all years. */
+      month: number;
+      lifeStage: components['schemas']['LifeStage'] | null;
+      recordCount: number;
+    };
+    SpeciesPhoto: {
+      /** Format: uuid */
+      observationId: string;
+      /** Format: date */
+      observedOn: string;
+      /** Format: uuid */
+      key: string;
+      credit: string | null;
+      /** @description Null when it is the record's licence. */
+      licence: string | null;
+    };
+    SpeciesLocalKnowledge: {
+      /** Format: uuid */
+      observationId: string;
+      /** Format: date */
+      observedOn: string;
+      text: string;
+      communityName: string | null;
+    };
+    CatalogueManifest: {
+      version: string;
+      speciesCount: number;
+      pages: {
+        index: number;
+        version: string;
+      }[];
+      /** @description The species with the most open records, most recorded first. */
+      commonSpeciesIds: string[];
+    };
+    CataloguePage: {
+      index: number;
+      version: string;
+      items: components['schemas']['CatalogueSpecies'][];
+    };
+    CatalogueSpecies: {
+      id: string;
+      scientificName: string;
+      kingdom: components['schemas']['Kingdom'];
+      group: components['schemas']['TaxonGroup'];
+      family: string | null;
+      status: components['schemas']['RedListStatus'];
+      /** @description Records are obscured whatever the status. */
+      isSensitive: boolean;
+      localNames: {
+        en?: string;
+        hi?: string;
+        bn?: string;
+        ta?: string;
+        te?: string;
+        mr?: string;
+        kn?: string;
+        ml?: string;
+        gu?: string;
+        or?: string;
+      };
+      otherNames: {
+        en?: string[];
+        hi?: string[];
+        bn?: string[];
+        ta?: string[];
+        te?: string[];
+        mr?: string[];
+        kn?: string[];
+        ml?: string[];
+        gu?: string[];
+        or?: string[];
+      };
+      /** @description The languages whose entry in localNames no source confirms. */
+      modelLabelledLanguages: components['schemas']['NameLanguage'][];
+      synonyms: string[];
+      /** @description On the seed list of widely known species. */
+      isSeed: boolean;
+    };
+    SpeciesMatch: {
+      name: string;
+      /** @enum {string} */
+      outcome: 'matched' | 'ambiguous' | 'unmatched';
+      /** @description One species when matched, several when ambiguous, else none. */
+      candidates: components['schemas']['Species'][];
+    };
+    SpeciesMatchInput: {
+      names: string[];
+    };
+    ProfileInput: {
+      displayName?: string | null;
+      language?: components['schemas']['Language'];
+    };
+  };
+  responses: never;
+  parameters: never;
+  requestBodies: never;
+  headers: never;
+  pathItems: never;
+}
+export type Annotation = components['schemas']['Annotation'];
+export type AnnotationCategory = components['schemas']['AnnotationCategory'];
+export type AnnotationGeometry = components['schemas']['AnnotationGeometry'];
+export type Point = components['schemas']['Point'];
+export type LineString = components['schemas']['LineString'];
+export type Polygon = components['schemas']['Polygon'];
+export type Sharing = components['schemas']['Sharing'];
+export type RecordStatus = components['schemas']['RecordStatus'];
+export type Problem = components['schemas']['Problem'];
+export type ProblemCode = components['schemas']['ProblemCode'];
+export type OwnAnnotation = components['schemas']['OwnAnnotation'];
+export type AnnotationInput = components['schemas']['AnnotationInput'];
+export type Area = components['schemas']['Area'];
+export type AreaKind = components['schemas']['AreaKind'];
+export type MultiPolygon = components['schemas']['MultiPolygon'];
+export type AreaSummary = components['schemas']['AreaSummary'];
+export type CodeRequestInput = components['schemas']['CodeRequestInput'];
+export type Language = components['schemas']['Language'];
+export type Session = components['schemas']['Session'];
+export type User = components['schemas']['User'];
+export type Role = components['schemas']['Role'];
+export type VerificationInput = components['schemas']['VerificationInput'];
+export type ChangePage = components['schemas']['ChangePage'];
+export type Change = components['schemas']['Change'];
+export type OwnObservation = components['schemas']['OwnObservation'];
+export type ObservedSpecies = components['schemas']['ObservedSpecies'];
+export type Kingdom = components['schemas']['Kingdom'];
+export type TaxonGroup = components['schemas']['TaxonGroup'];
+export type RedListStatus = components['schemas']['RedListStatus'];
+export type Season = components['schemas']['Season'];
+export type LifeStage = components['schemas']['LifeStage'];
+export type PhotoCredit = components['schemas']['PhotoCredit'];
+export type SourceDataset = components['schemas']['SourceDataset'];
+export type Credit = components['schemas']['Credit'];
+export type ObservationMap = components['schemas']['ObservationMap'];
+export type MapCluster = components['schemas']['MapCluster'];
+export type MapPoint = components['schemas']['MapPoint'];
+export type UploadedPhoto = components['schemas']['UploadedPhoto'];
+export type PhotoSize = components['schemas']['PhotoSize'];
+export type ObisSample = components['schemas']['ObisSample'];
+export type ObisOccurrence = components['schemas']['ObisOccurrence'];
+export type Observation = components['schemas']['Observation'];
+export type Revalidation = components['schemas']['Revalidation'];
+export type RevalidationInput = components['schemas']['RevalidationInput'];
+export type ObservationInput = components['schemas']['ObservationInput'];
+export type ProjectSummary = components['schemas']['ProjectSummary'];
+export type SpeciesRange = components['schemas']['SpeciesRange'];
+export type Species = components['schemas']['Species'];
+export type SpeciesDetail = components['schemas']['SpeciesDetail'];
+export type NameLanguage = components['schemas']['NameLanguage'];
+export type SpeciesMonthCount = components['schemas']['SpeciesMonthCount'];
+export type SpeciesPhoto = components['schemas']['SpeciesPhoto'];
+export type SpeciesLocalKnowledge = components['schemas']['SpeciesLocalKnowledge'];
+export type CatalogueManifest = components['schemas']['CatalogueManifest'];
+export type CataloguePage = components['schemas']['CataloguePage'];
+export type CatalogueSpecies = components['schemas']['CatalogueSpecies'];
+export type SpeciesMatch = components['schemas']['SpeciesMatch'];
+export type SpeciesMatchInput = components['schemas']['SpeciesMatchInput'];
+export type ProfileInput = components['schemas']['ProfileInput'];
+export type $defs = Record<string, never>;
+export interface operations {
+  listAnnotations: {
+    parameters: {
+      query?: {
+        /** @description `west,south,east,north` in degrees, edges included. */
+        bbox?: string;
+        limit?: number;
+        cursor?: string;
+      };
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    requestBody?: never;
+    responses: {
+      /** @description OK */
+      200: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': {
+            items: components['schemas']['Annotation'][];
+            nextCursor: string | null;
+          };
+        };
+      };
+      /** @description 400 `invalid_request`, 401 `unauthenticated` */
+      default: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/problem+json': components['schemas']['Problem'];
+        };
+      };
+    };
+  };
+  getAnnotation: {
+    parameters: {
+      query?: never;
+      header?: never;
+      path: {
+        id: string;
+      };
+      cookie?: never;
+    };
+    requestBody?: never;
+    responses: {
+      /** @description OK */
+      200: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['Annotation'];
+        };
+      };
+      /** @description 400 `invalid_request`, 401 `unauthenticated`, 404 `not_found` */
+      default: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/problem+json': components['schemas']['Problem'];
+        };
+      };
+    };
+  };
+  saveAnnotation: {
+    parameters: {
+      query?: never;
+      header?: never;
+      path: {
+        id: string;
+      };
+      cookie?: never;
+    };
+    requestBody: {
+      content: {
+        'application/json': components['schemas']['AnnotationInput'];
+      };
+    };
+    responses: {
+      /** @description OK */
+      200: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['OwnAnnotation'];
+        };
+      };
+      /** @description 400 `invalid_request`, 401 `unauthenticated`, 403 `forbidden`, 404 `not_found`, 409 `edit_conflict`, 410 `record_deleted`, 413 `body_too_large`, 422 `invalid_geometry`, 422 `self_intersecting_geometry`, 422 `too_many_vertices` */
+      default: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/problem+json': components['schemas']['Problem'];
+        };
+      };
+    };
+  };
+  deleteAnnotation: {
+    parameters: {
+      query?: never;
+      header?: never;
+      path: {
+        id: string;
+      };
+      cookie?: never;
+    };
+    requestBody?: never;
+    responses: {
+      /** @description No content */
+      204: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content?: never;
+      };
+      /** @description 400 `invalid_request`, 401 `unauthenticated`, 403 `forbidden`, 404 `not_found` */
+      default: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/problem+json': components['schemas']['Problem'];
+        };
+      };
+    };
+  };
+  listAreas: {
+    parameters: {
+      query: {
+        kind: components['schemas']['AreaKind'];
+        /** @description `west,south,east,north` in degrees, edges included. */
+        bbox: string;
+        /** @description Detail changes at 6, 8 and 10. */
+        zoom?: number | null;
+      };
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    requestBody?: never;
+    responses: {
+      /** @description OK */
+      200: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': {
+            items: components['schemas']['Area'][];
+          };
+        };
+      };
+      /** @description 400 `invalid_request`, 401 `unauthenticated` */
+      default: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/problem+json': components['schemas']['Problem'];
+        };
+      };
+    };
+  };
+  listStateBorders: {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    requestBody?: never;
+    responses: {
+      /** @description OK */
+      200: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': {
+            items: components['schemas']['Area'][];
+          };
+        };
+      };
+      /** @description 401 `unauthenticated` */
+      default: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/problem+json': components['schemas']['Problem'];
+        };
+      };
+    };
+  };
+  searchAreas: {
+    parameters: {
+      query: {
+        q: string;
+        kind?: components['schemas']['AreaKind'];
+        limit?: number;
+      };
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    requestBody?: never;
+    responses: {
+      /** @description OK */
+      200: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': {
+            items: components['schemas']['AreaSummary'][];
+          };
+        };
+      };
+      /** @description 400 `invalid_request`, 401 `unauthenticated` */
+      default: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/problem+json': components['schemas']['Problem'];
+        };
+      };
+    };
+  };
+  listAreasAtPoint: {
+    parameters: {
+      query?: {
+        lat?: number | null;
+        lng?: number | null;
+      };
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    requestBody?: never;
+    responses: {
+      /** @description OK */
+      200: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': {
+            items: components['schemas']['AreaSummary'][];
+          };
+        };
+      };
+      /** @description 400 `invalid_request`, 401 `unauthenticated` */
+      default: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/problem+json': components['schemas']['Problem'];
+        };
+      };
+    };
+  };
+  getArea: {
+    parameters: {
+      query?: never;
+      header?: never;
+      path: {
+        id: string;
+      };
+      cookie?: never;
+    };
+    requestBody?: never;
+    responses: {
+      /** @description OK */
+      200: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['Area'];
+        };
+      };
+      /** @description 400 `invalid_request`, 401 `unauthenticated`, 404 `not_found` */
+      default: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/problem+json': components['schemas']['Problem'];
+        };
+      };
+    };
+  };
+  requestSignInCode: {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    requestBody: {
+      content: {
+        'application/json': components['schemas']['CodeRequestInput'];
+      };
+    };
+    responses: {
+      /** @description No content */
+      204: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content?: never;
+      };
+      /** @description 400 `invalid_request`, 401 `unauthenticated`, 413 `body_too_large`, 429 `rate_limited`, 503 `mail_unavailable` */
+      default: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/problem+json': components['schemas']['Problem'];
+        };
+      };
+    };
+  };
+  verifySignInCode: {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    requestBody: {
+      content: {
+        'application/json': components['schemas']['VerificationInput'];
+      };
+    };
+    responses: {
+      /** @description OK */
+      200: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['Session'];
+        };
+      };
+      /** @description 400 `expired_code`, 400 `invalid_code`, 400 `invalid_request`, 400 `too_many_attempts`, 401 `unauthenticated`, 413 `body_too_large`, 429 `rate_limited` */
+      default: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/problem+json': components['schemas']['Problem'];
+        };
+      };
+    };
+  };
+  signOut: {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    requestBody?: never;
+    responses: {
+      /** @description No content */
+      204: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content?: never;
+      };
+      /** @description 401 `unauthenticated` */
+      default: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/problem+json': components['schemas']['Problem'];
+        };
+      };
+    };
+  };
+  listChanges: {
+    parameters: {
+      query?: {
+        /** @description The last nextVersion. */
+        since?: number | null;
+        limit?: number;
+      };
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    requestBody?: never;
+    responses: {
+      /** @description OK */
+      200: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ChangePage'];
+        };
+      };
+      /** @description 400 `invalid_request`, 401 `unauthenticated` */
+      default: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/problem+json': components['schemas']['Problem'];
+        };
+      };
+    };
+  };
+  listCredits: {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    requestBody?: never;
+    responses: {
+      /** @description OK */
+      200: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': {
+            items: components['schemas']['Credit'][];
+          };
+        };
+      };
+      /** @description 401 `unauthenticated` */
+      default: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/problem+json': components['schemas']['Problem'];
+        };
+      };
+    };
+  };
+  getHealth: {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    requestBody?: never;
+    responses: {
+      /** @description No content */
+      204: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content?: never;
+      };
+      /** @description 401 `unauthenticated` */
+      default: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/problem+json': components['schemas']['Problem'];
+        };
+      };
+    };
+  };
+  getObservationMap: {
+    parameters: {
+      query: {
+        /** @description `west,south,east,north` in degrees, edges included. */
+        bbox: string;
+        /** @description The first day, in India. */
+        from?: string;
+        /** @description The last day, in India. */
+        to?: string;
+        /** @description A group or a species id. */
+        taxon?: string;
+        season?: components['schemas']['Season'];
+        projectId?: string;
+        /** @description Mapbox zoom (512 px tiles). */
+        zoom?: number | null;
+      };
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    requestBody?: never;
+    responses: {
+      /** @description OK */
+      200: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ObservationMap'];
+        };
+      };
+      /** @description 400 `invalid_request`, 401 `unauthenticated` */
+      default: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/problem+json': components['schemas']['Problem'];
+        };
+      };
+    };
+  };
+  uploadPhoto: {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    requestBody: {
+      content: {
+        'multipart/form-data': {
+          /** Format: binary */
+          file: string;
+        };
+      };
+    };
+    responses: {
+      /** @description OK */
+      200: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['UploadedPhoto'];
+        };
+      };
+      /** @description 400 `invalid_request`, 401 `unauthenticated`, 413 `photo_too_large`, 415 `invalid_photo`, 507 `storage_full` */
+      default: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/problem+json': components['schemas']['Problem'];
+        };
+      };
+    };
+  };
+  getPhoto: {
+    parameters: {
+      query?: {
+        size?: components['schemas']['PhotoSize'];
+      };
+      header?: never;
+      path: {
+        key: string;
+      };
+      cookie?: never;
+    };
+    requestBody?: never;
+    responses: {
+      /** @description OK */
+      200: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'image/jpeg': string;
+        };
+      };
+      /** @description 400 `invalid_request`, 401 `unauthenticated`, 404 `not_found` */
+      default: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/problem+json': components['schemas']['Problem'];
+        };
+      };
+    };
+  };
+  listObisOccurrences: {
+    parameters: {
+      query: {
+        /** @description `west,south,east,north` in degrees, edges included. */
+        bbox: string;
+      };
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    requestBody?: never;
+    responses: {
+      /** @description OK */
+      200: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ObisSample'];
+        };
+      };
+      /** @description 400 `invalid_request`, 401 `unauthenticated`, 502 `obis_unavailable`, 504 `obis_timeout` */
+      default: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/problem+json': components['schemas']['Problem'];
+        };
+      };
+    };
+  };
+  listObservations: {
+    parameters: {
+      query?: {
+        /** @description `west,south,east,north` in degrees, edges included. */
+        bbox?: string;
+        /** @description The first day, in India. */
+        from?: string;
+        /** @description The last day, in India. */
+        to?: string;
+        /** @description A group or a species id. */
+        taxon?: string;
+        season?: components['schemas']['Season'];
+        projectId?: string;
+        limit?: number;
+        cursor?: string;
+      };
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    requestBody?: never;
+    responses: {
+      /** @description OK */
+      200: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': {
+            items: components['schemas']['Observation'][];
+            nextCursor: string | null;
+          };
+        };
+      };
+      /** @description 400 `invalid_request`, 401 `unauthenticated` */
+      default: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/problem+json': components['schemas']['Problem'];
+        };
+      };
+    };
+  };
+  revalidateObservations: {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    requestBody: {
+      content: {
+        'application/json': components['schemas']['RevalidationInput'];
+      };
+    };
+    responses: {
+      /** @description OK */
+      200: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['Revalidation'];
+        };
+      };
+      /** @description 400 `invalid_request`, 401 `unauthenticated`, 413 `body_too_large` */
+      default: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/problem+json': components['schemas']['Problem'];
+        };
+      };
+    };
+  };
+  getObservation: {
+    parameters: {
+      query?: never;
+      header?: never;
+      path: {
+        id: string;
+      };
+      cookie?: never;
+    };
+    requestBody?: never;
+    responses: {
+      /** @description OK */
+      200: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['Observation'];
+        };
+      };
+      /** @description 400 `invalid_request`, 401 `unauthenticated`, 404 `not_found` */
+      default: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/problem+json': components['schemas']['Problem'];
+        };
+      };
+    };
+  };
+  saveObservation: {
+    parameters: {
+      query?: never;
+      header?: never;
+      path: {
+        id: string;
+      };
+      cookie?: never;
+    };
+    requestBody: {
+      content: {
+        'application/json': components['schemas']['ObservationInput'];
+      };
+    };
+    responses: {
+      /** @description OK */
+      200: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['OwnObservation'];
+        };
+      };
+      /** @description 400 `date_in_future`, 400 `invalid_request`, 401 `unauthenticated`, 403 `forbidden`, 404 `not_found`, 409 `edit_conflict`, 410 `record_deleted`, 413 `body_too_large`, 422 `unknown_photo_key`, 422 `unknown_species` */
+      default: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/problem+json': components['schemas']['Problem'];
+        };
+      };
+    };
+  };
+  deleteObservation: {
+    parameters: {
+      query?: never;
+      header?: never;
+      path: {
+        id: string;
+      };
+      cookie?: never;
+    };
+    requestBody?: never;
+    responses: {
+      /** @description No content */
+      204: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content?: never;
+      };
+      /** @description 400 `invalid_request`, 401 `unauthenticated`, 403 `forbidden`, 404 `not_found` */
+      default: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/problem+json': components['schemas']['Problem'];
+        };
+      };
+    };
+  };
+  listProjects: {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    requestBody?: never;
+    responses: {
+      /** @description OK */
+      200: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': {
+            items: components['schemas']['ProjectSummary'][];
+            nextCursor: string | null;
+          };
+        };
+      };
+      /** @description 401 `unauthenticated` */
+      default: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/problem+json': components['schemas']['Problem'];
+        };
+      };
+    };
+  };
+  getSpeciesRange: {
+    parameters: {
+      query?: never;
+      header?: never;
+      path: {
+        id: string;
+      };
+      cookie?: never;
+    };
+    requestBody?: never;
+    responses: {
+      /** @description OK */
+      200: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['SpeciesRange'];
+        };
+      };
+      /** @description 400 `invalid_request`, 401 `unauthenticated`, 404 `not_found` */
+      default: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/problem+json': components['schemas']['Problem'];
+        };
+      };
+    };
+  };
+  listSpecies: {
+    parameters: {
+      query?: {
+        q?: string;
+        group?: components['schemas']['TaxonGroup'];
+        cursor?: string;
+        limit?: number;
+      };
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    requestBody?: never;
+    responses: {
+      /** @description OK */
+      200: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': {
+            items: components['schemas']['Species'][];
+            nextCursor: string | null;
+          };
+        };
+      };
+      /** @description 400 `invalid_request`, 401 `unauthenticated` */
+      default: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/problem+json': components['schemas']['Problem'];
+        };
+      };
+    };
+  };
+  getSpecies: {
+    parameters: {
+      query?: never;
+      header?: never;
+      path: {
+        id: string;
+      };
+      cookie?: never;
+    };
+    requestBody?: never;
+    responses: {
+      /** @description OK */
+      200: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['SpeciesDetail'];
+        };
+      };
+      /** @description 400 `invalid_request`, 401 `unauthenticated`, 404 `not_found` */
+      default: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/problem+json': components['schemas']['Problem'];
+        };
+      };
+    };
+  };
+  getSpeciesCatalogue: {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    requestBody?: never;
+    responses: {
+      /** @description OK */
+      200: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['CatalogueManifest'];
+        };
+      };
+      /** @description 401 `unauthenticated` */
+      default: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/problem+json': components['schemas']['Problem'];
+        };
+      };
+    };
+  };
+  getSpeciesCataloguePage: {
+    parameters: {
+      query?: never;
+      header?: never;
+      path: {
+        index: number | null;
+      };
+      cookie?: never;
+    };
+    requestBody?: never;
+    responses: {
+      /** @description OK */
+      200: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['CataloguePage'];
+        };
+      };
+      /** @description 400 `invalid_request`, 401 `unauthenticated` */
+      default: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/problem+json': components['schemas']['Problem'];
+        };
+      };
+    };
+  };
+  matchSpeciesNames: {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    requestBody: {
+      content: {
+        'application/json': components['schemas']['SpeciesMatchInput'];
+      };
+    };
+    responses: {
+      /** @description OK */
+      200: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': {
+            items: components['schemas']['SpeciesMatch'][];
+          };
+        };
+      };
+      /** @description 400 `invalid_request`, 401 `unauthenticated`, 413 `body_too_large` */
+      default: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/problem+json': components['schemas']['Problem'];
+        };
+      };
+    };
+  };
+  getCurrentUser: {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    requestBody?: never;
+    responses: {
+      /** @description OK */
+      200: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['User'];
+        };
+      };
+      /** @description 401 `unauthenticated` */
+      default: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/problem+json': components['schemas']['Problem'];
+        };
+      };
+    };
+  };
+  updateCurrentUser: {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    requestBody: {
+      content: {
+        'application/json': components['schemas']['ProfileInput'];
+      };
+    };
+    responses: {
+      /** @description OK */
+      200: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['User'];
+        };
+      };
+      /** @description 400 `invalid_request`, 401 `unauthenticated`, 413 `body_too_large` */
+      default: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/problem+json': components['schemas']['Problem'];
+        };
+      };
+    };
+  };
+}

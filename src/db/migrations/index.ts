@@ -1,0 +1,6 @@
+import { ownDataMigration } from './001-own-data';
+import { speciesMigration } from './002-species';
+import { offlineAreasMigration } from './004-offline-areas';
+
+/** In order of application. A released migration is never edited: add a new one. */
+export const migrations = [ownDataMigration, speciesMigration, offlineAreasMigration];
