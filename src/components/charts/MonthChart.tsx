@@ -1,0 +1,92 @@
+import sumBy from 'lodash/sumBy';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { useFormat } from '~/hooks/useFormat';
+import { useLanguage } from '~/hooks/useLanguage';
+import { formatMonthName, getSeasonOfMonth, SEASONS, type Season } from '~/lib/dates';
+import { SEASON_TINTS } from '~/theme/chartColors';
+import { useTheme } from '~/theme/ThemeProvider';
+
+import { Icon, type IconName } from '../Icon';
+import { Text } from '../Text';
+import { BarChart, type ChartSeries } from './BarChart';
+import { ChartLegend } from './ChartLegend';
+
+/** December starts the year, which keeps winter in one band. */
+const MONTHS = [12, 1, 2, 3, 4, 5, 6, 7, 8, 9, 10, 11];
+
+const SEASON_ICONS: Record<Season, IconName> = {
+  winter: 'snow-outline',
+  summer: 'sunny-outline',
+  monsoon: 'rainy-outline',
+  post_monsoon: 'partly-sunny-outline',
+};
+
+type Props = {
+  /** Each has twelve values, January first. */
+  series: ChartSeries[];
+  hasLegend?: boolean;
+};
+
+/** Counts by month of the year, banded by season, with each season's total as text. */
+export function MonthChart({ series, hasLegend = series.length > 1 }: Props) {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const { formatNumber } = useFormat();
+  const { scheme } = useTheme();
+  const getMonthTotal = (month: number) => sumBy(series, ({ values }) => values[month - 1] ?? 0);
+
+  function describeMonth(month: number): string {
+    const parts = series.flatMap(({ label, values }) => {
+      const value = values[month - 1];
+      return hasLegend && value ? [`${label} ${formatNumber(value)}`] : [];
+    });
+    const total = `${formatMonthName(month, language, 'longMonth')} ${formatNumber(getMonthTotal(month))}`;
+    return parts.length > 0 ? `${total} (${parts.join(', ')})` : total;
+  }
+
+  const seasons = SEASONS.map((season) => {
+    const months = MONTHS.filter((month) => getSeasonOfMonth(month) === season);
+    return {
+      season,
+      columnCount: months.length,
+      total: sumBy(months, getMonthTotal),
+      color: SEASON_TINTS[season][scheme],
+      icon: SEASON_ICONS[season],
+    };
+  });
+
+  return (
+    <View className="gap-3">
+      <BarChart
+        columnLabels={MONTHS.map((month) => formatMonthName(month, language, 'narrowMonth'))}
+        series={series.map((entry) => ({
+          ...entry,
+          values: MONTHS.map((month) => entry.values[month - 1] ?? 0),
+        }))}
+        bands={seasons}
+        accessibilityLabel={MONTHS.map(describeMonth).join('; ')}
+      />
+      {hasLegend && <ChartLegend series={series} />}
+      <View className="flex-row flex-wrap gap-2">
+        {seasons.map(({ season, total, color, icon }) => (
+          <View
+            key={season}
+            accessible
+            className="grow basis-2/5 flex-row items-center gap-1.5 rounded-lg px-2.5 py-1.5"
+            style={{ backgroundColor: color }}
+          >
+            <Icon name={icon} size={16} tone="secondary" />
+            <Text variant="caption" tone="secondary" className="flex-1">
+              {t(`common.seasons.${season}`)}
+            </Text>
+            <Text variant="small" weight="semibold">
+              {formatNumber(total)}
+            </Text>
+          </View>
+        ))}
+      </View>
+    </View>
+  );
+}

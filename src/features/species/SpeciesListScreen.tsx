@@ -1,0 +1,100 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, View } from 'react-native';
+
+import { SearchField } from '~/components/forms/SearchField';
+import { BottomBar } from '~/components/layout/BottomBar';
+import { TabScreen } from '~/components/layout/TabScreen';
+import { List } from '~/components/lists/List';
+import { EmptyState } from '~/components/states/EmptyState';
+import { QueryContent } from '~/components/states/QueryContent';
+import type { TaxonGroup } from '~/lib/taxonGroups';
+import { useServices } from '~/services/useServices';
+
+import { CatalogueProgress } from './list/CatalogueProgress';
+import { GroupChips } from './list/GroupChips';
+import { useSpeciesResults } from './search/useSpeciesResults';
+import { SpeciesRow } from './SpeciesRow';
+
+const PAGE_SIZE = 40;
+
+export function SpeciesListScreen() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { catalogueUpdater } = useServices();
+  const [text, setText] = useState('');
+  const [group, setGroup] = useState<TaxonGroup | null>(null);
+  const [limit, setLimit] = useState(PAGE_SIZE);
+  const [isRefreshing, setIsRefreshing] = useState(false);
+  const resultsQuery = useSpeciesResults(text, group, limit);
+
+  function changeText(nextText: string) {
+    setText(nextText);
+    setLimit(PAGE_SIZE);
+  }
+
+  function changeGroup(nextGroup: TaxonGroup | null) {
+    setGroup(nextGroup);
+    setLimit(PAGE_SIZE);
+  }
+
+  function openSpecies(speciesId: string) {
+    Keyboard.dismiss();
+    navigation.navigate('SpeciesDetail', { speciesId });
+  }
+
+  async function refreshCatalogue() {
+    setIsRefreshing(true);
+    await catalogueUpdater.updateNow();
+    setIsRefreshing(false);
+  }
+
+  const emptyAction = group
+    ? { label: t('species.searchAllGroups'), onPress: () => changeGroup(null) }
+    : { label: t('common.clear'), onPress: () => changeText('') };
+
+  return (
+    <TabScreen
+      title={t('species.title')}
+      toolbar={<GroupChips selectedGroup={group} onChange={changeGroup} />}
+    >
+      <CatalogueProgress />
+      <View className="flex-1">
+        <QueryContent query={resultsQuery}>
+          {(results) => (
+            <List
+              // A new list starts at its best result.
+              key={`${group} ${text}`}
+              data={results}
+              keyExtractor={(result) => result.species.id}
+              renderItem={({ item }) => (
+                <SpeciesRow {...item} onPress={() => openSpecies(item.species.id)} />
+              )}
+              onEndReached={() => results.length === limit && setLimit(limit + PAGE_SIZE)}
+              refreshing={isRefreshing}
+              onRefresh={refreshCatalogue}
+              ListEmptyComponent={
+                <EmptyState
+                  icon="search-outline"
+                  tone="neutral"
+                  title={t('common.noResults')}
+                  message={t('common.noResultsHint')}
+                  action={emptyAction}
+                />
+              }
+            />
+          )}
+        </QueryContent>
+      </View>
+      {/* The deep bottom padding keeps the field clear of the tab bar's raised button. */}
+      <BottomBar className="px-3 pb-5 pt-2">
+        <SearchField
+          value={text}
+          onChangeText={changeText}
+          placeholder={t('species.searchPlaceholder')}
+        />
+      </BottomBar>
+    </TabScreen>
+  );
+}

@@ -1,0 +1,65 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import type { Schemas } from '~/api/schemas';
+import { Badge } from '~/components/Badge';
+import { Notice } from '~/components/Notice';
+import { RedListBadge } from '~/components/RedListBadge';
+import { TaxonThumbnail } from '~/components/TaxonThumbnail';
+import { Text } from '~/components/Text';
+import { isObscuredSpecies, type Species } from '~/lib/species';
+import { usePhotoSource } from '~/services/usePhotoSource';
+
+import { useSpeciesName } from '../useSpeciesName';
+import { getPhotoCredit } from './RecentPhotos';
+
+const PHOTO_HEIGHT = 220;
+const SILHOUETTE_HEIGHT = 140;
+
+type Props = { species: Species; photo: Schemas['SpeciesPhoto'] | undefined };
+
+export function SpeciesHeader({ species, photo }: Props) {
+  const { t } = useTranslation();
+  const name = useSpeciesName(species);
+  const source = usePhotoSource(photo?.key, 'full');
+  const credit = photo && getPhotoCredit(photo);
+  const hasLocalName = name !== species.scientificName;
+
+  return (
+    <View className="border-b border-divider bg-surface">
+      <View>
+        <TaxonThumbnail
+          group={species.group}
+          source={source}
+          style={{ height: photo ? PHOTO_HEIGHT : SILHOUETTE_HEIGHT }}
+        />
+        {credit ? (
+          <View className="absolute bottom-2 right-2 max-w-[90%] rounded-md bg-scrim px-2 py-0.5">
+            <Text variant="caption" tone="on-scrim" numberOfLines={2}>
+              {credit}
+            </Text>
+          </View>
+        ) : null}
+      </View>
+      <View className="gap-3 p-4">
+        <View>
+          <Text role="heading" variant="title" isItalic={!hasLocalName} selectable>
+            {name}
+          </Text>
+          {hasLocalName && (
+            <Text tone="muted" isItalic selectable>
+              {species.scientificName}
+            </Text>
+          )}
+        </View>
+        <View className="flex-row flex-wrap items-center gap-2">
+          <RedListBadge status={species.status} isSpelledOut />
+          <Badge label={t(`common.groups.${species.group}`)} />
+        </View>
+        {isObscuredSpecies(species) && (
+          <Notice icon="shield-checkmark-outline" message={t('species.obscuredNotice')} />
+        )}
+      </View>
+    </View>
+  );
+}

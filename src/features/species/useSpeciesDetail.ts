@@ -1,0 +1,16 @@
+import { useQuery } from '@tanstack/react-query';
+
+import { useServices } from '~/services/useServices';
+
+/** The server's view of a species: its names and what people have recorded of it. */
+export function useSpeciesDetail(id: string, isEnabled = true) {
+  const { api } = useServices();
+  return useQuery({
+    queryKey: ['species', id],
+    queryFn: ({ signal }) =>
+      api.request((client) => client.GET('/species/{id}', { params: { path: { id } } }), {
+        signal,
+      }),
+    enabled: isEnabled,
+  });
+}
