@@ -7,7 +7,7 @@ export const obisRoutes = [
     method: 'get',
     path: '/obis/occurrences',
     operationId: 'listObisOccurrences',
-    summary: 'Get a sample of the marine occurrences that OBIS holds around a viewport',
+    summary: 'Returns a sample of the marine occurrences that OBIS holds around a viewport',
     access: { level: 'public', rule: 'Published OBIS data, the same for every viewer.' },
     query: obisQuerySchema,
     response: obisSampleSchema,

@@ -1,0 +1,33 @@
+import type { Queryable } from '../db/pool.js';
+import { ApiError } from '../http/problems.js';
+import { findGeometryDefect } from './findGeometryDefect.js';
+import { listPositions } from './listPositions.js';
+import type { Geometry } from './schemas.js';
+
+/** The position that closes a ring is not a vertex of its own. */
+function countVertices(geometry: Geometry): number {
+  const positionCount = listPositions(geometry).length;
+  if (geometry.type === 'Polygon') return positionCount - geometry.coordinates.length;
+  if (geometry.type === 'MultiPolygon') return positionCount - geometry.coordinates.flat().length;
+  return positionCount;
+}
+
+/** Checks geometry that a user drew or uploaded, and throws the matching `ApiError`. */
+export async function assertValidGeometry(
+  database: Queryable,
+  geometry: Geometry,
+  maxVertexCount: number,
+): Promise<void> {
+  const vertexCount = countVertices(geometry);
+  if (vertexCount > maxVertexCount) {
+    throw new ApiError(
+      'too_many_vertices',
+      `geometry must have at most ${maxVertexCount} vertices, received ${vertexCount}`,
+    );
+  }
+  const defect = await findGeometryDefect(database, [geometry]);
+  if (defect) {
+    const code = defect.isSelfIntersection ? 'self_intersecting_geometry' : 'invalid_geometry';
+    throw new ApiError(code, `geometry is invalid: ${defect.reason}`);
+  }
+}
