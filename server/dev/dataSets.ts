@@ -1,0 +1,43 @@
+import { loadReferenceData } from '../src/reference-data/loadReferenceData.js';
+import type { DataSet } from './loadDataSets.js';
+import { loadOccurrences } from './real-data/loadOccurrences.js';
+import { loadContributorRecords } from './samples/loadContributorRecords.js';
+import { loadSampleAnnotations } from './samples/loadSampleAnnotations.js';
+import { loadSampleAreas, removeSampleAreas } from './samples/loadSampleAreas.js';
+import {
+  loadSampleObservations,
+  removeSampleObservations,
+} from './samples/loadSampleObservations.js';
+
+const sampleAreas: DataSet = { name: 'sample outlines', load: loadSampleAreas };
+const sampleObservations: DataSet = { name: 'sample observations', load: loadSampleObservations };
+
+/** What the test logins own. It accompanies both the samples and the real data. */
+const testLoginDataSets: DataSet[] = [
+  { name: 'sample records of the test logins', load: loadContributorRecords },
+  { name: 'sample annotations', load: loadSampleAnnotations },
+];
+
+export const sampleDataSets: DataSet[] = [sampleAreas, sampleObservations, ...testLoginDataSets];
+
+export function listRealDataSets(directory: string): DataSet[] {
+  return [
+    {
+      name: 'reference data',
+      replaces: [sampleAreas.name],
+      async load(context) {
+        await removeSampleAreas(context);
+        await loadReferenceData(context.transaction, directory, context.onProgress);
+      },
+    },
+    {
+      name: 'real occurrences',
+      replaces: [sampleObservations.name],
+      async load(context) {
+        await removeSampleObservations(context);
+        await loadOccurrences(context, directory);
+      },
+    },
+    ...testLoginDataSets,
+  ];
+}

@@ -1,0 +1,67 @@
+import type { Dependencies } from '../../src/dependencies.js';
+import { storePhoto } from '../../src/features/media/service.js';
+import type { NewObservation } from '../../src/features/observations/bulkInsert.js';
+import { palettesByLandscape, type Landscape } from '../illustrations/palettes.js';
+import { renderIllustration, type Illustration } from '../illustrations/renderIllustration.js';
+import type { Random } from './random.js';
+import type { SampleSpecies } from './sampleSpecies.js';
+
+const ATTRIBUTION = {
+  credit: 'Sample illustration; silhouettes from game-icons.net',
+  licence: 'CC-BY-3.0',
+};
+const HOOFED_FAMILIES = ['Cervidae', 'Bovidae', 'Moschidae'];
+const PAWED_FAMILIES = ['Felidae', 'Canidae', 'Ursidae'];
+
+export interface SampleObservation extends NewObservation {
+  illustrations: Illustration[];
+}
+
+/** The mammal silhouette is a deer and the reptile a lizard, which would misdescribe the others. */
+function getSubject({ group, family }: SampleSpecies, landscape: Landscape): string {
+  if (PAWED_FAMILIES.includes(family ?? '')) return 'pawPrint';
+  if (group === 'mammals' && !HOOFED_FAMILIES.includes(family ?? '')) return 'none';
+  return group === 'reptiles' && landscape === 'reef' ? 'none' : group;
+}
+
+/** The first illustration shows the species' group, and any second one its landscape. */
+export function pickIllustrations(
+  random: Random,
+  species: SampleSpecies | undefined,
+  landscape: Landscape,
+  count: number,
+): Illustration[] {
+  const variantCount = palettesByLandscape[landscape].length;
+  const firstVariant = random.getInteger(0, variantCount - 1);
+  return Array.from({ length: count }, (_, index) => ({
+    subject: species && index === 0 ? getSubject(species, landscape) : 'none',
+    landscape,
+    variant: (firstVariant + index) % variantCount,
+  }));
+}
+
+/** Stores each distinct illustration once, and returns the observations with their photo keys. */
+export async function storeIllustrations(
+  dependencies: Dependencies,
+  uploaderId: string,
+  observations: SampleObservation[],
+): Promise<NewObservation[]> {
+  const photoKeysByName = new Map<string, Promise<string>>();
+  function getPhotoKey(illustration: Illustration): Promise<string> {
+    const name = JSON.stringify(illustration);
+    const photoKey =
+      photoKeysByName.get(name) ??
+      renderIllustration(illustration).then((image) =>
+        storePhoto(dependencies, uploaderId, image, ATTRIBUTION),
+      );
+    photoKeysByName.set(name, photoKey);
+    return photoKey;
+  }
+
+  return Promise.all(
+    observations.map(async ({ illustrations, ...observation }) => ({
+      ...observation,
+      photoKeys: await Promise.all(illustrations.map(getPhotoKey)),
+    })),
+  );
+}
