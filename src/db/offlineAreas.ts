@@ -69,16 +69,18 @@ export async function setOfflineAreaProgress(
   ]);
 }
 
+/** Without `tileBytes` the tiles are unchanged. */
 export async function completeOfflineArea(
   db: SqlExecutor,
   id: string,
-  tileBytes: number,
   downloadedAt: number,
+  tileBytes?: number,
 ): Promise<void> {
   await db.run(
-    `UPDATE offline_areas SET state = 'complete', progress = 1, tile_bytes = ?, downloaded_at = ?
+    `UPDATE offline_areas
+     SET state = 'complete', progress = 1, downloaded_at = ?, tile_bytes = coalesce(?, tile_bytes)
      WHERE id = ?`,
-    [tileBytes, downloadedAt, id],
+    [downloadedAt, tileBytes ?? null, id],
   );
 }
 

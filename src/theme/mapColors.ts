@@ -14,6 +14,7 @@ const lightMapColors = {
   stateLabel: '#6F654F',
   cityLabel: '#2F3742',
   seaLabel: '#35626F',
+  zoneLabel: '#23602F',
   cluster: '#007A45',
   clusterText: '#FFFFFF',
   markerOutline: '#FFFFFF',
@@ -44,6 +45,7 @@ const darkMapColors: MapColors = {
   stateLabel: '#A3B1AE',
   cityLabel: '#E2E8EC',
   seaLabel: '#7399B0',
+  zoneLabel: '#9BDCAC',
   cluster: '#34D399',
   clusterText: '#04271A',
   markerOutline: '#0B141A',
@@ -63,3 +65,6 @@ export const MAP_COLORS: Record<ColorScheme, MapColors> = {
   light: lightMapColors,
   dark: darkMapColors,
 };
+
+/** For the `boxShadow` style: dims the map outside a frame. */
+export const FRAME_SCRIM = '0 0 0 1000px rgba(3, 7, 18, 0.32)';

@@ -33,10 +33,14 @@ export const offlineAreasMigration: Migration = {
       offline_area_id TEXT NOT NULL REFERENCES offline_areas ON DELETE CASCADE,
       id TEXT NOT NULL,
       -- NULL for an open record; otherwise the only account that may see it.
-      account_id TEXT REFERENCES accounts ON DELETE CASCADE,
+      account_id TEXT,
       lat REAL NOT NULL,
       lng REAL NOT NULL,
-      record_json TEXT NOT NULL,
+      species_id TEXT,
+      taxon_group TEXT,
+      observed_on TEXT NOT NULL,
+      is_obscured INTEGER NOT NULL,
+      observation_json TEXT NOT NULL,
       PRIMARY KEY (offline_area_id, id)
     );
     CREATE INDEX offline_observations_by_position ON offline_observations (lat, lng);`,

@@ -10,7 +10,7 @@ import { FONT_SIZES } from '~/theme/typography';
 
 import { buildBaseSources, hideSources } from './base/baseSources';
 import { PlaceLabel } from './base/PlaceLabel';
-import { choosePlaceLabels, type ScreenBox } from './base/placeLabels';
+import { listBundledLabels, placeLabels, type MapLabel, type ScreenBox } from './base/placeLabels';
 import { useMapColors } from './base/useMapColors';
 import { useStateOutlines } from './base/useStateOutlines';
 import { useStyleUrl } from './base/useStyleUrl';
@@ -25,6 +25,8 @@ interface BaseMapProps {
   /** Bottom to top. Keep the list constant and empty a source's `data` to hide it. */
   sources?: MapSource[];
   markers?: MapMarker[];
+  /** Names of features, most important first. Those that do not fit are left out. */
+  labels?: MapLabel[];
   /** Parts of the screen that place names keep clear of. */
   obstacles?: ScreenBox[];
   isInteractive?: boolean;
@@ -38,6 +40,7 @@ export function BaseMap({
   viewport,
   sources = [],
   markers = [],
+  labels = [],
   obstacles = [],
   isInteractive = true,
   bottomInset = 0,
@@ -53,13 +56,13 @@ export function BaseMap({
   const baseSources = useMemo(() => buildBaseSources(colors, states), [colors, states]);
 
   const hasHostedLabels = styleUrl !== null && camera.zoom >= HOSTED_LABEL_MIN_ZOOM;
-  const labelMarkers = choosePlaceLabels({
+  const bundledLabels = hasHostedLabels ? [] : listBundledLabels(language, camera.zoom);
+  const labelMarkers = placeLabels([...bundledLabels, ...labels], {
     camera,
     size,
-    language,
     obstacles,
     fontSize: FONT_SIZES.caption * Math.max(1, textScale),
-    maxCount: hasHostedLabels ? 0 : MAX_MARKER_COUNT - markers.length,
+    maxCount: MAX_MARKER_COUNT - markers.length,
   }).map((label) => ({ ...label, content: <PlaceLabel label={label} /> }));
 
   return (

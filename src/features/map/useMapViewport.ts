@@ -15,10 +15,13 @@ const FIT_OPTIONS = { padding: 24, maxZoom: 14 };
 
 export type CameraTarget = MapCamera | Bounds;
 
-export interface MapViewport {
-  /** Where the camera last came to rest. */
+/** The part of the world in view when the camera last came to rest. */
+export interface MapExtent {
   camera: MapCamera;
   bounds: Bounds;
+}
+
+export interface MapViewport extends MapExtent {
   size: Size;
   moveTo: (camera: MapCamera) => void;
   fitBounds: (bounds: Bounds) => void;

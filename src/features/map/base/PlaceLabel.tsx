@@ -2,22 +2,28 @@ import { View } from 'react-native';
 
 import { Text } from '~/components/Text';
 
-import { CITY_DOT_RADIUS, type PlacedLabel } from './placeLabels';
+import { CITY_DOT_RADIUS, MAX_LABEL_WIDTH, type PlacedLabel } from './placeLabels';
 import { useMapColors } from './useMapColors';
 
 export function PlaceLabel({ label: { kind, text, anchor } }: { label: PlacedLabel }) {
   const colors = useMapColors();
   const isSea = kind === 'sea';
-  const regionColor = isSea ? colors.seaLabel : colors.stateLabel;
+  const textColors: Partial<Record<string, string>> = {
+    sea: colors.seaLabel,
+    city: colors.cityLabel,
+    zone: colors.zoneLabel,
+    annotation: colors.annotation,
+  };
   const name = (
     <Text
       variant="caption"
-      weight={kind === 'city' ? 'semibold' : 'regular'}
-      isItalic={isSea}
+      weight={kind === 'city' || kind === 'annotation' ? 'semibold' : 'regular'}
+      isItalic={isSea || kind === 'zone'}
       numberOfLines={1}
       allowFontScaling={false}
       style={{
-        color: kind === 'city' ? colors.cityLabel : regionColor,
+        color: textColors[kind] ?? colors.stateLabel,
+        maxWidth: MAX_LABEL_WIDTH,
         textShadowColor: isSea ? colors.sea : colors.indiaLand,
         textShadowRadius: 3,
       }}

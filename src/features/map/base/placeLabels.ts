@@ -9,22 +9,25 @@ import {
   type Size,
 } from '~/lib/mercator';
 
-import placeLabels from '../../../../assets/map/place-labels.json';
+import bundledLabels from '../../../../assets/map/place-labels.json';
 
 export interface ScreenBox extends ScreenPoint, Size {}
 
-export interface PlacedLabel {
+export interface MapLabel {
   id: string;
+  /** `city`, `state` or `sea` for a bundled name; `district`, `zone` or `annotation` for a feature. */
   kind: string;
   text: string;
   position: LngLat;
+}
+
+export interface PlacedLabel extends MapLabel {
   anchor: MapMarker['anchor'];
 }
 
 interface PlacementOptions {
   camera: MapCamera;
   size: Size;
-  language: Language;
   fontSize: number;
   /** Parts of the screen that labels keep clear of. */
   obstacles: ScreenBox[];
@@ -33,21 +36,21 @@ interface PlacementOptions {
 
 /** Half of the dot that marks a city. */
 export const CITY_DOT_RADIUS = 3;
-const MAX_REGION_LABEL_ZOOM = 7.5;
+const MAX_REGION_LABEL_ZOOM = 6.5;
 const REGION_LABEL_OFFSETS = [0, -14, 14, -28, 28];
-/** The width of an average letter, in font sizes. Vowel signs above or below a letter take none. */
-const LETTER_WIDTHS: Partial<Record<Language, number>> = {
-  en: 0.56,
-  ta: 0.85,
-  ml: 0.75,
-  te: 0.8,
-  kn: 0.7,
-};
-const DEFAULT_LETTER_WIDTH = 0.58;
+/** An annotation's title stays clear of its point. */
+const ANNOTATION_LABEL_OFFSETS = [18, -18];
+const LABEL_GAP = 3;
+/** Longer text ends in an ellipsis. */
+export const MAX_LABEL_WIDTH = 180;
+const WIDE_SCRIPT_PATTERN =
+  /[\p{Script=Tamil}\p{Script=Telugu}\p{Script=Kannada}\p{Script=Malayalam}]/u;
 
-function estimateTextWidth(text: string, language: Language, fontSize: number): number {
+/** Native text cannot be measured before it is drawn. Signs above or below a letter add no width. */
+function estimateTextWidth(text: string, fontSize: number): number {
   const letterCount = text.replace(/[\p{Mn}\p{Cf}]/gu, '').length;
-  return letterCount * fontSize * (LETTER_WIDTHS[language] ?? DEFAULT_LETTER_WIDTH);
+  const letterWidth = fontSize * (WIDE_SCRIPT_PATTERN.test(text) ? 0.8 : 0.57);
+  return Math.min(MAX_LABEL_WIDTH, letterCount * letterWidth);
 }
 
 function overlaps(first: ScreenBox, second: ScreenBox): boolean {
@@ -78,33 +81,45 @@ function listCandidates(kind: string, { x, y }: ScreenPoint, text: Size): Candid
       { anchor: 'right', point: { x, y }, box: { ...box, x: x + CITY_DOT_RADIUS - box.width } },
     ];
   }
-  return REGION_LABEL_OFFSETS.map((offset) => ({
+  const offsets = kind === 'annotation' ? ANNOTATION_LABEL_OFFSETS : REGION_LABEL_OFFSETS;
+  return offsets.map((offset) => ({
     anchor: 'center',
     point: { x, y: y + offset },
     box: {
-      x: x - text.width / 2 - 3,
+      x: x - text.width / 2 - LABEL_GAP,
       y: y + offset - text.height / 2,
       ...text,
-      width: text.width + 6,
+      width: text.width + 2 * LABEL_GAP,
     },
   }));
 }
 
-/** Chooses the bundled place names that fit on screen without touching each other or an obstacle. */
-export function choosePlaceLabels(options: PlacementOptions): PlacedLabel[] {
-  const { camera, size, language, fontSize, maxCount } = options;
+/** The bundled names of seas, states and cities that belong at `zoom`, most important first. */
+export function listBundledLabels(language: Language, zoom: number): MapLabel[] {
+  return bundledLabels.labels
+    .filter(
+      ({ kind, minZoom }) => zoom >= minZoom && (kind === 'city' || zoom <= MAX_REGION_LABEL_ZOOM),
+    )
+    .map(({ kind, lng, lat, names }) => ({
+      id: `place-${names.en}`,
+      kind,
+      text: names[language],
+      position: [lng, lat],
+    }));
+}
+
+/** Keeps the labels that fit on screen without touching an obstacle or an earlier label. */
+export function placeLabels(labels: MapLabel[], options: PlacementOptions): PlacedLabel[] {
+  const { camera, size, fontSize, maxCount } = options;
   const occupiedBoxes = [...options.obstacles];
   const placedLabels: PlacedLabel[] = [];
 
-  for (const { kind, minZoom, lng, lat, names } of placeLabels.labels) {
+  for (const label of labels) {
     if (placedLabels.length >= maxCount) break;
-    if (camera.zoom < minZoom || (kind !== 'city' && camera.zoom > MAX_REGION_LABEL_ZOOM)) continue;
-
-    const text = names[language];
-    const textSize = { width: estimateTextWidth(text, language, fontSize), height: fontSize * 1.4 };
+    const textSize = { width: estimateTextWidth(label.text, fontSize), height: fontSize * 1.4 };
     const candidate = listCandidates(
-      kind,
-      projectToScreen([lng, lat], camera, size),
+      label.kind,
+      projectToScreen(label.position, camera, size),
       textSize,
     ).find(
       ({ box }) => isOnScreen(box, size) && !occupiedBoxes.some((other) => overlaps(box, other)),
@@ -113,7 +128,7 @@ export function choosePlaceLabels(options: PlacementOptions): PlacedLabel[] {
 
     occupiedBoxes.push(candidate.box);
     const position = unprojectFromScreen(candidate.point, camera, size);
-    placedLabels.push({ id: `place-${names.en}`, kind, text, position, anchor: candidate.anchor });
+    placedLabels.push({ ...label, position, anchor: candidate.anchor });
   }
   return placedLabels;
 }

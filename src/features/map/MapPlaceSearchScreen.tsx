@@ -1,0 +1,17 @@
+import { useTranslation } from 'react-i18next';
+
+import { Screen } from '~/components/layout/Screen';
+
+import { AreaSearch } from './areas/AreaSearch';
+import { toBounds } from './geoJson';
+import { useOpenMap } from './useOpenMap';
+
+export function MapPlaceSearchScreen() {
+  const { t } = useTranslation();
+  const openMap = useOpenMap();
+  return (
+    <Screen title={t('common.search')}>
+      <AreaSearch onSelect={({ id, bbox }) => openMap({ areaId: id, bounds: toBounds(bbox) })} />
+    </Screen>
+  );
+}

@@ -1,0 +1,60 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import type { Schemas } from '~/api/schemas';
+import { Button } from '~/components/Button';
+import { FactRow } from '~/components/lists/FactRow';
+import { Notice } from '~/components/Notice';
+import { Text } from '~/components/Text';
+
+import { AreaIcon } from '../areas/AreaIcon';
+import { useAreaText } from '../areas/useAreaText';
+import { toBounds } from '../geoJson';
+import { useOpenMap } from '../useOpenMap';
+import { DetailHeading } from './DetailHeading';
+
+/** An outline gives no more than three reliable digits. */
+const roundArea = (areaKm2: number) => Number(areaKm2.toPrecision(3));
+
+export function AreaDetails({ area, onClose }: { area: Schemas['Area']; onClose: () => void }) {
+  const { t } = useTranslation();
+  const { getAreaName, describeArea } = useAreaText();
+  const openMap = useOpenMap();
+
+  return (
+    <>
+      <DetailHeading
+        picture={<AreaIcon area={area} size={56} />}
+        title={getAreaName(area)}
+        subtitle={describeArea(area)}
+      />
+      {area.isSample ? (
+        <Notice tone="warning" title={t('common.sample')} message={t('map.sampleHint')} />
+      ) : (
+        <View>
+          {area.areaKm2 !== null && (
+            <FactRow
+              label={t('map.size')}
+              value={t('map.squareKilometres', { value: roundArea(area.areaKm2) })}
+            />
+          )}
+          <FactRow label={t('map.licence')} value={area.licence} />
+          <Text variant="caption" tone="muted" className="pt-2">
+            {t('map.sourceCredit', { source: area.source })}
+          </Text>
+          <Text variant="caption" tone="muted">
+            {t('map.boundaryHint')}
+          </Text>
+        </View>
+      )}
+      <Button
+        icon="scan-outline"
+        label={t('map.zoomIn')}
+        onPress={() => {
+          onClose();
+          openMap({ areaId: area.id, bounds: toBounds(area.bbox) });
+        }}
+      />
+    </>
+  );
+}

@@ -1,0 +1,65 @@
+import { subDays, subYears } from 'date-fns';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Button } from '~/components/Button';
+import { DateField } from '~/components/forms/DateField';
+import { ChoiceRow } from '~/components/lists/ChoiceRow';
+import { Sheet, type SheetProps } from '~/components/overlays/Sheet';
+import { useAdapters } from '~/hooks/useAdapters';
+import { getIndiaDay, toIndiaInstant } from '~/lib/dates';
+
+import type { MapFilters } from './mapFilters';
+
+type DateRange = Pick<MapFilters, 'from' | 'to'>;
+
+interface DateRangeSheetProps extends SheetProps {
+  range: DateRange;
+  onChange: (range: DateRange) => void;
+}
+
+export function DateRangeSheet({ range: { from, to }, onChange, ...sheet }: DateRangeSheetProps) {
+  const { t } = useTranslation();
+  const now = useAdapters().clock.now();
+  const presets = [
+    { label: t('map.filters.anyTime'), from: undefined },
+    { label: t('map.filters.last30Days'), from: getIndiaDay(subDays(now, 30)) },
+    { label: t('map.filters.last12Months'), from: getIndiaDay(subYears(now, 1)) },
+  ];
+
+  // A day beyond the other end of the range opens that end, so the range is never reversed.
+  const setFrom = (day: string) => onChange({ from: day, to: to && to >= day ? to : undefined });
+  const setTo = (day: string) =>
+    onChange({ from: from && from <= day ? from : undefined, to: day });
+
+  return (
+    <Sheet {...sheet} title={t('map.filters.dates')}>
+      {presets.map((preset) => (
+        <ChoiceRow
+          key={preset.label}
+          label={preset.label}
+          isSelected={from === preset.from && to === undefined}
+          onPress={() => {
+            onChange({ from: preset.from, to: undefined });
+            sheet.onClose();
+          }}
+        />
+      ))}
+      <View className="gap-3 px-4 pt-3">
+        <DateField
+          label={t('map.filters.from')}
+          value={from ? toIndiaInstant(from) : undefined}
+          maximumDate={now}
+          onChange={(date) => setFrom(getIndiaDay(date))}
+        />
+        <DateField
+          label={t('map.filters.to')}
+          value={to ? toIndiaInstant(to) : undefined}
+          maximumDate={now}
+          onChange={(date) => setTo(getIndiaDay(date))}
+        />
+        <Button label={t('common.done')} onPress={sheet.onClose} />
+      </View>
+    </Sheet>
+  );
+}

@@ -1,0 +1,57 @@
+import { useQuery } from '@tanstack/react-query';
+import { useEffect, useEffectEvent, useState } from 'react';
+
+import { useServices } from '~/services/useServices';
+
+import type { MapFilters } from './filters/mapFilters';
+import { toBounds } from './geoJson';
+import { INDIA_BOUNDS, type MapViewport } from './useMapViewport';
+import type { MapFocus } from './useOpenMap';
+
+interface FocusState {
+  filters: MapFilters;
+  areaId?: string;
+  isChoosingOfflineArea?: boolean;
+}
+
+/** What the map is narrowed to. New route params replace it and move the camera. */
+export function useMapFocus(
+  params: MapFocus | undefined,
+  viewport: MapViewport,
+  closeZoom: number,
+) {
+  const { api } = useServices();
+  const [focus, setFocus] = useState<FocusState>({ filters: {} });
+  const updateFocus = (changes: Partial<FocusState>) =>
+    setFocus((current) => ({ ...current, ...changes }));
+
+  const [appliedParams, setAppliedParams] = useState<MapFocus>();
+  if (params !== appliedParams) {
+    setAppliedParams(params);
+    const { speciesId, areaId, isChoosingOfflineArea } = params ?? {};
+    updateFocus({ areaId, isChoosingOfflineArea, ...(speciesId && { filters: { speciesId } }) });
+  }
+
+  const { areaId = '' } = focus;
+  const { data: area } = useQuery({
+    queryKey: ['area', areaId],
+    queryFn: ({ signal }) =>
+      api.request((client) => client.GET('/areas/{id}', { params: { path: { id: areaId } } }), {
+        signal,
+      }),
+    enabled: areaId !== '',
+  });
+
+  const moveCamera = useEffectEvent(({ speciesId, lat, lng, bounds }: MapFocus) => {
+    if (bounds) viewport.fitBounds(bounds);
+    else if (lat !== undefined && lng !== undefined)
+      viewport.moveTo({ center: [lng, lat], zoom: closeZoom });
+    else if (speciesId) viewport.fitBounds(INDIA_BOUNDS);
+    else if (area) viewport.fitBounds(toBounds(area.bbox));
+  });
+  // An area that comes without bounds is fitted once it has loaded.
+  const loadedAreaId = params?.bounds ? undefined : area?.id;
+  useEffect(() => moveCamera(params ?? {}), [params, loadedAreaId]);
+
+  return { ...focus, area, updateFocus };
+}

@@ -1,0 +1,138 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { getErrorMessage } from '~/api/getErrorMessage';
+import { Button } from '~/components/Button';
+import { useToast } from '~/components/overlays/ToastProvider';
+import { Text } from '~/components/Text';
+import { useAreaText } from '~/features/map/areas/useAreaText';
+import type { MapViewport } from '~/features/map/useMapViewport';
+import { useBackButton } from '~/hooks/useBackButton';
+import { unprojectFromScreen, type Bounds } from '~/lib/mercator';
+import { estimateDownload } from '~/services/offline-areas/downloadLimits';
+import { useIsOnline } from '~/services/useIsOnline';
+import { useServices } from '~/services/useServices';
+import { FLOATING_SHADOW } from '~/theme/colors';
+import { FRAME_SCRIM } from '~/theme/mapColors';
+
+import { useFormatSize } from './useFormatSize';
+import { useOfflineAreas } from './useOfflineAreas';
+
+const FRAME_MARGIN = 24;
+const NAME_LOOKUP_TIMEOUT_MS = 5000;
+
+/** A square in the middle of the map. */
+function getFrame({ camera, size }: MapViewport) {
+  const side = Math.min(size.width - 2 * FRAME_MARGIN, size.height * 0.5);
+  const [left, top] = [(size.width - side) / 2, (size.height - side) / 2];
+  const [west, north] = unprojectFromScreen({ x: left, y: top }, camera, size);
+  const [east, south] = unprojectFromScreen({ x: left + side, y: top + side }, camera, size);
+  const bounds: Bounds = [west, south, east, north];
+  return { bounds, style: { left, top, width: side, height: side } };
+}
+
+/** Lies over the map while the user frames an area, and starts its download. */
+export function OfflineAreaSelector({
+  viewport,
+  onClose,
+}: {
+  viewport: MapViewport;
+  onClose: () => void;
+}) {
+  const { t } = useTranslation();
+  const { api, offlineAreas } = useServices();
+  const { getAreaName } = useAreaText();
+  const formatSize = useFormatSize();
+  const showToast = useToast();
+  const isOnline = useIsOnline();
+  const { data: areas = [] } = useOfflineAreas();
+  const [isStarting, setIsStarting] = useState(false);
+  useBackButton(onClose);
+
+  const frame = getFrame(viewport);
+  const { sizeBytes, verdict } = estimateDownload(frame.bounds, areas);
+  const problem = isOnline ? verdict : 'needsSignal';
+
+  async function findName(): Promise<string> {
+    const [lng, lat] = viewport.camera.center;
+    const result = await api
+      .request((client) => client.GET('/areas/at-point', { params: { query: { lat, lng } } }), {
+        timeoutMs: NAME_LOOKUP_TIMEOUT_MS,
+      })
+      .catch(() => undefined);
+    const findKind = (kind: string) => result?.items.find((area) => area.kind === kind);
+    const area = findKind('zone') ?? findKind('district');
+    return area
+      ? getAreaName(area)
+      : t('offlineAreas.unnamed', { coordinates: `${lat.toFixed(2)}, ${lng.toFixed(2)}` });
+  }
+
+  async function startDownload() {
+    setIsStarting(true);
+    try {
+      await offlineAreas.startDownload(await findName(), frame.bounds);
+      onClose();
+    } catch (error) {
+      setIsStarting(false);
+      showToast({ message: getErrorMessage(error, t) });
+    }
+  }
+
+  return (
+    <View
+      pointerEvents="box-none"
+      className="absolute inset-0 justify-between overflow-hidden px-4 pb-10 pt-3"
+    >
+      <View
+        pointerEvents="none"
+        className={`absolute rounded-2xl border-[3px] ${problem === 'fits' ? 'border-brand' : 'border-warning'}`}
+        style={[frame.style, { boxShadow: FRAME_SCRIM }]}
+      />
+      <View
+        className="rounded-2xl border border-outline bg-surface px-4 py-3"
+        style={{ boxShadow: FLOATING_SHADOW }}
+      >
+        <Text role="heading" weight="semibold">
+          {t('offlineAreas.download')}
+        </Text>
+        <Text variant="small" tone="muted">
+          {t('offlineAreas.frameHint')}
+        </Text>
+      </View>
+      <View
+        className="gap-2 rounded-2xl border border-outline bg-surface p-3"
+        style={{ boxShadow: FLOATING_SHADOW }}
+      >
+        <Text
+          aria-live="polite"
+          variant={problem === 'fits' ? 'body' : 'small'}
+          weight="semibold"
+          tone={problem === 'fits' ? 'primary' : 'warning'}
+          className="text-center"
+        >
+          {problem === 'fits'
+            ? t('offlineAreas.estimate', { size: formatSize(sizeBytes) })
+            : t(`offlineAreas.${problem}`)}
+        </Text>
+        <View className="flex-row gap-2">
+          <Button
+            isCompact
+            variant="outline"
+            label={t('common.cancel')}
+            className="flex-1"
+            onPress={onClose}
+          />
+          <Button
+            isCompact
+            label={t('offlineAreas.start')}
+            className="flex-1"
+            isDisabled={problem !== 'fits'}
+            isLoading={isStarting}
+            onPress={startDownload}
+          />
+        </View>
+      </View>
+    </View>
+  );
+}
