@@ -1,6 +1,9 @@
 /** Words that make a name uncertain, a hybrid or a group, wherever they stand. */
 const UNCERTAIN_WORDS = new Set(['sp', 'spp', 'cf', 'aff', 'nr', 'x', '×', 'or', 'complex', 'agg']);
 
+/** A slash before a second genus. One between two epithets already fails BINOMIAL_PATTERN. */
+const SLASHED_SPECIES_PATTERN = /^[^(]*( \/|\/ ?[A-Z])/;
+
 const BINOMIAL_PATTERN = /^([a-z]+)(?: \([a-z]+\))? ([a-z][a-z-]+)(?![^ ,(])/;
 
 /**
@@ -12,7 +15,7 @@ export function parseBinomial(name: string): string | null {
   const text = name.replaceAll(/[\s_]+/g, ' ').trim();
   // A capital X is an author's initial.
   const isUncertain = text.split(/[ .]/).some((word) => UNCERTAIN_WORDS.has(word));
-  if (isUncertain || text.includes('?') || /^[^(]*\//.test(text)) return null;
+  if (isUncertain || text.includes('?') || SLASHED_SPECIES_PATTERN.test(text)) return null;
 
   const [, genus, epithet] = BINOMIAL_PATTERN.exec(text.toLowerCase()) ?? [];
   if (!genus || !epithet) return null;
