@@ -12,6 +12,7 @@ import { createDrafts } from './createDrafts';
 import { createQueryClient } from './createQueryClient';
 import { createSession } from './createSession';
 import { revalidateCachedObservations } from './observationCache';
+import { createOfflineAreaDownloader } from './offline-areas/createOfflineAreaDownloader';
 import type { ServiceAdapters } from './types';
 
 export type Services = Awaited<ReturnType<typeof createServices>>;
@@ -37,6 +38,7 @@ export async function createServices(adapters: ServiceAdapters, settingsStore: S
     onServerChange: () => void queryClient.invalidateQueries(),
   });
   const catalogueUpdater = createCatalogueUpdater(adapters, database, session.api);
+  const offlineAreas = createOfflineAreaDownloader(adapters, database, session.store.getState);
   const runWrite = createWriteRunner(adapters, database, syncEngine.startSending);
 
   function refreshServerData() {
@@ -46,6 +48,7 @@ export async function createServices(adapters: ServiceAdapters, settingsStore: S
     revalidateCachedObservations(database, queryClient, session.store.getState()).catch(
       () => undefined,
     );
+    offlineAreas.refresh().catch(() => undefined);
   }
 
   const unsubscribers = [
@@ -70,11 +73,13 @@ export async function createServices(adapters: ServiceAdapters, settingsStore: S
     runWrite,
     syncEngine,
     catalogueUpdater,
+    offlineAreas,
     queryClient,
     databaseQueryClient,
     dispose() {
       syncEngine.stop();
       catalogueUpdater.stop();
+      offlineAreas.stop();
       unsubscribers.forEach((unsubscribe) => unsubscribe());
       queryClient.clear();
       databaseQueryClient.clear();

@@ -11,5 +11,6 @@ export type ServiceAdapters = Pick<
   | 'files'
   | 'http'
   | 'ids'
+  | 'offlinePacks'
   | 'secureStorage'
 >;
