@@ -94,7 +94,7 @@ CREATE INDEX observations_by_cell ON observations (cell_id, observed_on)
   INCLUDE (public_lng_e6, public_lat_e6, species_key, observed_month, user_id, group_id, is_obscured)
   WHERE is_public;
 CREATE INDEX observations_by_species ON observations (species_key, is_public, observed_on)
-  INCLUDE (public_lng_e6, public_lat_e6, observed_month, is_obscured);
+  INCLUDE (public_lng_e6, public_lat_e6, observed_month, is_obscured, life_stage);
 CREATE INDEX observations_by_day ON observations (observed_on, id)
   INCLUDE (public_lng_e6, public_lat_e6, observed_month, group_id, is_obscured) WHERE is_public;
 CREATE INDEX observations_by_location ON observations USING gist (public_location);

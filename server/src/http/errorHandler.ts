@@ -2,8 +2,8 @@ import type { ErrorRequestHandler } from 'express';
 import { getErrorCode } from '../lib/errorCodes.js';
 import { ApiError } from './problems.js';
 
-// Socket failures, and the SQLSTATE classes for connection exceptions and server shutdown.
-const CONNECTION_ERROR_CODE = /^(ECONNREFUSED|ECONNRESET|ETIMEDOUT|EPIPE|08...|57P0.|53300)$/;
+// Socket failures, and the SQLSTATEs with which PostgreSQL ends or refuses a connection.
+const CONNECTION_ERROR_CODE = /^(ECONNREFUSED|ECONNRESET|ETIMEDOUT|EPIPE|08...|57P0.|53300|55000)$/;
 // pg gives these failures no code.
 const CONNECTION_ERROR_MESSAGE = /^(Connection terminated|timeout exceeded when trying to connect)/;
 

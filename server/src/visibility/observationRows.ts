@@ -39,8 +39,8 @@ export function selectObservationRows(source: Sql): Sql {
         'id', species.id, 'scientificName', species.scientific_name, 'kingdom', species.kingdom,
         'group', (SELECT name FROM taxon_groups WHERE id = species.group_id),
         'status', species.status, 'isSensitive', species.is_sensitive,
-        'names', (SELECT coalesce(json_object_agg(language, name), '{}') FROM species_names
-                  WHERE species_id = species.id AND is_preferred)
+        'localNames', (SELECT coalesce(json_object_agg(language, name), '{}') FROM species_names
+                       WHERE species_id = species.id AND is_preferred)
       ) END AS species,
       ARRAY(SELECT media_key FROM observation_photos WHERE observation_id = o.id
             ORDER BY photo_index) AS "photoKeys",

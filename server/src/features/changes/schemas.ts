@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { pageLimitSchema, uuidSchema } from '../../http/schemas.js';
+import { ownAnnotationSchema } from '../annotations/schemas.js';
 import { ownObservationSchema } from '../observations/schemas.js';
 
 export const changeQuerySchema = z.object({
@@ -24,7 +25,7 @@ function createChangeSchema<Kind extends string, Record extends z.ZodType>(
 const changeSchema = z
   .discriminatedUnion('kind', [
     createChangeSchema('observation', ownObservationSchema),
-    createChangeSchema('annotation', z.null()),
+    createChangeSchema('annotation', ownAnnotationSchema),
   ])
   .meta({ id: 'Change' });
 export type Change = z.infer<typeof changeSchema>;

@@ -1,6 +1,7 @@
 import type { Queryable } from '../../db/pool.js';
 import { getLatestChangeVersion } from '../../records/changeVersions.js';
 import { listTombstones } from '../../records/tombstones.js';
+import { listAnnotationChanges } from '../annotations/queries.js';
 import { listObservationChanges } from '../observations/queries.js';
 import type { Change, ChangePage, ChangeQuery } from './schemas.js';
 
@@ -14,10 +15,12 @@ export async function listChanges(
   const until = await getLatestChangeVersion(database, ownerId);
   const range = { ownerId, since, until, limit: limit + 1 };
   const observations = await listObservationChanges(database, range);
+  const annotations = await listAnnotationChanges(database, range);
   const tombstones = await listTombstones(database, range);
 
   const changes: Change[] = [
     ...observations.map((record) => toChange('observation', record)),
+    ...annotations.map((record) => toChange('annotation', record)),
     ...tombstones.map((tombstone) => ({ ...tombstone, record: null })),
   ].sort((a, b) => a.changeVersion - b.changeVersion);
 

@@ -16,6 +16,11 @@ const SHIFT_AT_ZOOM_0 = 25;
 // A cell adds one cluster or point, so this bounds a response at 10 KB compressed.
 const MAX_CELL_COUNT = 260;
 
+/** Whether the cells are smaller than the roll-up's, so that every record is read individually. */
+export function isFineGrid(grid: Grid): boolean {
+  return grid.shift < 16;
+}
+
 /** Covers `bbox` with whole cells, so that clusters stay in place while the map is panned. */
 export function createGrid(bbox: BoundingBox, zoom: number): Grid {
   let grid = coverBoundingBox(bbox, Math.max(MIN_SHIFT, SHIFT_AT_ZOOM_0 - Math.floor(zoom)));

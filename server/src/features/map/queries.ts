@@ -9,7 +9,7 @@ import {
 import { listScopes, type Scope } from '../../visibility/scopes.js';
 import type { Viewer } from '../../visibility/viewer.js';
 import type { ObservationFilter } from '../observations/schemas.js';
-import { coverBoundingBox, getGridBounds, listCellIds, type Grid } from './grid.js';
+import { coverBoundingBox, getGridBounds, isFineGrid, listCellIds, type Grid } from './grid.js';
 import { splitPeriod } from './periods.js';
 import type { MapPoint } from './schemas.js';
 
@@ -40,7 +40,7 @@ export interface CellTotal {
 
 export function listCellTotals(database: Queryable, request: MapRequest): Promise<CellTotal[]> {
   const parts = listMapScopes(request).flatMap((scope) => selectScopeTotals(request, scope));
-  const isFineZoom = request.grid.shift < TOTAL_ROLL_UP_SHIFT;
+  const isFineZoom = isFineGrid(request.grid);
   return queryRows<CellTotal>(
     database,
     sql`SELECT x, y, sum(count)::bigint AS count,
@@ -87,7 +87,7 @@ export function listPoints(database: Queryable, request: MapRequest, cells: Cell
 
 /** The roll-up holds public positions, so own records are clustered exactly only at fine zoom. */
 function listMapScopes({ viewer, grid }: MapRequest): Scope[] {
-  return listScopes(viewer, grid.shift < TOTAL_ROLL_UP_SHIFT ? 'exact' : 'public');
+  return listScopes(viewer, isFineGrid(grid) ? 'exact' : 'public');
 }
 
 function selectScopeTotals(request: MapRequest, scope: Scope): Sql[] {
@@ -133,10 +133,9 @@ function selectRowTotals({ viewer, grid, filter }: MapRequest, scope: Scope): Sq
   const bbox = getGridBounds(grid);
   // One number per position, so that min = max means that the records coincide.
   const position = sql`(${lngE6}::bigint << 32) + ${latE6}`;
-  const fineZoomColumns =
-    grid.shift < TOTAL_ROLL_UP_SHIFT
-      ? sql`min(${position}), max(${position}), bool_and(o.is_obscured) AND ${!scope.isExact}`
-      : sql`0::bigint, 0::bigint, false`;
+  const fineZoomColumns = isFineGrid(grid)
+    ? sql`min(${position}), max(${position}), bool_and(o.is_obscured) AND ${!scope.isExact}`
+    : sql`0::bigint, 0::bigint, false`;
   return sql`
     SELECT ${lngE6} >> ${grid.shift}, ${latE6} >> ${grid.shift},
            count(*), sum(${lngE6}), sum(${latE6}), ${fineZoomColumns}

@@ -87,7 +87,9 @@ const observedSpeciesSchema = z
     group: taxonGroupSchema,
     status: redListStatusSchema,
     isSensitive: z.boolean(),
-    names: z.record(z.string(), z.string()).meta({ description: 'Preferred name by language.' }),
+    localNames: z
+      .record(z.string(), z.string())
+      .meta({ description: 'Preferred name by language.' }),
   })
   .meta({ id: 'ObservedSpecies' });
 

@@ -6,19 +6,15 @@ import { getIndiaDay } from '../../lib/dates.js';
 import { limits } from '../../limits.js';
 import { reserveChangeVersions } from '../../records/changeVersions.js';
 import { resolveEdit } from '../../records/edits.js';
+import { findOwnEditState } from '../../records/ownership.js';
 import { resolveSharing } from '../../records/sharing.js';
 import { assertNotDeleted, insertTombstone } from '../../records/tombstones.js';
 import type { Account } from '../../visibility/viewer.js';
 import { deleteUnattachedMedia } from '../media/removal.js';
 import { attachPhotos, detachPhotos } from './photos.js';
-import { getOwnObservation, listVisibleIds } from './queries.js';
+import { getOwnObservation } from './queries.js';
 import type { ObservationInput, OwnObservation } from './schemas.js';
-import {
-  deleteObservationRow,
-  findSpeciesKey,
-  findWriteState,
-  upsertObservation,
-} from './writeQueries.js';
+import { deleteObservationRow, findSpeciesKey, upsertObservation } from './writeQueries.js';
 
 type WriteDependencies = Pick<Dependencies, 'database' | 'clock'>;
 
@@ -32,7 +28,7 @@ export async function saveObservation(
 
   return withTransaction(database, async (transaction) => {
     const changeVersion = await reserveChangeVersions(transaction, owner.id);
-    const stored = await findOwnWriteState(transaction, owner, id);
+    const stored = await findOwnEditState(transaction, owner, 'observation', id);
     if (!stored) await assertNotDeleted(transaction, 'observation', id);
 
     const editState = resolveEdit(input, stored, clock.now());
@@ -58,24 +54,13 @@ export async function saveObservation(
 export function deleteObservation({ database }: WriteDependencies, owner: Account, id: string) {
   return withTransaction(database, async (transaction) => {
     const changeVersion = await reserveChangeVersions(transaction, owner.id);
-    if (await findOwnWriteState(transaction, owner, id)) {
+    if (await findOwnEditState(transaction, owner, 'observation', id)) {
       const photoKeys = await detachPhotos(transaction, id);
       await deleteObservationRow(transaction, id);
       await deleteUnattachedMedia(transaction, photoKeys);
     }
     await insertTombstone(transaction, owner.id, { kind: 'observation', id, changeVersion });
   });
-}
-
-/** Returns undefined for an unused id, and throws when the record is another account's. */
-async function findOwnWriteState(transaction: Queryable, account: Account, id: string) {
-  const stored = await findWriteState(transaction, id);
-  if (!stored || stored.userId === account.id) return stored;
-
-  const visibleIds = await listVisibleIds(transaction, account, [id]);
-  throw visibleIds.includes(id)
-    ? new ApiError('forbidden', `Only the owner may change the observation ${id}`)
-    : new ApiError('not_found', `No visible observation has the id ${id}`);
 }
 
 async function resolveSpeciesKey(database: Queryable, speciesId: string | null) {

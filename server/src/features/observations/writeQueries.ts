@@ -4,20 +4,8 @@ import { queryOptionalRow } from '../../db/queries.js';
 import type { EditState } from '../../records/edits.js';
 import type { ObservationInput } from './schemas.js';
 
-export interface WriteState extends EditState {
-  userId: string | null;
-}
-
 type StoredObservation = Omit<ObservationInput, 'updatedAt'> &
-  WriteState & { id: string; speciesKey: number | null; changeVersion: number };
-
-export function findWriteState(transaction: Queryable, id: string) {
-  return queryOptionalRow<WriteState>(
-    transaction,
-    sql`SELECT user_id AS "userId", updated_at AS "updatedAt", applied_edit_ids AS "appliedEditIds"
-        FROM observations WHERE id = ${id}`,
-  );
-}
+  EditState & { id: string; userId: string; speciesKey: number | null; changeVersion: number };
 
 export async function findSpeciesKey(database: Queryable, speciesId: string) {
   const species = await queryOptionalRow<{ speciesKey: number }>(
