@@ -1,0 +1,155 @@
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useMemo, useReducer, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Button } from '~/components/Button';
+import { Chip } from '~/components/forms/Chip';
+import { useBottomSpacing } from '~/components/layout/useBottomSpacing';
+import { Notice } from '~/components/Notice';
+import { LocateButton } from '~/features/observations/location/LocateButton';
+import { MapHint } from '~/features/observations/location/MapHint';
+import { TrackingNotice } from '~/features/observations/location/TrackingNotice';
+import { useAdapters } from '~/hooks/useAdapters';
+import { useBackButton } from '~/hooks/useBackButton';
+
+import { SHAPE_ICONS } from '../annotationIcons';
+import {
+  createDrawing,
+  isAtVertexLimit,
+  isSelfIntersecting,
+  MAX_VERTEX_COUNT,
+  reduceDrawing,
+  toGeometry,
+  type DrawingAction,
+  type DrawnGeometry,
+  type Shape,
+} from './drawing';
+import { DrawingMap } from './DrawingMap';
+import { DrawingToolbar } from './DrawingToolbar';
+import { useDrawingViewport } from './useDrawingViewport';
+
+const TOOLBAR_HEIGHT = 124;
+
+type Props = {
+  /** The first is selected at the start. */
+  shapes: readonly [Shape, ...Shape[]];
+  initialGeometry: DrawnGeometry | null;
+  startsAtUserPosition?: boolean;
+  onDone: (geometry: DrawnGeometry) => void;
+  onCancel: () => void;
+};
+
+/** A full-screen map on which the user draws one valid point, line or polygon. */
+export function DrawingEditor({
+  shapes,
+  initialGeometry,
+  startsAtUserPosition = false,
+  onDone,
+  onCancel,
+}: Props) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { dialogs, device } = useAdapters();
+  const { bottomInset } = useBottomSpacing();
+  const { viewport, tracking } = useDrawingViewport(initialGeometry, startsAtUserPosition);
+  const [drawing, dispatch] = useReducer(reduceDrawing, createDrawing(shapes[0], initialGeometry));
+  const [selectedIndex, setSelectedIndex] = useState<number | null>(null);
+  const geometry = useMemo(() => toGeometry(drawing), [drawing]);
+  const hasCrossing = useMemo(() => geometry !== null && isSelfIntersecting(geometry), [geometry]);
+  const hasChanges = drawing.previous !== null;
+
+  function applyAction(action: DrawingAction) {
+    device.playHaptic('selection');
+    tracking.stop();
+    setSelectedIndex(null);
+    dispatch(action);
+  }
+
+  async function cancelDrawing() {
+    const shouldCancel =
+      !hasChanges ||
+      (await dialogs.confirm({
+        title: t('annotations.drawing.discardTitle'),
+        message: t('annotations.drawing.discardMessage'),
+        confirmLabel: t('common.discard'),
+        cancelLabel: t('common.keepEditing'),
+        isDestructive: true,
+      }));
+    if (shouldCancel) onCancel();
+  }
+
+  useBackButton(cancelDrawing);
+  // On iOS, panning the map from its left edge would otherwise close the screen.
+  useEffect(() => {
+    navigation.setOptions({ gestureEnabled: false });
+    return () => navigation.setOptions({ gestureEnabled: true });
+  }, [navigation]);
+
+  return (
+    <View className="flex-1">
+      <DrawingMap
+        viewport={viewport}
+        drawing={drawing}
+        selectedIndex={selectedIndex}
+        bottomInset={bottomInset + TOOLBAR_HEIGHT}
+        onAction={applyAction}
+        onSelect={(index) => setSelectedIndex(index === selectedIndex ? null : index)}
+      />
+      <View pointerEvents="box-none" className="absolute inset-x-3 top-3 gap-2">
+        <View pointerEvents="box-none" className="flex-row items-start justify-between gap-2">
+          <MapHint text={t(`annotations.drawing.hint.${drawing.shape}`)} />
+          <LocateButton tracking={tracking} />
+        </View>
+        <TrackingNotice status={tracking.status} />
+        {hasCrossing && (
+          <Notice tone="danger" message={t('annotations.drawing.selfIntersecting')} />
+        )}
+        {isAtVertexLimit(drawing) && (
+          <Notice
+            tone="warning"
+            message={t('annotations.drawing.vertexLimit', { max: MAX_VERTEX_COUNT })}
+          />
+        )}
+      </View>
+      <View
+        pointerEvents="box-none"
+        className="absolute inset-x-3 gap-1.5"
+        style={{ bottom: bottomInset + 12 }}
+      >
+        {selectedIndex !== null && (
+          <Button
+            isCompact
+            variant="danger"
+            icon="trash-outline"
+            label={t('annotations.drawing.removeVertex', { number: selectedIndex + 1 })}
+            onPress={() => applyAction({ type: 'remove', index: selectedIndex })}
+            className="self-center"
+          />
+        )}
+        {shapes.length > 1 && (
+          <View pointerEvents="box-none" className="flex-row flex-wrap justify-center gap-x-2">
+            {shapes.map((shape) => (
+              <Chip
+                key={shape}
+                isFloating
+                icon={SHAPE_ICONS[shape]}
+                label={t(`annotations.shape.${shape}`)}
+                isSelected={shape === drawing.shape}
+                onPress={() => applyAction({ type: 'setShape', shape })}
+              />
+            ))}
+          </View>
+        )}
+        <DrawingToolbar
+          vertexCount={drawing.vertices.length}
+          canUndo={hasChanges}
+          canFinish={geometry !== null && !hasCrossing}
+          onCancel={cancelDrawing}
+          onUndo={() => applyAction({ type: 'undo' })}
+          onDone={() => geometry && onDone(geometry)}
+        />
+      </View>
+    </View>
+  );
+}

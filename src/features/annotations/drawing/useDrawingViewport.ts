@@ -1,0 +1,29 @@
+import { useEffect, useEffectEvent } from 'react';
+
+import { getGeometryBounds } from '~/features/map/geoJson';
+import { useMapViewport } from '~/features/map/useMapViewport';
+import { usePositionTracking } from '~/features/observations/location/usePositionTracking';
+import { useAdapters } from '~/hooks/useAdapters';
+
+import type { DrawnGeometry } from './drawing';
+
+const LOCATED_ZOOM = 13;
+
+/** Opens on `geometry`. Without one it can open on the user's position, but shows no prompt. */
+export function useDrawingViewport(geometry: DrawnGeometry | null, startsAtUserPosition: boolean) {
+  const { location } = useAdapters();
+  const viewport = useMapViewport(geometry ? getGeometryBounds(geometry) : undefined);
+  const tracking = usePositionTracking(({ lat, lng }) => {
+    viewport.moveTo({ center: [lng, lat], zoom: LOCATED_ZOOM });
+    // One move is enough: a second one would shift the map under the user's finger.
+    tracking.stop();
+  });
+
+  const locateIfPermitted = useEffectEvent(async () => {
+    if (geometry || !startsAtUserPosition) return;
+    if ((await location.getPermission()) === 'granted') tracking.start();
+  });
+  useEffect(() => void locateIfPermitted(), []);
+
+  return { viewport, tracking };
+}

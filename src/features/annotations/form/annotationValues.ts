@@ -1,0 +1,65 @@
+import type { TFunction } from 'i18next';
+import { z } from 'zod';
+
+import { enumValues, fieldLimits } from '~/api/generated/limits';
+import type { OwnAnnotation } from '~/db/recordTypes';
+import { createTextSchema } from '~/features/observations/form/textSchema';
+import {
+  getSharingSettings,
+  sharingSettingsSchema,
+} from '~/features/observations/sharing/sharingSettings';
+
+import { drawnGeometrySchema } from '../drawing/geometrySchemas';
+
+/** What the form holds, valid or not. It is plain JSON, and a draft stores it unchanged. */
+export const annotationValuesSchema = z.object({
+  id: z.string(),
+  geometry: drawnGeometrySchema.nullable(),
+  title: z.string(),
+  category: z.enum(enumValues.AnnotationCategory).nullable(),
+  note: z.string(),
+  sharingSettings: sharingSettingsSchema,
+});
+
+export type AnnotationValues = z.infer<typeof annotationValuesSchema>;
+
+export type Classification = Pick<AnnotationValues, 'category' | 'sharingSettings'>;
+
+export function createBlankValues(id: string): AnnotationValues {
+  const sharingSettings = getSharingSettings({ sharing: 'private' });
+  return { id, geometry: null, title: '', category: null, note: '', sharingSettings };
+}
+
+export function toAnnotationValues(record: OwnAnnotation): AnnotationValues {
+  const { id, geometry, title, category, note = '' } = record;
+  return { id, geometry, title, category, note, sharingSettings: getSharingSettings(record) };
+}
+
+function needsBlur({ category, sharingSettings }: Classification): boolean {
+  return (
+    sharingSettings.sharing === 'open' && (category === 'sacred_grove' || category === 'threat')
+  );
+}
+
+/** Switches blurring on when a change makes a sacred grove or a threat open. The user can undo it. */
+export function applyDefaultBlur(previous: Classification, next: Classification) {
+  const shouldBlur = needsBlur(next) && !needsBlur(previous);
+  return shouldBlur ? { ...next.sharingSettings, blurLocation: true } : next.sharingSettings;
+}
+
+/** Validates the form's values and converts them to what `saveAnnotation` takes. */
+export function createAnnotationSchema(t: TFunction) {
+  const limits = fieldLimits.AnnotationInput;
+  return annotationValuesSchema
+    .extend({
+      geometry: annotationValuesSchema.shape.geometry.pipe(drawnGeometrySchema),
+      title: createTextSchema(t, limits.title).min(1, t('annotations.titleRequired')),
+      category: annotationValuesSchema.shape.category.pipe(
+        z.enum(enumValues.AnnotationCategory, t('annotations.categoryRequired')),
+      ),
+      note: createTextSchema(t, limits.note),
+    })
+    .transform(({ sharingSettings, ...values }) => ({ ...values, ...sharingSettings }));
+}
+
+export type AnnotationOutput = z.output<ReturnType<typeof createAnnotationSchema>>;

@@ -1,0 +1,18 @@
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '~/components/Button';
+import { useAdapters } from '~/hooks/useAdapters';
+
+/** The only way to grant a permission that the user has refused permanently. */
+export function OpenSettingsButton() {
+  const { t } = useTranslation();
+  const { dialogs } = useAdapters();
+  return (
+    <Button
+      isCompact
+      variant="outline"
+      label={t('common.openSettings')}
+      onPress={dialogs.openAppSettings}
+    />
+  );
+}

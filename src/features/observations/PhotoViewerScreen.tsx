@@ -1,0 +1,47 @@
+import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { IconButton } from '~/components/IconButton';
+import { useBottomSpacing } from '~/components/layout/useBottomSpacing';
+
+import { PhotoPager, type CreditedPhoto } from './photos/PhotoPager';
+import { ZoomablePhoto } from './photos/ZoomablePhoto';
+
+type Props = StaticScreenProps<{ photos: CreditedPhoto[]; initialIndex: number }>;
+
+export function PhotoViewerScreen({ route: { params } }: Props) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { bottomInset } = useBottomSpacing();
+  const [isZoomed, setIsZoomed] = useState(false);
+
+  return (
+    <View className="flex-1 bg-backdrop" style={{ paddingBottom: bottomInset }}>
+      <PhotoPager
+        photos={params.photos}
+        initialIndex={params.initialIndex}
+        isScrollEnabled={!isZoomed}
+        renderPhoto={(photo, index) => (
+          <ZoomablePhoto
+            photo={photo}
+            label={t('observations.photos.photo', {
+              number: index + 1,
+              total: params.photos.length,
+            })}
+            onZoomChange={setIsZoomed}
+          />
+        )}
+      />
+      <View className="absolute left-3 top-3">
+        <IconButton
+          variant="scrim"
+          icon="close"
+          label={t('common.close')}
+          onPress={navigation.goBack}
+        />
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,75 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Badge } from '~/components/Badge';
+import { ScrollContent } from '~/components/layout/ScrollContent';
+import { Section } from '~/components/layout/Section';
+import { LocalKnowledgeQuote } from '~/components/LocalKnowledgeQuote';
+import { Text } from '~/components/Text';
+import type { OwnObservation } from '~/db/recordTypes';
+import { RecordStatusBadge } from '~/features/records/RecordStatusBadge';
+import { useSpecies } from '~/features/species/useSpecies';
+
+import { getObscuringReason } from '../sharing/obscuringReason';
+import { useLocalKnowledgeAudience } from '../sharing/useLocalKnowledgeAudience';
+import { KeyFacts } from './KeyFacts';
+import { NameHeading } from './NameHeading';
+import type { ObservationView } from './observationView';
+import { PhotoCarousel } from './PhotoCarousel';
+import { PlaceSection } from './PlaceSection';
+import { ProvenanceSection } from './ProvenanceSection';
+import { SyncFailureNotice } from './SyncFailureNotice';
+
+type Props = { observation: ObservationView; ownRecord?: OwnObservation };
+
+export function ObservationContent({ observation, ownRecord }: Props) {
+  const { t } = useTranslation();
+  const { notes, localKnowledge } = observation;
+  const species = useSpecies(observation.speciesId) ?? observation.species;
+  const audience = useLocalKnowledgeAudience(observation);
+  const status = ownRecord?.status ?? (observation.isFlagged ? 'flagged' : null);
+
+  const badges = (
+    <>
+      {status && <RecordStatusBadge status={status} />}
+      {observation.isSample && <Badge label={t('common.sample')} />}
+    </>
+  );
+
+  return (
+    <ScrollContent>
+      <PhotoCarousel photos={observation.photos} group={species?.group} />
+      <View className="gap-4 border-b border-divider bg-surface p-4">
+        <NameHeading species={species} freeTextName={observation.freeTextName} badges={badges} />
+        {ownRecord && <SyncFailureNotice record={ownRecord} />}
+        <KeyFacts observation={observation} />
+      </View>
+      <PlaceSection
+        observation={observation}
+        obscuringReason={getObscuringReason(observation, species)}
+      />
+      {notes ? (
+        <Section title={t('observations.notes.label')}>
+          <Text selectable tone="secondary">
+            {notes}
+          </Text>
+        </Section>
+      ) : null}
+      {localKnowledge ? (
+        <Section
+          title={t('observations.localKnowledge.label')}
+          note={observation.isOwner ? audience : undefined}
+        >
+          {observation.isOwner ? (
+            <Text selectable tone="secondary">
+              {localKnowledge}
+            </Text>
+          ) : (
+            <LocalKnowledgeQuote text={localKnowledge} communityName={observation.communityName} />
+          )}
+        </Section>
+      ) : null}
+      <ProvenanceSection observation={observation} />
+    </ScrollContent>
+  );
+}

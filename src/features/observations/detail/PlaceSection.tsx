@@ -1,0 +1,53 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Section } from '~/components/layout/Section';
+import { Notice } from '~/components/Notice';
+import { EmbeddedMap } from '~/features/map/EmbeddedMap';
+
+import { UNKNOWN_ACCURACY_M } from '../location/coordinates';
+import { PositionSummary } from '../location/PositionSummary';
+import type { ObscuringReason } from '../sharing/obscuringReason';
+import type { ObservationView } from './observationView';
+
+type Props = { observation: ObservationView; obscuringReason: ObscuringReason | null };
+
+export function PlaceSection({ observation, obscuringReason }: Props) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { lat, lng, isPositionRounded, isOwner, sharing } = observation;
+  const pin = { lat, lng, accuracyM: observation.accuracyM ?? UNKNOWN_ACCURACY_M };
+
+  return (
+    <Section title={t('observations.detail.place')}>
+      <View className="overflow-hidden rounded-xl border border-outline">
+        <EmbeddedMap
+          accessibilityLabel={t('observations.detail.openMap')}
+          pin={pin}
+          accuracyM={pin.accuracyM}
+          isObscured={isPositionRounded}
+          onPress={() =>
+            navigation.navigate('Tabs', { screen: 'Map', params: { lat, lng } }, { pop: true })
+          }
+        />
+      </View>
+      {isPositionRounded ? (
+        <Notice
+          icon="eye-off-outline"
+          title={t('observations.obscured.short')}
+          message={t('observations.obscured.viewer')}
+        />
+      ) : (
+        <PositionSummary pin={pin} isImported={observation.sourceDataset !== null} />
+      )}
+      {isOwner && sharing !== 'private' && obscuringReason && (
+        <Notice
+          tone="info"
+          icon="eye-off-outline"
+          message={t(`observations.obscured.${obscuringReason}`)}
+        />
+      )}
+    </Section>
+  );
+}

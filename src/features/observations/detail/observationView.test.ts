@@ -1,0 +1,10 @@
+import { formatLicence } from './observationView';
+
+test.each([
+  ['CC-BY-4.0', 'CC BY 4.0'],
+  ['CC-BY-NC-4.0', 'CC BY-NC 4.0'],
+  ['CC0-1.0', 'CC0 1.0'],
+  ['GODL-India', 'GODL-India'],
+])('formatLicence spells %s as %s', (licence, expectedText) => {
+  expect(formatLicence(licence)).toBe(expectedText);
+});

@@ -1,0 +1,97 @@
+import type { Schemas } from '~/api/schemas';
+import type { OwnObservation } from '~/db/recordTypes';
+
+import type { CreditedPhoto } from '../photos/PhotoPager';
+
+const OPEN_RECORD_LICENCE = 'CC-BY-4.0';
+
+/** What the detail screen shows, whether it comes from SQLite or from the server. */
+export type ObservationView = Omit<
+  Schemas['Observation'],
+  | 'photoKeys'
+  | 'photoCredits'
+  | 'observedOn'
+  | 'season'
+  | 'status'
+  | 'isObscured'
+  | 'userId'
+  | 'source'
+  | 'updatedAt'
+> & {
+  photos: CreditedPhoto[];
+  /** `lat` and `lng` are the centre of a 0.1° cell. */
+  isPositionRounded: boolean;
+  isFormerContributor: boolean;
+  isFlagged: boolean;
+};
+
+/** Spells an SPDX identifier as Creative Commons does: `CC-BY-NC-4.0` is "CC BY-NC 4.0". */
+export function formatLicence(licence: string): string {
+  return licence.replace(/^CC-/, 'CC ').replace(/^(CC.*)-(\d\.\d)$/, '$1 $2');
+}
+
+function getPhotoCredit(key: string | null, credits: Schemas['PhotoCredit'][] = []): string | null {
+  const entry = credits.find((credit) => credit.key === key);
+  if (!entry) return null;
+  return entry.licence ? `${entry.credit} · ${formatLicence(entry.licence)}` : entry.credit;
+}
+
+export function toServerView(observation: Schemas['Observation']): ObservationView {
+  const { photoKeys, photoCredits, isObscured, isOwner, userId, sourceDataset } = observation;
+  return {
+    ...observation,
+    photos: photoKeys.map((key) => ({
+      key,
+      path: null,
+      credit: getPhotoCredit(key, photoCredits),
+    })),
+    isPositionRounded: isObscured && !isOwner,
+    isFormerContributor: userId === null && !isObscured && sourceDataset === null,
+    isFlagged: observation.status === 'flagged',
+  };
+}
+
+/** An imported record keeps its source's licence. Any other is licensed while it is open. */
+function getOwnLicence({ sharing, serverCopy }: OwnObservation): string | null {
+  if (serverCopy?.sourceDataset && serverCopy.licence) return serverCopy.licence;
+  return sharing === 'open' ? OPEN_RECORD_LICENCE : null;
+}
+
+/** The phone's fields are newer than `serverCopy`, which adds only what the server derives. */
+export function toOwnView(record: OwnObservation): ObservationView {
+  const { id, count, observedAt, lat, lng, sharing, serverCopy } = record;
+  const { speciesId = null, projectId = null } = record;
+  const isSameProject = serverCopy?.projectId === projectId;
+  return {
+    id,
+    count,
+    observedAt,
+    lat,
+    lng,
+    sharing,
+    speciesId,
+    projectId,
+    isOwner: true,
+    isPositionRounded: false,
+    isFormerContributor: false,
+    isFlagged: record.status === 'flagged',
+    isSample: serverCopy?.isSample ?? false,
+    species: serverCopy?.speciesId === speciesId ? serverCopy.species : null,
+    freeTextName: record.freeTextName ?? null,
+    isDateOnly: record.isDateOnly ?? false,
+    accuracyM: record.accuracyM ?? null,
+    lifeStage: record.lifeStage ?? null,
+    notes: record.notes ?? null,
+    localKnowledge: record.localKnowledge ?? null,
+    blurLocation: record.blurLocation ?? false,
+    photos: record.photos.map((photo) => ({
+      ...photo,
+      credit: getPhotoCredit(photo.key, serverCopy?.photoCredits),
+    })),
+    licence: getOwnLicence(record),
+    sourceDataset: serverCopy?.sourceDataset ?? null,
+    projectName: isSameProject ? serverCopy.projectName : null,
+    communityName: isSameProject ? serverCopy.communityName : null,
+    observerName: null,
+  };
+}

@@ -1,0 +1,74 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList, useWindowDimensions, View } from 'react-native';
+
+import { Text } from '~/components/Text';
+import type { RecordPhoto } from '~/db/recordTypes';
+
+export interface CreditedPhoto extends RecordPhoto {
+  credit?: string | null;
+}
+
+type Props = {
+  photos: CreditedPhoto[];
+  initialIndex?: number;
+  isScrollEnabled?: boolean;
+  renderPhoto: (photo: CreditedPhoto, index: number) => ReactElement;
+};
+
+/** Fills its parent, which is as wide as the window, with one photo per page. */
+export function PhotoPager({
+  photos,
+  initialIndex = 0,
+  isScrollEnabled = true,
+  renderPhoto,
+}: Props) {
+  const { t } = useTranslation();
+  const { width } = useWindowDimensions();
+  const [scrolledIndex, setScrolledIndex] = useState(initialIndex);
+  // An edit can remove the photo that was showing.
+  const currentIndex = Math.min(scrolledIndex, photos.length - 1);
+  const credit = photos[currentIndex]?.credit;
+
+  return (
+    <View className="flex-1">
+      <FlatList
+        horizontal
+        pagingEnabled
+        scrollEnabled={isScrollEnabled}
+        showsHorizontalScrollIndicator={false}
+        data={photos}
+        initialScrollIndex={initialIndex}
+        keyExtractor={(photo) => photo.path ?? photo.key ?? ''}
+        getItemLayout={(_, index) => ({ length: width, offset: width * index, index })}
+        onScroll={(event) =>
+          setScrolledIndex(Math.round(event.nativeEvent.contentOffset.x / width))
+        }
+        renderItem={({ item, index }) => <View style={{ width }}>{renderPhoto(item, index)}</View>}
+      />
+      <View pointerEvents="none" className="absolute inset-x-3 bottom-3 flex-row items-end gap-2">
+        <View className="flex-1 items-start">
+          {credit ? <Caption text={t('observations.photos.credit', { credit })} /> : null}
+        </View>
+        {photos.length > 1 && (
+          <Caption
+            text={t('observations.photos.position', {
+              number: currentIndex + 1,
+              total: photos.length,
+            })}
+          />
+        )}
+      </View>
+    </View>
+  );
+}
+
+function Caption({ text }: { text: string }) {
+  return (
+    <View className="rounded-xl bg-scrim px-2.5 py-1">
+      <Text variant="caption" tone="on-scrim" numberOfLines={2}>
+        {text}
+      </Text>
+    </View>
+  );
+}

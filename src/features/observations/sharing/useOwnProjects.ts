@@ -1,0 +1,20 @@
+import { useQuery } from '@tanstack/react-query';
+
+import { useServices } from '~/services/useServices';
+import { useSession } from '~/services/useSession';
+
+import type { Project } from './sharingSettings';
+
+export const OWN_PROJECTS_QUERY_KEY = ['projects'] as const;
+
+/** The projects that the user belongs to. Offline it returns the saved list. */
+export function useOwnProjects(): Project[] {
+  const { api } = useServices();
+  const { user } = useSession();
+  const { data } = useQuery({
+    queryKey: OWN_PROJECTS_QUERY_KEY,
+    queryFn: ({ signal }) => api.request((client) => client.GET('/projects'), { signal }),
+    enabled: user !== null,
+  });
+  return data?.items ?? [];
+}
