@@ -32,7 +32,12 @@ export async function createPreviewAdapters(apiBaseUrl: string): Promise<Adapter
     connectivity: createNativeConnectivity(apiBaseUrl),
     database: createNativeDatabase(),
     dateTimePicker: { PickerView: PreviewPickerDialog },
-    device: createNativeDevice(),
+    // A browser has no system theme to override and no hardware back button.
+    device: {
+      ...createNativeDevice(),
+      setColorScheme: () => {},
+      interceptBackButton: () => () => {},
+    },
     dialogs: createPreviewDialogs(),
     documentPicker: createNativeDocumentPicker(),
     files,

@@ -1,10 +1,12 @@
 import { StatusBar } from 'expo-status-bar';
+import { useEffect } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { useColorScheme } from 'react-native';
 
 import { ToastProvider } from '~/components/overlays/ToastProvider';
 import { useAccountSync } from '~/features/auth/useAccountSync';
 import { OnboardingScreen } from '~/features/onboarding/OnboardingScreen';
+import { useAdapters } from '~/hooks/useAdapters';
 import { useSettings } from '~/hooks/useSettings';
 import { AppNavigation } from '~/navigation/AppNavigation';
 import { ThemeProvider } from '~/theme/ThemeProvider';
@@ -12,12 +14,14 @@ import { ThemeProvider } from '~/theme/ThemeProvider';
 import { FailureView } from './FailureView';
 
 export function AppContent() {
+  const { device } = useAdapters();
   const hasFinishedOnboarding = useSettings((settings) => settings.hasFinishedOnboarding);
   const preferredScheme = useSettings((settings) => settings.colorScheme);
   const textScale = useSettings((settings) => settings.textScale);
   const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const scheme = preferredScheme === 'system' ? systemScheme : preferredScheme;
 
+  useEffect(() => device.setColorScheme(preferredScheme), [device, preferredScheme]);
   useAccountSync();
 
   return (

@@ -4,12 +4,15 @@ export interface FakeDevice extends Device {
   playedHaptics: HapticFeedback[];
   setPreferredLanguages(languages: string[]): void;
   isSplashScreenVisible(): boolean;
+  /** Reaches only what intercepts the button, such as an open sheet, and not the navigator. */
+  pressBackButton(): void;
 }
 
 export function createFakeDevice(): FakeDevice {
   const playedHaptics: HapticFeedback[] = [];
   let preferredLanguages = ['en'];
   let isSplashScreenVisible = true;
+  let backButtonHandlers: (() => void)[] = [];
   return {
     appVersion: '1.0.0',
     playedHaptics,
@@ -18,6 +21,14 @@ export function createFakeDevice(): FakeDevice {
     hideSplashScreen() {
       isSplashScreenVisible = false;
     },
+    setColorScheme: () => {},
+    interceptBackButton(onPress) {
+      backButtonHandlers.push(onPress);
+      return () => {
+        backButtonHandlers = backButtonHandlers.filter((handler) => handler !== onPress);
+      };
+    },
+    pressBackButton: () => backButtonHandlers.at(-1)?.(),
     setPreferredLanguages(languages) {
       preferredLanguages = languages;
     },

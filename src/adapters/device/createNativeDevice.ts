@@ -2,6 +2,7 @@ import Constants from 'expo-constants';
 import * as Haptics from 'expo-haptics';
 import { getLocales } from 'expo-localization';
 import * as SplashScreen from 'expo-splash-screen';
+import { Appearance, BackHandler } from 'react-native';
 
 import type { Device, HapticFeedback } from './types';
 
@@ -23,5 +24,14 @@ export function createNativeDevice(): Device {
       HAPTIC_PLAYERS[feedback]().catch(() => {});
     },
     hideSplashScreen: () => SplashScreen.hide(),
+    setColorScheme: (scheme) =>
+      Appearance.setColorScheme(scheme === 'system' ? 'unspecified' : scheme),
+    interceptBackButton(onPress) {
+      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+        onPress();
+        return true;
+      });
+      return () => subscription.remove();
+    },
   };
 }

@@ -7,4 +7,8 @@ export interface Device {
   playHaptic(feedback: HapticFeedback): void;
   /** The splash screen stays visible until this is called. */
   hideSplashScreen(): void;
+  /** Makes the system's dialogs and pickers match the app's theme. */
+  setColorScheme(scheme: 'system' | 'light' | 'dark'): void;
+  /** Takes over Android's back button until the returned function is called. The newest wins. */
+  interceptBackButton(onPress: () => void): () => void;
 }

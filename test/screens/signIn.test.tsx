@@ -1,0 +1,64 @@
+import { fireEvent, waitFor } from '@testing-library/react-native';
+
+import { renderApp, type RenderedApp } from '../support/renderApp';
+import { setUpTestServer } from '../support/testServer';
+
+const server = setUpTestServer();
+
+async function submitEmail(app: RenderedApp, email: string) {
+  fireEvent.changeText(await app.findByLabelText('Email address'), email);
+  fireEvent.press(app.getByRole('button', { name: 'Send code' }));
+}
+
+async function openCodeStep(email: string) {
+  const app = await renderApp({ server, route: 'SignIn' });
+  await submitEmail(app, email);
+  const codeInput = await app.findByLabelText('Sign-in code');
+  return { app, codeInput, code: await server.readEmailedCode(email) };
+}
+
+test('the emailed code signs the user in', async () => {
+  const { app, codeInput, code } = await openCodeStep('first@example.org');
+
+  fireEvent.changeText(codeInput, code);
+
+  expect(await app.findByText('You are signed in')).toBeOnTheScreen();
+  expect(app.services.session.store.getState().user?.email).toBe('first@example.org');
+});
+
+test('a wrong code gives an inline error', async () => {
+  const { app, codeInput, code } = await openCodeStep('wrong@example.org');
+
+  fireEvent.changeText(codeInput, code === '000000' ? '111111' : '000000');
+
+  expect(await app.findByText(app.t('errors.invalid_code'))).toBeOnTheScreen();
+});
+
+test('an expired code gives an inline error', async () => {
+  const { app, codeInput, code } = await openCodeStep('late@example.org');
+  await server.runSql(`UPDATE sign_in_codes SET expires_at = expires_at - interval '11 minutes'`);
+
+  fireEvent.changeText(codeInput, code);
+
+  expect(await app.findByText(app.t('errors.expired_code'))).toBeOnTheScreen();
+});
+
+test('an unreachable server offers a retry that continues the sign-in', async () => {
+  const app = await renderApp({ server, route: 'SignIn' });
+  app.adapters.http.failRequest('POST /auth/request-code', 1);
+  await submitEmail(app, 'retry@example.org');
+  await app.findByText(app.t('errors.unreachable'));
+
+  fireEvent.press(app.getByRole('button', { name: 'Try again' }));
+
+  expect(await app.findByLabelText('Sign-in code')).toBeOnTheScreen();
+});
+
+test("choosing a language also changes the language of the account's emails", async () => {
+  const account = await server.createAccount();
+  const app = await renderApp({ server, account, route: 'Language' });
+
+  fireEvent.press(await app.findByText('हिन्दी'));
+
+  await waitFor(async () => expect((await account.api.GET('/me')).data?.language).toBe('hi'));
+});
