@@ -1,18 +1,11 @@
 import { View } from 'react-native';
 
-import { Icon, type IconName } from '~/components/Icon';
+import { Icon } from '~/components/Icon';
 import { TaxonThumbnail } from '~/components/TaxonThumbnail';
-import type { OwnAnnotation, OwnRecord } from '~/db/recordTypes';
+import type { OwnRecord } from '~/db/recordTypes';
+import { CATEGORY_ICONS } from '~/features/annotations/annotationIcons';
 import type { TaxonGroup } from '~/lib/taxonGroups';
 import { usePhotoSource } from '~/services/usePhotoSource';
-
-const CATEGORY_ICONS: Record<OwnAnnotation['category'], IconName> = {
-  habitat: 'leaf-outline',
-  water_source: 'water-outline',
-  threat: 'warning-outline',
-  sacred_grove: 'flower-outline',
-  other: 'location-outline',
-};
 
 const TILE_STYLE = { width: '100%', aspectRatio: 1.1 } as const;
 const TILE_ICON_SIZE = 56;

@@ -30,11 +30,7 @@ export function useRecordDescription(record: OwnRecord): RecordDescription {
 
   // A record from another phone can name a species that this phone's list does not have yet.
   const serverSpecies = record.serverCopy?.species;
-  const species =
-    listedSpecies ??
-    (serverSpecies?.id === record.speciesId
-      ? { ...serverSpecies, localNames: serverSpecies.names }
-      : null);
+  const species = listedSpecies ?? (serverSpecies?.id === record.speciesId ? serverSpecies : null);
   const title = species ? getSpeciesName(species, language) : (record.freeTextName ?? '');
   const isTitleItalic = title === species?.scientificName;
   const facts = [

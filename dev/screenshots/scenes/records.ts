@@ -1,0 +1,135 @@
+import type { AppDriver } from '../../browser/AppDriver';
+import type { Scene } from '../scene';
+
+const RECORDS = { user: 'contributor', route: 'Records' };
+
+interface QueuedRecord {
+  isNew?: boolean;
+  errorCode?: string;
+  /** Failed for good, unless it is given. */
+  retryDelayMs?: number;
+}
+
+/**
+ * Goes offline and queues copies or edits of the newest synced observations. Failures are written
+ * straight to the outbox, because producing them would change the server that all scenes share.
+ */
+async function queueRecords(app: AppDriver, queuedRecords: QueuedRecord[]) {
+  await app.setOnline(false);
+  await app.page.evaluate(async (items) => {
+    if (!window.deviceAutomation) return;
+    const { database, records } = window.deviceAutomation.runtime.services;
+    const rows = await database.getAll<{ id: string }>(
+      "SELECT id FROM own_records WHERE kind = 'observation' ORDER BY listed_at DESC",
+    );
+    for (const [index, { isNew, errorCode, retryDelayMs }] of items.entries()) {
+      const record = await records.getObservation(rows[index]?.id ?? '');
+      if (!record) throw new Error(`The account has no sample observation at index ${index}`);
+      const id = isNew ? crypto.randomUUID() : record.id;
+      const observedAt = isNew ? new Date().toISOString() : record.observedAt;
+      await records.saveObservation({ ...record, id, observedAt });
+      if (!errorCode) continue;
+      await database.run(
+        'UPDATE outbox_items SET error_code = ?, failure_count = 1, due_at = ? WHERE target_id = ?',
+        [errorCode, retryDelayMs ? Date.now() + retryDelayMs : null, id],
+      );
+    }
+  }, queuedRecords);
+  await app.waitUntilIdle();
+}
+
+async function queueFailures(app: AppDriver) {
+  await queueRecords(app, [
+    { errorCode: 'edit_conflict' },
+    { errorCode: 'record_deleted' },
+    { isNew: true, errorCode: 'photo_missing' },
+    { isNew: true, errorCode: 'date_in_future' },
+    { isNew: true, errorCode: 'internal_error', retryDelayMs: 590_000 },
+  ]);
+  await app.setOnline(true);
+}
+
+async function saveSighting(app: AppDriver, photoCount: number) {
+  await app.navigate('ObservationForm');
+  if (photoCount > 0) await app.pickSamplePhotos('observations.photos.choose', photoCount);
+  await app.tap('observations.species.search');
+  await app.fill('species.searchPlaceholder', 'Pavo cristatus');
+  await app.tapText(/^Pavo cristatus$/);
+  await app.tap('common.save');
+}
+
+async function swipeFirstRow({ page }: AppDriver) {
+  await page.mouse.move(340, 200);
+  await page.mouse.down();
+  await page.mouse.move(120, 200, { steps: 10 });
+  await page.mouse.up();
+}
+
+async function searchRecords(app: AppDriver, text: string) {
+  await app.tap('records.search');
+  await app.fill('records.search', text);
+}
+
+export const scenes: Scene[] = [
+  { name: 'empty', route: 'Records' },
+  { name: 'loading', ...RECORDS, apiFault: { mode: 'stalled', path: '/changes' } },
+  { name: 'error', ...RECORDS, apiFault: { mode: 'failing', path: '/changes' } },
+  { name: 'rows', ...RECORDS },
+  { name: 'grid', ...RECORDS, steps: (app) => app.tap('records.showGrid') },
+  { name: 'search', ...RECORDS, steps: (app) => searchRecords(app, 'tiger') },
+  { name: 'search-no-results', ...RECORDS, steps: (app) => searchRecords(app, 'zzz') },
+  {
+    name: 'offline-with-draft',
+    ...RECORDS,
+    async steps(app) {
+      await queueRecords(app, [{ isNew: true }, { isNew: true, errorCode: 'internal_error' }]);
+      await app.page.evaluate(() =>
+        window.deviceAutomation?.runtime.services.drafts.save('observation:new', {}),
+      );
+    },
+  },
+  { name: 'swipe-actions', ...RECORDS, steps: swipeFirstRow },
+  {
+    name: 'undo',
+    ...RECORDS,
+    isTransient: true,
+    async steps(app) {
+      await app.setOnline(false);
+      await (await app.locate('common.delete')).dispatchEvent('click');
+    },
+  },
+  { name: 'queue-empty', user: 'contributor', route: 'SyncQueue' },
+  { name: 'queue-failures', user: 'contributor', route: 'SyncQueue', steps: queueFailures },
+  {
+    name: 'queue-offline',
+    user: 'contributor',
+    route: 'SyncQueue',
+    steps: (app) => queueRecords(app, [{ isNew: true }, {}, { isNew: true }]),
+  },
+  {
+    name: 'queue-unreachable',
+    user: 'contributor',
+    route: 'SyncQueue',
+    async steps(app) {
+      await queueRecords(app, [{ isNew: true }]);
+      await app.setApiFault({ mode: 'unreachable' });
+      await app.setOnline(true);
+    },
+  },
+  {
+    name: 'queue-sending',
+    user: 'contributor',
+    apiFault: { mode: 'stalled', path: '/media' },
+    async steps(app) {
+      await saveSighting(app, 2);
+      await app.navigate('SyncQueue');
+    },
+  },
+  {
+    name: 'queue-signed-out',
+    async steps(app) {
+      await saveSighting(app, 0);
+      await app.navigate('SyncQueue');
+    },
+  },
+];

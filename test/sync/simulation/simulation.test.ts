@@ -1,0 +1,117 @@
+import range from 'lodash/range';
+import sortBy from 'lodash/sortBy';
+
+import type { QueueEntry } from '~/db/syncQueue';
+import { getResolution } from '~/sync/createQueueActions';
+import { MAX_RETRY_DELAY_MS } from '~/sync/retrySchedule';
+
+import { startHeadlessDevice } from '../../support/headlessDevice';
+import { listServerObservations } from '../../support/serverRecords';
+import { setUpTestServer, type TestAccount } from '../../support/testServer';
+import { ACTIONS, signIn, type Step } from './actions';
+import { createRandom } from './createRandom';
+import { listExpectedIds, type Model } from './model';
+import { syncUntilKilled } from './syncUntilKilled';
+
+const FIRST_SEED = Number(process.env.SIMULATION_FIRST_SEED ?? 1);
+const SEED_COUNT = Number(process.env.SIMULATION_SEED_COUNT ?? 3);
+const DEVICE_COUNT = 3;
+const STEP_COUNT = 100;
+const MAX_DRAIN_ROUND_COUNT = 20;
+
+const server = setUpTestServer();
+
+async function runRandomStep(step: Step) {
+  const { device, model, random } = step;
+  await random.pickItem(ACTIONS)(step);
+  if (random.getInteger(4) === 0) await syncUntilKilled(device, 1 + random.getInteger(12));
+  await device.waitUntilIdle();
+
+  const userId = device.services.session.store.getState().user?.id ?? null;
+  for (const { id } of await device.listRecords()) expect(model.get(id)?.ownerId).toBe(userId);
+}
+
+/** Makes the choice that the Sync Queue offers for a failed item. */
+async function resolveFailure({ device, model, random }: Step, entry: QueueEntry) {
+  const { queue } = device.services;
+  const resolution = getResolution(entry);
+  if (resolution === 'saveAsNew') {
+    expect(model.get(entry.targetId)?.isDeleted).toBe(true);
+    return queue.discard(entry);
+  }
+  if (resolution === 'sendWithoutPhoto') {
+    // Only a photo that another device took, and has removed since, may be missing.
+    expect(entry.record?.photos.find((photo) => photo.key === null)?.path).toBeNull();
+    const version = model.get(entry.targetId)?.lastVersionByDevice.get(device);
+    if (version) version.photoCount--;
+  }
+  const isDiscarded = resolution === 'applyAgain' && random.getInteger(2) === 0;
+  return isDiscarded ? queue.discard(entry) : queue[resolution](entry);
+}
+
+async function drainQueue(step: Step) {
+  const { device } = step;
+  for (let round = 0; round < MAX_DRAIN_ROUND_COUNT; round++) {
+    await device.sync();
+    await device.advanceClock(MAX_RETRY_DELAY_MS);
+    await device.sync();
+    const entries = await device.listQueue();
+    if (entries.length === 0) return;
+    for (const entry of entries) if (entry.dueAt === null) await resolveFailure(step, entry);
+  }
+  expect(await device.listQueue()).toEqual([]);
+}
+
+async function expectServerToMatchModel(account: TestAccount, model: Model) {
+  const observations = sortBy(await listServerObservations(account), 'id');
+  expect(observations.map(({ id }) => id)).toEqual(listExpectedIds(model, account.user.id));
+  for (const { id, notes, photoKeys } of observations) {
+    const candidates = [...(model.get(id)?.lastVersionByDevice.values() ?? [])];
+    expect(candidates).toContainEqual({ notes, photoCount: photoKeys.length });
+  }
+  return observations;
+}
+
+test.each(range(FIRST_SEED, FIRST_SEED + SEED_COUNT))(
+  'seed %i: three devices and two accounts converge with nothing lost, duplicated or restored',
+  async (seed) => {
+    const accounts = [await server.createAccount(), await server.createAccount()];
+    const emails = accounts.map((account) => account.email);
+    const world: Omit<Step, 'device'> = {
+      model: new Map(),
+      random: createRandom(seed),
+      server,
+      emails,
+      faultRemovers: [],
+    };
+    const steps: Step[] = [];
+    for (let index = 0; index < DEVICE_COUNT; index++) {
+      const account = await server.signIn(world.random.pickItem(emails));
+      steps.push({ ...world, device: await startHeadlessDevice({ server, account }) });
+    }
+
+    for (let index = 0; index < STEP_COUNT; index++)
+      await runRandomStep(world.random.pickItem(steps));
+
+    world.faultRemovers.forEach((removeFault) => removeFault());
+    for (const account of accounts) {
+      for (const step of steps) {
+        await signIn(step, account.email);
+        await step.device.setOnline(true);
+        await drainQueue(step);
+      }
+      const observations = await expectServerToMatchModel(account, world.model);
+      const expectedRecords = observations.map(({ id, notes, photoKeys }) => ({
+        id,
+        notes,
+        status: 'synced',
+        photos: photoKeys.map((key) => ({ key })),
+      }));
+      for (const { device } of steps) {
+        await device.sync();
+        expect(sortBy(await device.listRecords(), 'id')).toMatchObject(expectedRecords);
+      }
+    }
+    steps.forEach(({ device }) => device.services.dispose());
+  },
+);
