@@ -16,24 +16,12 @@ type InputFiles = Parameters<FileChooser['setFiles']>[0];
 
 /** Operates the app in one page. Controls are named by translation key, so any language works. */
 export class AppDriver {
-  /** Console errors and uncaught exceptions so far. */
-  readonly errors: string[] = [];
-
   constructor(
     readonly page: Page,
     /** Calls the server as the signed-in user. */
     readonly api: ApiClient,
     private readonly apiUrl: string,
-  ) {
-    page.on('pageerror', (error) => this.errors.push(error.message));
-    page.on('console', (message) => {
-      // Chromium logs every 4xx response, which is an ordinary outcome for the app.
-      const isClientErrorLog = /^Failed to load resource.*status of 4/.test(message.text());
-      if (message.type() === 'error' && !isClientErrorLog) {
-        this.errors.push(message.text());
-      }
-    });
-  }
+  ) {}
 
   waitUntilIdle(): Promise<void> {
     return this.page.evaluate(() => window.deviceAutomation?.waitUntilIdle());
@@ -125,10 +113,6 @@ export class AppDriver {
       settings,
     );
     await this.waitUntilIdle();
-  }
-
-  close(): Promise<void> {
-    return this.page.context().close();
   }
 
   private async getTextPattern(key: ParseKeys, values: Values = {}): Promise<RegExp> {

@@ -7,6 +7,9 @@ import type { Credentials } from '../serverClient';
 
 export const DEVICE_PAGE_PATH = '/?device';
 
+/** The device page without an app, until a driver calls `window.installApp`. */
+export const AUTOMATION_PAGE_PATH = `${DEVICE_PAGE_PATH}&automation`;
+
 export const SCREEN_SIZES = {
   '390x844': { width: 390, height: 844 },
   '360x640': { width: 360, height: 640 },
@@ -27,6 +30,9 @@ export interface AutomationSetup {
   apiUrl: string;
   settings: Partial<Settings>;
   credentials?: Credentials;
+  /** A tab or a stack route. Defaults to the screen that the app opens on. */
+  route?: string;
+  params?: object;
   isOffline?: boolean;
   apiFault?: ApiFault;
   permissions?: Permissions;
@@ -48,8 +54,8 @@ export interface DeviceAutomation {
 declare global {
   interface Window {
     deviceControls?: DeviceControls;
-    /** Injected by Chromium's driver before the page loads. */
-    automationSetup?: AutomationSetup;
+    /** Replaces the running app, if any, with a fresh install. */
+    installApp?(setup: AutomationSetup): Promise<void>;
     deviceAutomation?: DeviceAutomation;
   }
 }

@@ -13,8 +13,8 @@ function isPageLoading(): boolean {
   return [...loadingMaps, ...loadingImages].some((element) => element.checkVisibility());
 }
 
-/** Wraps the adapters that do slow work, so that a driver can wait for the app to come to rest. */
-export function monitorActivity(adapters: Adapters) {
+/** Watches the page and the slow adapters, so that a driver can wait for the app to come to rest. */
+export function monitorActivity() {
   let pendingCallCount = 0;
   let lastActivityTime = performance.now();
 
@@ -32,25 +32,21 @@ export function monitorActivity(adapters: Adapters) {
     }
   }
 
-  const { database, http, photos } = adapters;
-  const monitoredAdapters: Adapters = {
-    ...adapters,
-    database: {
-      exec: (sql) => trackCall(database.exec(sql)),
-      run: (sql, parameters) => trackCall(database.run(sql, parameters)),
-      getAll: (sql, parameters) => trackCall(database.getAll(sql, parameters)),
-      getFirst: (sql, parameters) => trackCall(database.getFirst(sql, parameters)),
-    },
-    http: {
-      ...http,
-      fetch: (request) => trackCall(http.fetch(request)),
-      uploadPhoto: (request) => trackCall(http.uploadPhoto(request)),
-    },
-    photos: {
-      ...photos,
-      compressPhoto: (uri, maxLongEdgePx) => trackCall(photos.compressPhoto(uri, maxLongEdgePx)),
-    },
-  };
+  function monitorAdapters(adapters: Adapters): Adapters {
+    const { http, photos } = adapters;
+    return {
+      ...adapters,
+      http: {
+        ...http,
+        fetch: (request) => trackCall(http.fetch(request)),
+        uploadPhoto: (request) => trackCall(http.uploadPhoto(request)),
+      },
+      photos: {
+        ...photos,
+        compressPhoto: (uri, maxLongEdgePx) => trackCall(photos.compressPhoto(uri, maxLongEdgePx)),
+      },
+    };
+  }
 
   new PerformanceObserver(recordActivity).observe({ type: 'resource' });
   new MutationObserver(recordActivity).observe(document.body, {
@@ -76,5 +72,5 @@ export function monitorActivity(adapters: Adapters) {
     }
   }
 
-  return { monitoredAdapters, waitUntilIdle };
+  return { monitorAdapters, waitUntilIdle };
 }

@@ -10,8 +10,8 @@ import { simulateNetwork } from './simulateNetwork';
 import { startAutomatedDevice } from './startAutomatedDevice';
 
 export async function startDevice(): Promise<void> {
-  if (window.automationSetup) {
-    return startAutomatedDevice(window.automationSetup);
+  if (new URLSearchParams(location.search).has('automation')) {
+    return startAutomatedDevice();
   }
   const adapters = simulateNetwork(await createPreviewAdapters(API_URL));
   registerRootComponent(() => <App adapters={adapters} />);

@@ -68,7 +68,7 @@
   iframe {
     display: block;
     border: 0;
-    border-radius: 38px;
+    clip-path: inset(0 round 38px);
     background: var(--page);
   }
 }
