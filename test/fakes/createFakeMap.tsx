@@ -1,7 +1,8 @@
-import { useEffect, useEffectEvent, type ComponentProps } from 'react';
+import { useEffect, useEffectEvent, useState, type ComponentProps } from 'react';
 import { Pressable, View } from 'react-native';
 
 import type { MapAdapter, MapSource, MapViewProps } from '~/adapters/map/types';
+import type { MapCamera } from '~/lib/mercator';
 
 export const FAKE_STYLE_URLS = {
   light: 'mapbox://styles/example/light',
@@ -13,10 +14,15 @@ function DataView(props: ComponentProps<typeof View> & Record<string, unknown>) 
   return <View {...props} />;
 }
 
-function FakeSource({ source: { id, data, onFeaturePress } }: { source: MapSource }) {
+function FakeSource({ source, zoom }: { source: MapSource; zoom: number }) {
+  const { id, data, layers, onFeaturePress } = source;
+  const isVisible = layers.some(
+    ({ minZoom = 0, maxZoom = Infinity }) => zoom >= minZoom && zoom < maxZoom,
+  );
   return (
     <DataView testID={`map-source-${id}`} features={data.features}>
-      {onFeaturePress &&
+      {isVisible &&
+        onFeaturePress &&
         data.features.map(({ properties, geometry }) => (
           <Pressable
             key={properties?.id}
@@ -39,6 +45,8 @@ function FakeSource({ source: { id, data, onFeaturePress } }: { source: MapSourc
  * - `fireEvent(getByTestId('map-marker-pin'), 'dragEnd', [lng, lat])`
  */
 function FakeMapView({ camera, sources, markers, ...props }: MapViewProps) {
+  const [panned, setPanned] = useState({ from: camera, zoom: camera.zoom });
+  const zoom = panned.from === camera ? panned.zoom : camera.zoom;
   const reportCamera = useEffectEvent(props.onCameraChange);
   useEffect(() => reportCamera(camera), [camera]);
 
@@ -48,11 +56,14 @@ function FakeMapView({ camera, sources, markers, ...props }: MapViewProps) {
       accessibilityLabel={props.accessibilityLabel}
       camera={camera}
       styleUrl={props.styleUrl}
-      onCameraChange={props.onCameraChange}
+      onCameraChange={(nextCamera: MapCamera) => {
+        setPanned({ from: camera, zoom: nextCamera.zoom });
+        props.onCameraChange(nextCamera);
+      }}
       onMapPress={props.onPress}
     >
       {sources.map((source) => (
-        <FakeSource key={source.id} source={source} />
+        <FakeSource key={source.id} source={source} zoom={zoom} />
       ))}
       {markers.map(({ id, position, content, onDragEnd, onPress }) => (
         <DataView

@@ -15,7 +15,7 @@ export function SvgLayer({ source: { data, onFeaturePress }, layer, project }: S
   return data.features.map((feature, index) => {
     const onPress = onFeaturePress && (() => onFeaturePress(String(feature.properties?.id)));
     if (layer.type === 'circle') {
-      if (feature.geometry.type !== 'Point') return null;
+      if (feature.geometry.type !== 'Point' || 'circleBlur' in layer.paint) return null;
       const { circleColor, circleRadius, circleStrokeColor } = layer.paint;
       const { x, y } = project(toLngLat(feature.geometry.coordinates));
       return (

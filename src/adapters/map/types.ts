@@ -48,8 +48,22 @@ export interface CircleLayer extends LayerBase {
   };
 }
 
+/** Pairs of zoom and value, with the base of the curve between them. */
+type ZoomCurve = ['interpolate', ['exponential', number], ['zoom'], ...number[]];
+
+/** Tints the ground around the points of its source. A renderer without blur leaves it out. */
+export interface TintLayer extends LayerBase {
+  type: 'circle';
+  paint: {
+    circleColor: string;
+    circleBlur: number;
+    circleRadius: ZoomCurve;
+    circleOpacity: ZoomCurve;
+  };
+}
+
 /** There is no text layer: the renderer does not shape Indic scripts, so text is a `MapMarker`. */
-export type MapLayer = FillLayer | LineLayer | CircleLayer;
+export type MapLayer = FillLayer | LineLayer | CircleLayer | TintLayer;
 
 export interface MapSource {
   id: string;

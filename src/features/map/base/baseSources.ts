@@ -6,6 +6,7 @@ import type { MapColors } from '~/theme/mapColors';
 
 import baseMap from '../../../../assets/map/base-map.json';
 import { NO_FEATURES, toCollection, toFeature } from '../geoJson';
+import { buildLandscapeSources } from './landscapeSources';
 
 function decodePaths(paths: string[], type: 'Polygon' | 'MultiLineString'): FeatureCollection {
   return toCollection(
@@ -47,6 +48,13 @@ export function buildBaseSources(colors: MapColors, states: FeatureCollection): 
       data: states,
       layers: [
         { id: 'base-states', type: 'fill', paint: { fillColor: colors.indiaLand, fillOpacity: 1 } },
+      ],
+    },
+    ...buildLandscapeSources(colors),
+    {
+      id: 'base-borders',
+      data: states,
+      layers: [
         {
           id: 'base-borders',
           type: 'line',
@@ -63,7 +71,7 @@ export function buildBaseSources(colors: MapColors, states: FeatureCollection): 
           type: 'line',
           // Closer in, these 1:50 million lines lie kilometres from the real river.
           maxZoom: 8,
-          paint: { lineColor: colors.river, lineWidth: 1, lineOpacity: 1 },
+          paint: { lineColor: colors.river, lineWidth: 0.9, lineOpacity: 0.85 },
         },
       ],
     },

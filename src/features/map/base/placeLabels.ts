@@ -37,9 +37,14 @@ interface PlacementOptions {
 /** Half of the dot that marks a city. */
 export const CITY_DOT_RADIUS = 3;
 const MAX_REGION_LABEL_ZOOM = 6.5;
-const REGION_LABEL_OFFSETS = [0, -14, 14, -28, 28];
-/** An annotation's title stays clear of its point. */
-const ANNOTATION_LABEL_OFFSETS = [18, -18];
+/** The vertical offsets to try, in points. */
+const DEFAULT_LABEL_OFFSETS = [0, -14, 14, -30, 30];
+const LABEL_OFFSETS: Partial<Record<string, number[]>> = {
+  // At the scale of the country a larger offset would put the name outside its state.
+  state: [0, 6, -6],
+  // A title stays clear of its point.
+  annotation: [18, -18],
+};
 const LABEL_GAP = 3;
 /** Longer text ends in an ellipsis. */
 export const MAX_LABEL_WIDTH = 180;
@@ -81,8 +86,7 @@ function listCandidates(kind: string, { x, y }: ScreenPoint, text: Size): Candid
       { anchor: 'right', point: { x, y }, box: { ...box, x: x + CITY_DOT_RADIUS - box.width } },
     ];
   }
-  const offsets = kind === 'annotation' ? ANNOTATION_LABEL_OFFSETS : REGION_LABEL_OFFSETS;
-  return offsets.map((offset) => ({
+  return (LABEL_OFFSETS[kind] ?? DEFAULT_LABEL_OFFSETS).map((offset) => ({
     anchor: 'center',
     point: { x, y: y + offset },
     box: {

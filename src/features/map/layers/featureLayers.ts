@@ -3,6 +3,9 @@ import type { MapColors } from '~/theme/mapColors';
 
 import { buildShapeLayers } from './shapeLayers';
 
+/** Further out, the outlines of hundreds of zones merge into specks. */
+const ZONE_OUTLINE_MIN_ZOOM = 5;
+
 /** The style of each source but the observations', by source id. `color` is a feature property. */
 export function buildFeatureLayers(colors: MapColors) {
   const pointOutlineColor = colors.markerOutline;
@@ -30,7 +33,7 @@ export function buildFeatureLayers(colors: MapColors) {
     range: buildShapeLayers('range', {
       color: colors.range,
       pointOutlineColor,
-      fillOpacity: 0.2,
+      fillOpacity: 0.3,
       lineWidth: 1,
       lineOpacity: 0.7,
     }),
@@ -48,7 +51,9 @@ export function buildFeatureLayers(colors: MapColors) {
       lineWidth: 0.8,
       lineOpacity: 0.7,
       pointRadius: 5,
-    }),
+    }).map((layer) =>
+      layer.type === 'fill' ? layer : { ...layer, minZoom: ZONE_OUTLINE_MIN_ZOOM },
+    ),
     'offline-areas': [
       {
         id: 'offline-areas-line',

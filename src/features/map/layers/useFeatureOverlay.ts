@@ -25,6 +25,8 @@ import { buildFeatureLayers } from './featureLayers';
 import type { MapFeatures } from './useMapFeatures';
 
 const FEATURE_LABEL_MIN_ZOOM = 6.5;
+/** Zone names are long, and further out they reach far beyond their zone. */
+const ZONE_LABEL_MIN_ZOOM = 7.5;
 
 type SourceId = keyof ReturnType<typeof buildFeatureLayers>;
 
@@ -156,12 +158,14 @@ export function useFeatureOverlay({
             text: label,
             position: getCenter(getGeometryBounds(geometry)),
           })),
-          ...[...features.zones, ...features.districts].map((area) => ({
-            id: `area-${area.id}`,
-            kind: area.kind,
-            text: getAreaName(area),
-            position: getCenter(toBounds(area.bbox)),
-          })),
+          ...[...(zoom < ZONE_LABEL_MIN_ZOOM ? [] : features.zones), ...features.districts].map(
+            (area) => ({
+              id: `area-${area.id}`,
+              kind: area.kind,
+              text: getAreaName(area),
+              position: getCenter(toBounds(area.bbox)),
+            }),
+          ),
         ];
 
   return { sources, labels };

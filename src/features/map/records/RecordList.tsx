@@ -1,15 +1,14 @@
 import { useTranslation } from 'react-i18next';
-import { Pressable } from 'react-native';
 
 import { List } from '~/components/lists/List';
 import { EmptyState } from '~/components/states/EmptyState';
 import { ErrorState } from '~/components/states/ErrorState';
 import { SkeletonRows } from '~/components/states/Skeleton';
+import { ObservationRow } from '~/features/observations/ObservationRow';
 import type { Bounds } from '~/lib/mercator';
 import { useIsOnline } from '~/services/useIsOnline';
 
 import { hasFilters, type MapFilters } from '../filters/mapFilters';
-import { RecordHeading } from './RecordHeading';
 import { useOpenRecord } from './useOpenRecord';
 import { useRecordList } from './useRecordList';
 
@@ -36,13 +35,7 @@ export function RecordList({ bounds, filters }: { bounds: Bounds; filters: MapFi
       keyExtractor={({ id }) => id}
       onEndReached={loadMore}
       renderItem={({ item }) => (
-        <Pressable
-          role="button"
-          className="border-b border-divider bg-surface px-4 py-2.5 active:bg-inset"
-          onPress={() => openRecord(item.id)}
-        >
-          <RecordHeading record={item} />
-        </Pressable>
+        <ObservationRow record={item} onPress={() => openRecord(item.id)} />
       )}
     />
   );

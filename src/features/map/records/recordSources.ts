@@ -3,7 +3,7 @@ import type { TFunction } from 'i18next';
 
 import type { MapLayer, MapSource } from '~/adapters/map/types';
 import type { ColorScheme } from '~/theme/colors';
-import { MAP_COLORS } from '~/theme/mapColors';
+import { MAP_COLORS, type MapColors } from '~/theme/mapColors';
 import { TAXON_COLORS } from '~/theme/taxonColors';
 
 import { getObscuredCell, toCollection, toFeature, toPoint } from '../geoJson';
@@ -13,9 +13,17 @@ import { getMarkRadius, type RecordMark } from './clusterMarks';
 /** Below this zoom a 0.1° cell is smaller than a point, so a soft dot stands in for it. */
 const CELL_MIN_ZOOM = 7;
 const HALO_WIDTH = 4;
+const LARGE_CLUSTER_COUNT = 100;
 
 export function getMarkId({ record, lat, lng }: RecordMark): string {
   return record?.id ?? `cluster-${lng}-${lat}`;
+}
+
+/** Small clusters are paler, so that the eye goes to the large ones. */
+export function getClusterColors(count: number, colors: MapColors) {
+  return count < LARGE_CLUSTER_COUNT
+    ? { fill: colors.smallCluster, stroke: colors.cluster, text: colors.smallClusterText }
+    : { fill: colors.cluster, stroke: colors.markerOutline, text: colors.clusterText };
 }
 
 function buildMarkLayers(sourceId: string, strokeWidth: number): MapLayer[] {
@@ -57,16 +65,17 @@ export function buildRecordSources(
 
   function describeMark(mark: RecordMark) {
     const group = mark.record && (mark.record.group ?? 'unknown');
+    const clusterColors = getClusterColors(mark.count, colors);
     const color = group ? TAXON_COLORS[group][scheme] : colors.cluster;
     const radius = getMarkRadius(mark.count);
     return {
       id: getMarkId(mark),
       label: group ? t(`common.groups.${group}`) : t('map.recordCount', { count: mark.count }),
-      color,
+      color: group ? color : clusterColors.fill,
       haloColor: color,
-      strokeColor: colors.markerOutline,
+      strokeColor: group ? colors.markerOutline : clusterColors.stroke,
       radius,
-      haloRadius: group ? 0 : radius + HALO_WIDTH + 1,
+      haloRadius: mark.count < LARGE_CLUSTER_COUNT ? 0 : radius + HALO_WIDTH + 1,
     };
   }
 
@@ -87,7 +96,7 @@ export function buildRecordSources(
     {
       id: 'obscured-cells',
       data: toCollection(sent.filter(({ isObscured }) => isObscured).map(toCell)),
-      layers: buildObscuredCellLayers('obscured-cells', ['get', 'color']).map((layer) => ({
+      layers: buildObscuredCellLayers('obscured-cells', ['get', 'haloColor']).map((layer) => ({
         ...layer,
         minZoom: CELL_MIN_ZOOM,
       })),

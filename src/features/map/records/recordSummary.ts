@@ -15,13 +15,8 @@ export interface RecordSummary extends OfflinePoint {
   isUnsent: boolean;
 }
 
-function getObservedSpecies({ species }: Schemas['Observation']): RecordSummary['species'] {
-  return species && { ...species, localNames: species.names };
-}
-
 export function summarizeObservation(observation: Schemas['Observation']): RecordSummary {
-  const { id, lat, lng, speciesId, freeTextName, count } = observation;
-  const species = getObservedSpecies(observation);
+  const { id, lat, lng, speciesId, species, freeTextName, count } = observation;
   return {
     id,
     lat,
@@ -50,9 +45,7 @@ export async function summarizeOwnObservations(
   return observations.map(
     ({ id, lat, lng, count, speciesId = null, status, serverCopy, ...observation }) => {
       const species =
-        speciesId === null
-          ? null
-          : (speciesById.get(speciesId) ?? (serverCopy && getObservedSpecies(serverCopy)));
+        speciesId === null ? null : (speciesById.get(speciesId) ?? serverCopy?.species ?? null);
       return {
         id,
         lat,

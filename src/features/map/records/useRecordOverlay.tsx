@@ -11,7 +11,7 @@ import { FONT_SIZES } from '~/theme/typography';
 
 import type { MapViewport } from '../useMapViewport';
 import { getMarkRadius, type RecordMark } from './clusterMarks';
-import { buildRecordSources, getMarkId } from './recordSources';
+import { buildRecordSources, getClusterColors, getMarkId } from './recordSources';
 
 /** Leaves some markers for place names. */
 const MAX_COUNT_LABELS = MAX_MARKER_COUNT - 10;
@@ -39,7 +39,7 @@ export function useRecordOverlay(
     const isUnsent = marks.unsent.includes(mark);
     // The text keeps one size, because its circle does.
     const style = {
-      color: isUnsent ? colors.cityLabel : colors.clusterText,
+      color: isUnsent ? colors.cityLabel : getClusterColors(mark.count, colors).text,
       fontSize: FONT_SIZES.caption,
     };
     return {

@@ -1,0 +1,12 @@
+import { buildOwnObservation, type ObservationToSave } from '../factories/buildOwnObservation';
+import { getResponseBody, type TestAccount } from './testServer';
+
+/** Stores a record as another phone of `account` would. */
+export function putServerObservation(
+  { api }: Pick<TestAccount, 'api'>,
+  overrides: Partial<ObservationToSave> = {},
+) {
+  const { id, photos: _photos, ...fields } = buildOwnObservation(overrides);
+  const body = { ...fields, photoKeys: [], updatedAt: fields.observedAt };
+  return getResponseBody(api.PUT('/observations/{id}', { params: { path: { id } }, body }));
+}
