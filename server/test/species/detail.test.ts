@@ -83,6 +83,14 @@ test('photos are listed newest first and credited to their observer', async () =
   ]);
 });
 
+test('a photo that two records share is listed once', async () => {
+  const record = { speciesId: 'milvus-migrans', photoKeys: [await uploadPhoto(owner)] };
+  await putObservation(owner, record);
+  await putObservation(owner, record);
+
+  expect((await getDetail(record.speciesId)).recentPhotos).toHaveLength(1);
+});
+
 test('local knowledge is shown with consent only, credited to its community', async () => {
   const speciesId = 'azadirachta-indica';
   const projectIds = [await insertConsentingProject(), await insertProject(database, owner), null];

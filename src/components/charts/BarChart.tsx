@@ -2,12 +2,14 @@ import { View } from 'react-native';
 import { CartesianChart, StackedBar } from 'victory-native';
 
 import { useFormat } from '~/hooks/useFormat';
+import { FONT_SIZES } from '~/theme/typography';
 
 import { Icon, type IconName } from '../Icon';
 import { Text } from '../Text';
 import { getAxisMaximum } from './getAxisMaximum';
 
 const PLOT_HEIGHT = 132;
+const AXIS_LABEL_STYLE = { fontSize: FONT_SIZES.caption, lineHeight: 18 };
 const BAR_CORNERS = { topLeft: 3, topRight: 3 };
 
 export interface ChartSeries {
@@ -55,9 +57,7 @@ export function BarChart({ columnLabels, series, bands = [], accessibilityLabel 
       <View className="mt-7" style={{ height: PLOT_HEIGHT }}>
         <View className="-my-2 flex-1 items-end justify-between">
           {ticks.map((tick) => (
-            <Text key={tick} variant="caption" tone="muted" maxFontSizeMultiplier={1}>
-              {formatNumber(tick)}
-            </Text>
+            <AxisLabel key={tick} text={formatNumber(tick)} />
           ))}
         </View>
       </View>
@@ -102,18 +102,26 @@ export function BarChart({ columnLabels, series, bands = [], accessibilityLabel 
         <View className="mt-1 flex-row">
           {columnLabels.map((label, column) => (
             <View key={column} className="flex-1 items-center">
-              <Text
-                variant="caption"
-                tone="muted"
-                maxFontSizeMultiplier={1}
-                className="w-16 text-center"
-              >
-                {label}
-              </Text>
+              <AxisLabel text={label} className="w-10 text-center" />
             </View>
           ))}
         </View>
       </View>
     </View>
+  );
+}
+
+/** The columns do not widen with the text size, so their labels keep theirs. */
+function AxisLabel({ text, className }: { text: string; className?: string }) {
+  return (
+    <Text
+      variant="caption"
+      tone="muted"
+      allowFontScaling={false}
+      className={className}
+      style={AXIS_LABEL_STYLE}
+    >
+      {text}
+    </Text>
   );
 }

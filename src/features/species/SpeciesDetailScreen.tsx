@@ -50,7 +50,6 @@ export function SpeciesDetailScreen({ route }: StaticScreenProps<{ speciesId: st
           note={source && t('species.source', { source })}
         >
           <FactRow label={t('species.kingdom')} value={t(`species.kingdoms.${species.kingdom}`)} />
-          <FactRow label={t('species.group')} value={t(`common.groups.${species.group}`)} />
           {species.family !== null && (
             <FactRow label={t('species.family')} value={species.family} />
           )}

@@ -26,7 +26,13 @@ export function SpeciesRow(props: Props) {
   const { t } = useTranslation();
   const name = useSpeciesName(species);
   const hasLocalName = name !== species.scientificName;
-  const isMatchHidden = matchedName !== name && matchedName !== species.scientificName;
+
+  function getMatchNote(): string | undefined {
+    const isMatchShown = [undefined, name, species.scientificName].includes(matchedName);
+    if (isMatchShown) return isApproximate ? t('species.similarSpelling') : undefined;
+    return t(isApproximate ? 'species.didYouMean' : 'species.alsoCalled', { name: matchedName });
+  }
+  const matchNote = getMatchNote();
 
   const content = (
     <View
@@ -43,11 +49,9 @@ export function SpeciesRow(props: Props) {
         <Text variant="small" tone="muted" isItalic={hasLocalName} numberOfLines={1}>
           {hasLocalName ? species.scientificName : t(`common.groups.${species.group}`)}
         </Text>
-        {matchedName !== undefined && (isApproximate || isMatchHidden) && (
+        {matchNote !== undefined && (
           <Text variant="caption" tone={isApproximate ? 'warning' : 'link'} numberOfLines={2}>
-            {t(isApproximate ? 'species.similarSpelling' : 'species.alsoCalled', {
-              name: matchedName,
-            })}
+            {matchNote}
           </Text>
         )}
       </View>

@@ -6,6 +6,7 @@ import { toObservation } from '../../visibility/observationFields.js';
 import { selectObservationRows, type ObservationRow } from '../../visibility/observationRows.js';
 import { publicScope } from '../../visibility/scopes.js';
 import type { Viewer } from '../../visibility/viewer.js';
+import type { Observation } from '../observations/schemas.js';
 import type { SpeciesDetail } from './detailSchemas.js';
 
 const RECENT_PHOTO_COUNT = 12;
@@ -50,24 +51,32 @@ export async function getSpeciesActivity(
 
   return {
     monthCounts,
-    recentPhotos: withPhotos.flatMap(({ id, observedOn, observerName, photoKeys, photoCredits }) =>
-      photoKeys.slice(0, 1).map((key) => {
-        const photoCredit = photoCredits.find((entry) => entry.key === key);
-        return {
-          key,
-          observationId: id,
-          observedOn,
-          credit: photoCredit?.credit ?? observerName,
-          licence: photoCredit?.licence ?? null,
-        };
-      }),
-    ),
+    recentPhotos: listFirstPhotos(withPhotos),
     localKnowledge: withKnowledge.flatMap(({ id, observedOn, localKnowledge, communityName }) =>
       localKnowledge
         ? [{ observationId: id, observedOn, text: localKnowledge, communityName }]
         : [],
     ),
   };
+}
+
+/** Several records can share a photo, which is then listed once. */
+function listFirstPhotos(observations: Observation[]): SpeciesActivity['recentPhotos'] {
+  const photos: SpeciesActivity['recentPhotos'] = [];
+  for (const { id, observedOn, observerName, photoKeys, photoCredits } of observations) {
+    const [key] = photoKeys;
+    if (!key || photos.some((photo) => photo.key === key)) continue;
+    const photoCredit = photoCredits.find((entry) => entry.key === key);
+    const credit = photoCredit?.credit ?? observerName;
+    photos.push({
+      key,
+      observationId: id,
+      observedOn,
+      credit,
+      licence: photoCredit?.licence ?? null,
+    });
+  }
+  return photos;
 }
 
 export async function listCommonSpeciesIds(database: Queryable, limit: number): Promise<string[]> {

@@ -14,7 +14,6 @@ import { useSpeciesName } from '../useSpeciesName';
 import { getPhotoCredit } from './RecentPhotos';
 
 const PHOTO_HEIGHT = 220;
-const SILHOUETTE_HEIGHT = 140;
 
 type Props = { species: Species; photo: Schemas['SpeciesPhoto'] | undefined };
 
@@ -27,30 +26,28 @@ export function SpeciesHeader({ species, photo }: Props) {
 
   return (
     <View className="border-b border-divider bg-surface">
-      <View>
-        <TaxonThumbnail
-          group={species.group}
-          source={source}
-          style={{ height: photo ? PHOTO_HEIGHT : SILHOUETTE_HEIGHT }}
-        />
-        {credit ? (
-          <View className="absolute bottom-2 right-2 max-w-[90%] rounded-md bg-scrim px-2 py-0.5">
-            <Text variant="caption" tone="on-scrim" numberOfLines={2}>
-              {credit}
-            </Text>
-          </View>
-        ) : null}
-      </View>
+      {photo && (
+        <TaxonThumbnail group={species.group} source={source} style={{ height: PHOTO_HEIGHT }} />
+      )}
+      {credit ? (
+        <Text variant="caption" tone="muted" className="px-4 pt-1.5">
+          {credit}
+        </Text>
+      ) : null}
       <View className="gap-3 p-4">
-        <View>
-          <Text role="heading" variant="title" isItalic={!hasLocalName} selectable>
-            {name}
-          </Text>
-          {hasLocalName && (
-            <Text tone="muted" isItalic selectable>
-              {species.scientificName}
+        <View className="flex-row items-center gap-3">
+          {/* The silhouette stands for the group. At a photo's size it would pass for the species. */}
+          {!photo && <TaxonThumbnail group={species.group} size={64} />}
+          <View className="flex-1">
+            <Text role="heading" variant="title" isItalic={!hasLocalName} selectable>
+              {name}
             </Text>
-          )}
+            {hasLocalName && (
+              <Text tone="muted" isItalic selectable>
+                {species.scientificName}
+              </Text>
+            )}
+          </View>
         </View>
         <View className="flex-row flex-wrap items-center gap-2">
           <RedListBadge status={species.status} isSpelledOut />
