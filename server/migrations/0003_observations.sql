@@ -91,17 +91,21 @@ CREATE TABLE observations (
 );
 
 CREATE INDEX observations_by_cell ON observations (cell_id, observed_on)
-  INCLUDE (public_lng_e6, public_lat_e6, species_key, observed_month, user_id, group_id, is_obscured)
+  INCLUDE (public_lng_e6, public_lat_e6, species_key, observed_month, id, user_id, group_id,
+           is_obscured)
   WHERE is_public;
 CREATE INDEX observations_by_species ON observations (species_key, is_public, observed_on)
-  INCLUDE (public_lng_e6, public_lat_e6, observed_month, is_obscured, life_stage);
+  INCLUDE (public_lng_e6, public_lat_e6, observed_month, life_stage);
 CREATE INDEX observations_by_day ON observations (observed_on, id)
-  INCLUDE (public_lng_e6, public_lat_e6, observed_month, group_id, is_obscured) WHERE is_public;
+  INCLUDE (public_lng_e6, public_lat_e6, observed_month, group_id) WHERE is_public;
 CREATE INDEX observations_by_location ON observations USING gist (public_location);
 CREATE UNIQUE INDEX observations_by_version ON observations (user_id, change_version);
 CREATE INDEX observations_restricted ON observations (user_id, is_public)
+  INCLUDE (public_lng_e6, public_lat_e6, species_key, observed_on, observed_month, group_id)
   WHERE NOT is_public OR is_obscured;
 CREATE INDEX observations_by_project ON observations (project_id, sharing)
+  INCLUDE (public_lng_e6, public_lat_e6, species_key, observed_on, observed_month, user_id,
+           moderation_state, group_id)
   WHERE project_id IS NOT NULL;
 
 CREATE FUNCTION get_public_microdegrees(degrees double precision, is_obscured boolean)

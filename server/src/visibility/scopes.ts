@@ -63,6 +63,16 @@ export function listScopes(viewer: Viewer, ownPositions: 'exact' | 'public'): Sc
   return scopes;
 }
 
+/** The position at which `viewer` sees a visible row, for queries that do not go by scope. */
+export function selectVisiblePosition(viewer: Viewer) {
+  const isOwn = viewer ? sql`(o.user_id = ${viewer.id}) IS TRUE` : sql`false`;
+  return {
+    lngE6: sql`CASE WHEN ${isOwn} THEN ${exactPosition.lngE6} ELSE ${publicPosition.lngE6} END`,
+    latE6: sql`CASE WHEN ${isOwn} THEN ${exactPosition.latE6} ELSE ${publicPosition.latE6} END`,
+    isRounded: sql`o.is_obscured AND NOT ${isOwn}`,
+  };
+}
+
 /** One condition for all scopes, for queries that find their rows by id. */
 export function buildVisibleCondition(viewer: Viewer): Sql {
   const conditions = listScopes(viewer, 'public').map((scope) => sql`(${scope.condition})`);

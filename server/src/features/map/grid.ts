@@ -9,6 +9,17 @@ export interface Grid {
   maxY: number;
 }
 
+/** The records in one cell of a grid. The sums are of their positions, in microdegrees. */
+export interface CellTotal {
+  x: number;
+  y: number;
+  count: number;
+  lngSum: number;
+  latSum: number;
+}
+
+/** The cells of `observations.cell_id`, and of the finest level of `cell_counts`. */
+export const BASE_SHIFT = 16;
 /** About 2 m. Records this close stay one cluster at any zoom. */
 export const MIN_SHIFT = 4;
 // Makes a cell 48 to 96 px wide on the screen.
@@ -18,7 +29,7 @@ const MAX_CELL_COUNT = 260;
 
 /** Whether the cells are smaller than the roll-up's, so that every record is read individually. */
 export function isFineGrid(grid: Grid): boolean {
-  return grid.shift < 16;
+  return grid.shift < BASE_SHIFT;
 }
 
 /** Covers `bbox` with whole cells, so that clusters stay in place while the map is panned. */
@@ -50,9 +61,13 @@ export function getGridBounds({ shift, minX, minY, maxX, maxY }: Grid): Bounding
   ];
 }
 
+export function getMeanPosition({ count, lngSum, latSum }: CellTotal) {
+  return { lat: toDegrees(Math.round(latSum / count)), lng: toDegrees(Math.round(lngSum / count)) };
+}
+
 /** Lists the values of `observations.cell_id` that overlap `bbox`. */
 export function listCellIds(bbox: BoundingBox): number[] {
-  const { minX, minY, maxX, maxY } = coverBoundingBox(bbox, 16);
+  const { minX, minY, maxX, maxY } = coverBoundingBox(bbox, BASE_SHIFT);
   const cellIds = [];
   for (let y = minY; y <= maxY; y++) {
     for (let x = minX; x <= maxX; x++) cellIds.push(y * 8192 + x);

@@ -1,35 +1,68 @@
+import type { Queryable } from '../../db/pool.js';
 import type { Dependencies } from '../../dependencies.js';
-import { toDegrees } from '../../lib/coordinates.js';
 import type { Viewer } from '../../visibility/viewer.js';
-import { createGrid, getGridBounds, MIN_SHIFT } from './grid.js';
-import { listCellTotals, listPoints, type CellTotal } from './queries.js';
-import type { MapCluster, MapQuery, ObservationMap } from './schemas.js';
+import { listCoarseCells, listPoints } from './coarseQueries.js';
+import { listFineCells } from './fineQueries.js';
+import {
+  createGrid,
+  getGridBounds,
+  getMeanPosition,
+  isFineGrid,
+  MIN_SHIFT,
+  type CellTotal,
+  type Grid,
+} from './grid.js';
+import type { MapRequest } from './request.js';
+import type { MapQuery, ObservationMap } from './schemas.js';
 
-export async function getObservationMap(
+export function getObservationMap(
   { database, clock }: Pick<Dependencies, 'database' | 'clock'>,
   viewer: Viewer,
   { bbox, zoom, ...filter }: MapQuery,
 ): Promise<ObservationMap> {
   const request = { viewer, grid: createGrid(bbox, zoom), filter, now: clock.now() };
-  const cells = await listCellTotals(database, request);
-  const singleRecordCells = cells.filter((cell) => cell.count === 1);
+  return isFineGrid(request.grid) ? getFineMap(database, request) : getCoarseMap(database, request);
+}
+
+async function getCoarseMap(database: Queryable, request: MapRequest): Promise<ObservationMap> {
+  const cells = await listCoarseCells(database, request);
   return {
-    clusters: cells
-      .filter((cell) => cell.count > 1)
-      .map((cell) => toCluster(cell, request.grid.shift)),
-    points:
-      singleRecordCells.length > 0 ? await listPoints(database, request, singleRecordCells) : [],
+    clusters: cells.filter(isCluster).map((cell) => ({
+      ...describeCluster(cell, request.grid),
+      canSplit: true,
+      isObscured: false,
+    })),
+    points: await listPoints(database, request, cells.filter(isPoint)),
   };
 }
 
-export function toCluster(cell: CellTotal, shift: number): MapCluster {
-  const { x, y, count, isSinglePosition } = cell;
+async function getFineMap(database: Queryable, request: MapRequest): Promise<ObservationMap> {
+  const cells = await listFineCells(database, request);
   return {
-    lat: toDegrees(Math.round(cell.latSum / count)),
-    lng: toDegrees(Math.round(cell.lngSum / count)),
-    count,
-    bbox: getGridBounds({ shift, minX: x, minY: y, maxX: x, maxY: y }),
-    canSplit: !isSinglePosition && shift > MIN_SHIFT,
-    isObscured: cell.isObscured,
+    clusters: cells.filter(isCluster).map((cell) => ({
+      ...describeCluster(cell, request.grid),
+      canSplit: !cell.isSinglePosition && request.grid.shift > MIN_SHIFT,
+      isObscured: cell.isObscured,
+    })),
+    points: cells.filter(isPoint).map((cell) => ({
+      id: cell.id,
+      ...getMeanPosition(cell),
+      group: cell.group,
+      isObscured: cell.isObscured,
+    })),
   };
+}
+
+function isPoint(cell: CellTotal): boolean {
+  return cell.count === 1;
+}
+
+function isCluster(cell: CellTotal): boolean {
+  return cell.count > 1;
+}
+
+function describeCluster(cell: CellTotal, { shift }: Grid) {
+  const { x, y, count } = cell;
+  const bbox = getGridBounds({ shift, minX: x, minY: y, maxX: x, maxY: y });
+  return { ...getMeanPosition(cell), count, bbox };
 }
