@@ -3,13 +3,15 @@ import { storePhoto } from '../../src/features/media/service.js';
 import type { NewObservation } from '../../src/features/observations/bulkInsert.js';
 import { palettesByLandscape, type Landscape } from '../illustrations/palettes.js';
 import { renderIllustration, type Illustration } from '../illustrations/renderIllustration.js';
-import type { Random } from './random.js';
+import { createRandom, type Random } from './random.js';
 import type { SampleSpecies } from './sampleSpecies.js';
 
 const ATTRIBUTION = {
   credit: 'Sample illustration; silhouettes from game-icons.net',
   licence: 'CC-BY-3.0',
 };
+/** Other subjects have one variant per landscape, because each image adds to the load time. */
+const FREQUENT_SUBJECTS = ['birds', 'plants', 'none'];
 const HOOFED_FAMILIES = ['Cervidae', 'Bovidae', 'Moschidae'];
 const PAWED_FAMILIES = ['Felidae', 'Canidae', 'Ursidae'];
 
@@ -32,9 +34,11 @@ export function pickIllustrations(
   count: number,
 ): Illustration[] {
   const variantCount = palettesByLandscape[landscape].length;
-  const firstVariant = random.getInteger(0, variantCount - 1);
+  const subject = species ? getSubject(species, landscape) : 'none';
+  const variantSource = FREQUENT_SUBJECTS.includes(subject) ? random : createRandom(subject);
+  const firstVariant = variantSource.getInteger(0, variantCount - 1);
   return Array.from({ length: count }, (_, index) => ({
-    subject: species && index === 0 ? getSubject(species, landscape) : 'none',
+    subject: index === 0 ? subject : 'none',
     landscape,
     variant: (firstVariant + index) % variantCount,
   }));

@@ -44,7 +44,8 @@ export const areaGeometrySchema = z.discriminatedUnion(
 export type AreaGeometry = z.infer<typeof areaGeometrySchema>;
 
 export const boundsSchema = z
-  .tuple([z.number(), z.number(), z.number(), z.number()])
+  .array(z.number())
+  .length(4)
   .meta({ description: 'West, south, east and north' });
 
 export type Geometry = z.infer<

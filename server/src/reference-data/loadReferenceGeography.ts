@@ -52,12 +52,18 @@ const rangePropertiesSchema = z.object({
   scientific_name: requiredTextSchema,
 });
 
-async function loadAreaLayer(database: Queryable, geoDirectory: string, file: AreaFile) {
+async function loadAreaLayer(
+  database: Queryable,
+  geoDirectory: string,
+  file: AreaFile,
+  usedIds: Set<string>,
+) {
   const { fileName, kind, attribution = { source: fileName, licence: UNSTATED_LICENCE } } = file;
   const features = await readFeatureFile(database, {
     filePath: path.join(geoDirectory, fileName),
     propertiesSchema: kind === 'zone' ? zonePropertiesSchema : areaPropertiesSchema,
     getKey: (properties) => properties.id,
+    usedKeys: usedIds,
     allowsPoints: kind === 'zone',
   });
   const areas = features.map(({ properties, geometry }) => ({
@@ -103,8 +109,9 @@ export async function loadReferenceGeography(
   onProgress: (message: string) => void,
 ): Promise<void> {
   const geoDirectory = path.join(directory, 'geo');
+  const usedIds = new Set<string>();
   for (const file of AREA_FILES) {
-    const counts = await loadAreaLayer(database, geoDirectory, file);
+    const counts = await loadAreaLayer(database, geoDirectory, file, usedIds);
     onProgress(describeLoad(`geo/${file.fileName}`, counts));
   }
   onProgress(describeLoad(`geo/${RANGE_FILE_NAME}`, await loadRanges(database, geoDirectory)));

@@ -13,6 +13,8 @@ export interface FeatureFileOptions<Properties> {
   propertiesSchema: z.ZodType<Properties>;
   /** Two features with one key are an error. */
   getKey?: (properties: Properties) => string | undefined;
+  /** The keys of earlier files. This file's keys are added to it. */
+  usedKeys?: Set<string>;
   allowsPoints?: boolean;
   /** Repairs invalid polygons instead of rejecting the file. */
   shouldRepair?: boolean;
@@ -43,9 +45,8 @@ async function repairGeometries(database: Queryable, features: Feature[]): Promi
 
 function parseProperties<Properties>(
   features: Feature[],
-  { propertiesSchema, getKey, allowsPoints }: FeatureFileOptions<Properties>,
+  { propertiesSchema, getKey, usedKeys = new Set(), allowsPoints }: FeatureFileOptions<Properties>,
 ): ParsedFeature<Properties>[] {
-  const keys = new Set<string>();
   return features.map(({ properties, geometry }, index) => {
     if (geometry.type === 'Point' && !allowsPoints) {
       throw new GeoJsonError('geometry must be a Polygon or MultiPolygon, received Point', index);
@@ -59,8 +60,8 @@ function parseProperties<Properties>(
     }
     const key = getKey?.(result.data);
     if (key !== undefined) {
-      if (keys.has(key)) throw new GeoJsonError(`${key} occurs more than once`, index);
-      keys.add(key);
+      if (usedKeys.has(key)) throw new GeoJsonError(`${key} occurs more than once`, index);
+      usedKeys.add(key);
     }
     return { properties: result.data, geometry };
   });

@@ -21,7 +21,10 @@ export function findStoredRange(database: Queryable, speciesKey: number) {
     database,
     sql`
       SELECT CASE WHEN bool_or(is_sample) THEN 'sample' ELSE 'sourced' END AS origin,
-        ST_Union(geometry) AS geometry, string_agg(DISTINCT source, '; ') AS source,
+        -- A union is slow, and needed only where the catalogue merges several of the source's species.
+        CASE count(*) WHEN 1 THEN (array_agg(geometry))[1] ELSE ST_UnaryUnion(ST_Collect(geometry)) END
+          AS geometry,
+        string_agg(DISTINCT source, '; ') AS source,
         string_agg(DISTINCT licence, '; ') AS licence
       FROM species_ranges
       WHERE scientific_name IN (
