@@ -3,7 +3,10 @@ import type { ZoneType } from '../../src/features/areas/schemas.js';
 import { saveRanges } from '../../src/features/ranges/saveRanges.js';
 import type { AreaGeometry } from '../../src/geometry/schemas.js';
 import type { DataContext } from '../loadDataSets.js';
-import { districtOutlines, habitatOutlines, rangeOutlines, zoneOutlines } from './outlines.js';
+import { districtOutlines } from './outlines/districts.js';
+import { habitatOutlines } from './outlines/habitats.js';
+import { rangeOutlines } from './outlines/ranges.js';
+import { zoneOutlines } from './outlines/zones.js';
 import { parseRing } from './parsePositions.js';
 
 const SAMPLE_MARK = { source: 'Sample outlines', licence: 'CC0 1.0', isSample: true };
@@ -22,6 +25,7 @@ function buildArea(kind: AreaRow['kind'], outline: { name: string; hi: string; r
   return { id, kind, name, localNames: { hi }, geometry, ...SAMPLE_MARK };
 }
 
+/** Fills every map layer. It has no states, because a border must follow the official depiction. */
 export async function loadSampleAreas({ transaction }: DataContext): Promise<void> {
   await saveAreas(transaction, [
     ...districtOutlines.map((outline) => ({

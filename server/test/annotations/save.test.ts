@@ -78,8 +78,11 @@ describe('PUT /annotations/{id}', () => {
     expect((await sendAnnotation({ geometry })).body).toMatchObject({ code });
   });
 
-  it.each([{ title: '  ' }, { note: 'a\0' }, { category: 'road' }])('rejects %j', (fields) =>
-    sendAnnotation(fields).expect(400),
+  it.each([{ title: '  ' }, { note: 'a\0' }, { category: 'road' }])(
+    'rejects %j',
+    async (fields) => {
+      await sendAnnotation(fields).expect(400);
+    },
   );
 
   it("stores an annotation for a project that is not the owner's as private", async () => {

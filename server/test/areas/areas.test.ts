@@ -74,7 +74,9 @@ describe('GET /areas', () => {
 
   it.each(['kind=ocean&bbox=75,10,78,13&zoom=4', 'kind=zone&bbox=78,10,75,13&zoom=4', 'kind=zone'])(
     'rejects %s',
-    (query) => visitor.get(`/areas?${query}`).expect(400),
+    async (query) => {
+      await visitor.get(`/areas?${query}`).expect(400);
+    },
   );
 });
 
