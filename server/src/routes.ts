@@ -4,6 +4,7 @@ import { authRoutes } from './features/auth/routes.js';
 import { changesRoutes } from './features/changes/routes.js';
 import { creditsRoutes } from './features/credits/routes.js';
 import { healthRoutes } from './features/health/routes.js';
+import { importsRoutes } from './features/imports/routes.js';
 import { mapRoutes } from './features/map/routes.js';
 import { mediaRoutes } from './features/media/routes.js';
 import { obisRoutes } from './features/obis/routes.js';
@@ -21,6 +22,7 @@ export const routes = [
   ...changesRoutes,
   ...creditsRoutes,
   ...healthRoutes,
+  ...importsRoutes,
   ...mapRoutes,
   ...mediaRoutes,
   ...obisRoutes,

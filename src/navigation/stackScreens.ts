@@ -2,6 +2,7 @@ import { AnnotateScreen } from '~/features/annotations/AnnotateScreen';
 import { AnnotationDetailScreen } from '~/features/annotations/AnnotationDetailScreen';
 import { DrawAreaScreen } from '~/features/annotations/DrawAreaScreen';
 import { SignInScreen } from '~/features/auth/SignInScreen';
+import { ImportDetailScreen } from '~/features/imports/ImportDetailScreen';
 import { MapListScreen } from '~/features/map/MapListScreen';
 import { MapPlaceSearchScreen } from '~/features/map/MapPlaceSearchScreen';
 import { CameraScreen } from '~/features/observations/CameraScreen';
@@ -23,6 +24,7 @@ export const stackScreens = {
   AnnotationDetail: AnnotationDetailScreen,
   DrawArea: DrawAreaScreen,
   SignIn: SignInScreen,
+  ImportDetail: ImportDetailScreen,
   MapList: MapListScreen,
   MapPlaceSearch: MapPlaceSearchScreen,
   Camera: CameraScreen,

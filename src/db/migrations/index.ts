@@ -1,6 +1,12 @@
 import { ownDataMigration } from './001-own-data';
 import { speciesMigration } from './002-species';
 import { offlineAreasMigration } from './004-offline-areas';
+import { importsMigration } from './007-imports';
 
 /** In order of application. A released migration is never edited: add a new one. */
-export const migrations = [ownDataMigration, speciesMigration, offlineAreasMigration];
+export const migrations = [
+  ownDataMigration,
+  speciesMigration,
+  offlineAreasMigration,
+  importsMigration,
+];
