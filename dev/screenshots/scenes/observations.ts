@@ -90,6 +90,7 @@ export const scenes: Scene[] = [
   },
   {
     name: 'form-errors',
+    isTransient: true,
     route: 'ObservationForm',
     permissions: { location: 'denied' },
     async steps(app) {

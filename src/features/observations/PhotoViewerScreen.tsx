@@ -1,7 +1,7 @@
 import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { IconButton } from '~/components/IconButton';
 import { useBottomSpacing } from '~/components/layout/useBottomSpacing';
@@ -15,12 +15,18 @@ export function PhotoViewerScreen({ route: { params } }: Props) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { bottomInset } = useBottomSpacing();
+  const [height, setHeight] = useState(useWindowDimensions().height);
   const [isZoomed, setIsZoomed] = useState(false);
 
   return (
-    <View className="flex-1 bg-backdrop" style={{ paddingBottom: bottomInset }}>
+    <View
+      className="flex-1 overflow-hidden bg-backdrop"
+      onLayout={(event) => setHeight(event.nativeEvent.layout.height)}
+    >
       <PhotoPager
         photos={params.photos}
+        height={height - bottomInset}
+        creditLineCount={4}
         initialIndex={params.initialIndex}
         isScrollEnabled={!isZoomed}
         renderPhoto={(photo, index) => (

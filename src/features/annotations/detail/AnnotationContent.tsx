@@ -76,7 +76,7 @@ export function AnnotationContent({ annotation }: Props) {
         {authorName ? (
           <FactRow label={t('observations.detail.observer')} value={authorName} />
         ) : null}
-        <SharingFacts sharing={sharing} projectId={annotation.projectId ?? null} />
+        <SharingFacts sharing={sharing} projectId={annotation.projectId} />
         {updatedAt ? (
           <FactRow label={t('annotations.updated')} value={formatDate(updatedAt)} />
         ) : null}

@@ -9,7 +9,6 @@ import { useBottomSpacing } from '~/components/layout/useBottomSpacing';
 import { Notice } from '~/components/Notice';
 import { LocateButton } from '~/features/observations/location/LocateButton';
 import { MapHint } from '~/features/observations/location/MapHint';
-import { TrackingNotice } from '~/features/observations/location/TrackingNotice';
 import { useAdapters } from '~/hooks/useAdapters';
 import { useBackButton } from '~/hooks/useBackButton';
 
@@ -52,7 +51,10 @@ export function DrawingEditor({
   const navigation = useNavigation();
   const { dialogs, device } = useAdapters();
   const { bottomInset } = useBottomSpacing();
-  const { viewport, tracking } = useDrawingViewport(initialGeometry, startsAtUserPosition);
+  const { viewport, userPosition, tracking } = useDrawingViewport(
+    initialGeometry,
+    startsAtUserPosition,
+  );
   const [drawing, dispatch] = useReducer(reduceDrawing, createDrawing(shapes[0], initialGeometry));
   const [selectedIndex, setSelectedIndex] = useState<number | null>(null);
   const geometry = useMemo(() => toGeometry(drawing), [drawing]);
@@ -61,6 +63,7 @@ export function DrawingEditor({
 
   function applyAction(action: DrawingAction) {
     device.playHaptic('selection');
+    // A late fix would move the map under the user's finger.
     tracking.stop();
     setSelectedIndex(null);
     dispatch(action);
@@ -91,6 +94,7 @@ export function DrawingEditor({
       <DrawingMap
         viewport={viewport}
         drawing={drawing}
+        userPosition={userPosition}
         selectedIndex={selectedIndex}
         bottomInset={bottomInset + TOOLBAR_HEIGHT}
         onAction={applyAction}
@@ -101,7 +105,6 @@ export function DrawingEditor({
           <MapHint text={t(`annotations.drawing.hint.${drawing.shape}`)} />
           <LocateButton tracking={tracking} />
         </View>
-        <TrackingNotice status={tracking.status} />
         {hasCrossing && (
           <Notice tone="danger" message={t('annotations.drawing.selfIntersecting')} />
         )}

@@ -6,7 +6,7 @@ import { View } from 'react-native';
 import type { MapMarker, MapSource } from '~/adapters/map/types';
 import { useMapColors } from '~/features/map/base/useMapColors';
 import { BaseMap } from '~/features/map/BaseMap';
-import { toCollection, toFeature } from '~/features/map/geoJson';
+import { toCollection, toFeature, toPoint, type Coordinates } from '~/features/map/geoJson';
 import { buildShapeLayers } from '~/features/map/layers/shapeLayers';
 import type { MapViewport } from '~/features/map/useMapViewport';
 import { containsPosition, toLngLat } from '~/lib/mercator';
@@ -19,6 +19,7 @@ const MAX_HANDLE_COUNT = 60;
 type Props = {
   viewport: MapViewport;
   drawing: Drawing;
+  userPosition: Coordinates | null;
   selectedIndex: number | null;
   bottomInset: number;
   onAction: (action: DrawingAction) => void;
@@ -28,6 +29,7 @@ type Props = {
 export function DrawingMap({
   viewport,
   drawing,
+  userPosition,
   selectedIndex,
   bottomInset,
   onAction,
@@ -42,6 +44,11 @@ export function DrawingMap({
     const style = { color: colors.annotation, pointOutlineColor: colors.markerOutline };
     return [
       {
+        id: 'user',
+        data: toCollection(userPosition ? [toFeature(toPoint(userPosition))] : []),
+        layers: buildShapeLayers('user', { ...style, color: colors.selection, pointRadius: 7 }),
+      },
+      {
         id: 'drawing',
         data: toCollection([
           ...(outline ? [toFeature(outline)] : []),
@@ -50,7 +57,7 @@ export function DrawingMap({
         layers: buildShapeLayers('drawing', { ...style, lineWidth: 3, pointRadius: 4 }),
       },
     ];
-  }, [colors, drawing]);
+  }, [colors, drawing, userPosition]);
 
   const markers = drawing.vertices
     .map((vertex, index) => ({ position: toLngLat(vertex), index }))

@@ -91,10 +91,12 @@ export function toGeometry({ shape, vertices }: Drawing): DrawnGeometry | null {
   return { type: shape, coordinates: [[...vertices, firstVertex]] };
 }
 
-/** Returns what the map draws between the vertices: a polygon is a line until its third vertex. */
+/** Returns what the map draws between the vertices. A polygon without a valid interior is a line. */
 export function toOutline(drawing: Drawing): DrawnGeometry | null {
   if (drawing.shape === 'Point') return null;
-  return toGeometry(drawing) ?? toGeometry({ ...drawing, shape: 'LineString' });
+  const geometry = toGeometry(drawing) ?? toGeometry({ ...drawing, shape: 'LineString' });
+  if (geometry?.type !== 'Polygon' || !isSelfIntersecting(geometry)) return geometry;
+  return { type: 'LineString', coordinates: geometry.coordinates.flat() };
 }
 
 /** A line may cross itself, as a path does. */

@@ -1,8 +1,8 @@
 import { useEffect, useEffectEvent } from 'react';
 
+import { useUserPosition } from '~/features/map/controls/useUserPosition';
 import { getGeometryBounds } from '~/features/map/geoJson';
 import { useMapViewport } from '~/features/map/useMapViewport';
-import { usePositionTracking } from '~/features/observations/location/usePositionTracking';
 import { useAdapters } from '~/hooks/useAdapters';
 
 import type { DrawnGeometry } from './drawing';
@@ -13,11 +13,9 @@ const LOCATED_ZOOM = 13;
 export function useDrawingViewport(geometry: DrawnGeometry | null, startsAtUserPosition: boolean) {
   const { location } = useAdapters();
   const viewport = useMapViewport(geometry ? getGeometryBounds(geometry) : undefined);
-  const tracking = usePositionTracking(({ lat, lng }) => {
-    viewport.moveTo({ center: [lng, lat], zoom: LOCATED_ZOOM });
-    // One move is enough: a second one would shift the map under the user's finger.
-    tracking.stop();
-  });
+  const { position: userPosition, tracking } = useUserPosition(({ lat, lng }) =>
+    viewport.moveTo({ center: [lng, lat], zoom: LOCATED_ZOOM }),
+  );
 
   const locateIfPermitted = useEffectEvent(async () => {
     if (geometry || !startsAtUserPosition) return;
@@ -25,5 +23,5 @@ export function useDrawingViewport(geometry: DrawnGeometry | null, startsAtUserP
   });
   useEffect(() => void locateIfPermitted(), []);
 
-  return { viewport, tracking };
+  return { viewport, userPosition, tracking };
 }

@@ -4,10 +4,7 @@ import { z } from 'zod';
 import { enumValues, fieldLimits } from '~/api/generated/limits';
 import type { OwnAnnotation } from '~/db/recordTypes';
 import { createTextSchema } from '~/features/observations/form/textSchema';
-import {
-  getSharingSettings,
-  sharingSettingsSchema,
-} from '~/features/observations/sharing/sharingSettings';
+import { sharingSettingsSchema } from '~/features/observations/sharing/sharingSettings';
 
 import { drawnGeometrySchema } from '../drawing/geometrySchemas';
 
@@ -26,13 +23,20 @@ export type AnnotationValues = z.infer<typeof annotationValuesSchema>;
 export type Classification = Pick<AnnotationValues, 'category' | 'sharingSettings'>;
 
 export function createBlankValues(id: string): AnnotationValues {
-  const sharingSettings = getSharingSettings({ sharing: 'private' });
+  const sharingSettings = { projectId: null, sharing: 'private', blurLocation: false } as const;
   return { id, geometry: null, title: '', category: null, note: '', sharingSettings };
 }
 
 export function toAnnotationValues(record: OwnAnnotation): AnnotationValues {
-  const { id, geometry, title, category, note = '' } = record;
-  return { id, geometry, title, category, note, sharingSettings: getSharingSettings(record) };
+  const { id, geometry, title, category, note } = record;
+  return {
+    id,
+    geometry,
+    title,
+    category,
+    note,
+    sharingSettings: sharingSettingsSchema.parse(record),
+  };
 }
 
 function needsBlur({ category, sharingSettings }: Classification): boolean {

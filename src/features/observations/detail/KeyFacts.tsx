@@ -34,7 +34,7 @@ export function KeyFacts({ observation }: { observation: ObservationView }) {
         value={t(`common.seasons.${season}`)}
       />
       <KeyFact
-        icon="calculator-outline"
+        icon="apps-outline"
         label={t('observations.detail.count')}
         value={formatNumber(count)}
       />

@@ -32,6 +32,9 @@ export function ObservationContent({ observation, ownRecord }: Props) {
   const badges = (
     <>
       {status && <RecordStatusBadge status={status} />}
+      {observation.isPositionRounded && (
+        <Badge icon="eye-off-outline" tone="info" label={t('observations.obscured.short')} />
+      )}
       {observation.isSample && <Badge label={t('common.sample')} />}
     </>
   );

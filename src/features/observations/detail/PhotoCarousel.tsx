@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { Image } from 'expo-image';
 import { useTranslation } from 'react-i18next';
-import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Pressable, StyleSheet, useWindowDimensions } from 'react-native';
 
 import { TaxonThumbnail } from '~/components/TaxonThumbnail';
 import type { RecordPhoto } from '~/db/recordTypes';
@@ -24,21 +24,21 @@ export function PhotoCarousel({ photos, group }: Props) {
     return <TaxonThumbnail group={group} style={{ height: HEIGHT_WITHOUT_PHOTOS }} />;
 
   return (
-    <View style={{ height }}>
-      <PhotoPager
-        photos={photos}
-        renderPhoto={(photo, index) => (
-          <Pressable
-            role="button"
-            aria-label={t('observations.photos.photo', { number: index + 1, total: photos.length })}
-            onPress={() => navigation.navigate('PhotoViewer', { photos, initialIndex: index })}
-            className="active:opacity-90"
-          >
-            <ProgressivePhoto photo={photo} group={group} height={height} />
-          </Pressable>
-        )}
-      />
-    </View>
+    <PhotoPager
+      height={height}
+      creditLineCount={1}
+      photos={photos}
+      renderPhoto={(photo, index) => (
+        <Pressable
+          role="button"
+          aria-label={t('observations.photos.photo', { number: index + 1, total: photos.length })}
+          onPress={() => navigation.navigate('PhotoViewer', { photos, initialIndex: index })}
+          className="active:opacity-90"
+        >
+          <ProgressivePhoto photo={photo} group={group} height={height} />
+        </Pressable>
+      )}
+    />
   );
 }
 

@@ -33,11 +33,7 @@ export function PlaceSection({ observation, obscuringReason }: Props) {
         />
       </View>
       {isPositionRounded ? (
-        <Notice
-          icon="eye-off-outline"
-          title={t('observations.obscured.short')}
-          message={t('observations.obscured.viewer')}
-        />
+        <Notice icon="eye-off-outline" message={t('observations.obscured.viewer')} />
       ) : (
         <PositionSummary pin={pin} isImported={observation.sourceDataset !== null} />
       )}

@@ -59,31 +59,16 @@ function getOwnLicence({ sharing, serverCopy }: OwnObservation): string | null {
 
 /** The phone's fields are newer than `serverCopy`, which adds only what the server derives. */
 export function toOwnView(record: OwnObservation): ObservationView {
-  const { id, count, observedAt, lat, lng, sharing, serverCopy } = record;
-  const { speciesId = null, projectId = null } = record;
+  const { speciesId, projectId, serverCopy } = record;
   const isSameProject = serverCopy?.projectId === projectId;
   return {
-    id,
-    count,
-    observedAt,
-    lat,
-    lng,
-    sharing,
-    speciesId,
-    projectId,
+    ...record,
     isOwner: true,
     isPositionRounded: false,
     isFormerContributor: false,
     isFlagged: record.status === 'flagged',
     isSample: serverCopy?.isSample ?? false,
     species: serverCopy?.speciesId === speciesId ? serverCopy.species : null,
-    freeTextName: record.freeTextName ?? null,
-    isDateOnly: record.isDateOnly ?? false,
-    accuracyM: record.accuracyM ?? null,
-    lifeStage: record.lifeStage ?? null,
-    notes: record.notes ?? null,
-    localKnowledge: record.localKnowledge ?? null,
-    blurLocation: record.blurLocation ?? false,
     photos: record.photos.map((photo) => ({
       ...photo,
       credit: getPhotoCredit(photo.key, serverCopy?.photoCredits),

@@ -30,7 +30,7 @@ export function CountField() {
   return (
     <Field error={error} className="mt-3 border-y border-divider bg-surface px-4 py-2.5">
       <View className="flex-row items-center gap-3">
-        <Icon name="calculator-outline" size={22} tone="muted" />
+        <Icon name="apps-outline" size={22} tone="muted" />
         <Text weight="semibold" className="flex-1">
           {t('observations.count.label')}
         </Text>

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { Pressable } from 'react-native';
 
 import { SpeciesSearchBar } from '~/features/species/SpeciesSearchBar';
 
@@ -83,12 +84,19 @@ export function ObservationFields({ draft, header, onSave }: Props) {
         <SharingSection isThreatened={reason === 'threatened'} />
       </ErrorScrollContent>
       {search.isSearching ? (
-        <SpeciesSearchBar
-          maxLength={OBSERVATION_LIMITS.freeTextName.maxLength}
-          onSelect={search.selectSpecies}
-          onFreeText={search.selectFreeText}
-          onClose={search.closeSearch}
-        />
+        <>
+          <Pressable
+            accessible={false}
+            onPress={search.closeSearch}
+            className="absolute inset-0 bg-scrim"
+          />
+          <SpeciesSearchBar
+            maxLength={OBSERVATION_LIMITS.freeTextName.maxLength}
+            onSelect={search.selectSpecies}
+            onFreeText={search.selectFreeText}
+            onClose={search.closeSearch}
+          />
+        </>
       ) : (
         <SaveBar
           sharing={sharing}

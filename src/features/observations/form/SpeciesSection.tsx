@@ -1,7 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
+import { Button } from '~/components/Button';
 import { Chip } from '~/components/forms/Chip';
+import { ChipRow } from '~/components/forms/ChipRow';
 import { Field } from '~/components/forms/Field';
 import { TextField } from '~/components/forms/TextField';
 import { Icon } from '~/components/Icon';
@@ -16,7 +18,7 @@ import { getSpeciesName, type Species } from '~/lib/species';
 
 import { useObservationField } from './useObservationField';
 
-const RECENT_SPECIES_COUNT = 5;
+const RECENT_SPECIES_COUNT = 8;
 
 type Props = {
   species: Species | null | undefined;
@@ -32,9 +34,24 @@ export function SpeciesSection({ species, obscuringMessage, onSearch, onSelect }
   const recentSpecies = useRecentSpecies(RECENT_SPECIES_COUNT);
   const name = useObservationField('freeTextName');
   const isDescribing = !species && name.value !== null;
+  const isBlank = !species && name.value === null;
 
   return (
-    <Section title={t('observations.species.title')}>
+    <Section>
+      <View className="-my-2.5 min-h-11 flex-row items-center">
+        <Text role="heading" weight="semibold" className="flex-1">
+          {t('observations.species.title')}
+        </Text>
+        {isBlank && (
+          <Button
+            isCompact
+            variant="link"
+            label={t('observations.species.unknown')}
+            onPress={() => name.setValue('')}
+            className="-mr-3 max-w-[50%]"
+          />
+        )}
+      </View>
       {species ? (
         <View className="-mx-4 -my-2 overflow-hidden">
           <View className="-mb-px">
@@ -54,21 +71,18 @@ export function SpeciesSection({ species, obscuringMessage, onSearch, onSelect }
           <SearchButton onPress={onSearch} />
         </Field>
       )}
-      {!species && !isDescribing && (
-        <View className="-my-1 flex-row flex-wrap gap-x-2">
-          {recentSpecies.map((recent) => (
-            <Chip
-              key={recent.id}
-              label={getSpeciesName(recent, language)}
-              leading={<TaxonSilhouette group={recent.group} size={18} />}
-              onPress={() => onSelect(recent)}
-            />
-          ))}
-          <Chip
-            icon="help-circle-outline"
-            label={t('observations.species.unknown')}
-            onPress={() => name.setValue('')}
-          />
+      {isBlank && recentSpecies.length > 0 && (
+        <View className="-mx-4 -my-2">
+          <ChipRow>
+            {recentSpecies.map((recent) => (
+              <Chip
+                key={recent.id}
+                label={getSpeciesName(recent, language)}
+                leading={<TaxonSilhouette group={recent.group} size={18} />}
+                onPress={() => onSelect(recent)}
+              />
+            ))}
+          </ChipRow>
         </View>
       )}
       {isDescribing && (

@@ -6,7 +6,12 @@ import { createBlankValues, type ObservationValues } from './observationValues';
 /** Still 14 July in UTC. */
 const NOW = new Date('2024-07-15T05:00:00+05:30');
 
-const schema = createObservationSchema(createI18n('en').t, { now: () => NOW });
+let schema: ReturnType<typeof createObservationSchema>;
+
+beforeAll(async () => {
+  const { t } = await createI18n('en');
+  schema = createObservationSchema(t, { now: () => NOW });
+});
 
 function buildValues(overrides: Partial<ObservationValues> = {}): ObservationValues {
   const pin = { lat: 12.97, lng: 77.59, accuracyM: 8 };

@@ -10,7 +10,7 @@ import {
   UNKNOWN_ACCURACY_M,
   type Pin,
 } from '../location/coordinates';
-import { getSharingSettings, sharingSettingsSchema } from '../sharing/sharingSettings';
+import { sharingSettingsSchema } from '../sharing/sharingSettings';
 
 /** What the form holds, valid or not. It is plain JSON, and a draft stores it unchanged. */
 export const observationValuesSchema = z.object({
@@ -59,13 +59,9 @@ export function createBlankValues(id: string, now: Date): ObservationValues {
 
 /** The values that "Record again here" repeats. The sharing settings protect the same place. */
 export function getRepeatedValues(record: OwnObservation) {
-  const { lat, lng, accuracyM = UNKNOWN_ACCURACY_M } = record;
-  return {
-    speciesId: record.speciesId ?? null,
-    freeTextName: record.freeTextName ?? null,
-    pin: { lat, lng, accuracyM },
-    sharingSettings: getSharingSettings(record),
-  };
+  const { speciesId, freeTextName, lat, lng, accuracyM } = record;
+  const pin = { lat, lng, accuracyM };
+  return { speciesId, freeTextName, pin, sharingSettings: sharingSettingsSchema.parse(record) };
 }
 
 export function toObservationValues(record: OwnObservation): ObservationValues {
@@ -74,9 +70,9 @@ export function toObservationValues(record: OwnObservation): ObservationValues {
     ...getRepeatedValues(record),
     photos: record.photos,
     count: String(record.count),
-    isDateOnly: record.isDateOnly ?? false,
-    lifeStage: record.lifeStage ?? null,
-    notes: record.notes ?? '',
+    isDateOnly: record.isDateOnly,
+    lifeStage: record.lifeStage,
+    notes: record.notes,
     localKnowledge: record.localKnowledge ?? '',
   };
 }

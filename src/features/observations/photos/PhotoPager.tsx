@@ -11,14 +11,18 @@ export interface CreditedPhoto extends RecordPhoto {
 
 type Props = {
   photos: CreditedPhoto[];
+  height: number;
   initialIndex?: number;
   isScrollEnabled?: boolean;
+  creditLineCount: number;
   renderPhoto: (photo: CreditedPhoto, index: number) => ReactElement;
 };
 
-/** Fills its parent, which is as wide as the window, with one photo per page. */
+/** Shows one photo per page, as wide as the window. */
 export function PhotoPager({
   photos,
+  height,
+  creditLineCount,
   initialIndex = 0,
   isScrollEnabled = true,
   renderPhoto,
@@ -31,7 +35,7 @@ export function PhotoPager({
   const credit = photos[currentIndex]?.credit;
 
   return (
-    <View className="flex-1">
+    <View style={{ height }}>
       <FlatList
         horizontal
         pagingEnabled
@@ -44,11 +48,18 @@ export function PhotoPager({
         onScroll={(event) =>
           setScrolledIndex(Math.round(event.nativeEvent.contentOffset.x / width))
         }
-        renderItem={({ item, index }) => <View style={{ width }}>{renderPhoto(item, index)}</View>}
+        renderItem={({ item, index }) => (
+          <View style={{ width, height }}>{renderPhoto(item, index)}</View>
+        )}
       />
       <View pointerEvents="none" className="absolute inset-x-3 bottom-3 flex-row items-end gap-2">
         <View className="flex-1 items-start">
-          {credit ? <Caption text={t('observations.photos.credit', { credit })} /> : null}
+          {credit ? (
+            <Caption
+              text={t('observations.photos.credit', { credit })}
+              lineCount={creditLineCount}
+            />
+          ) : null}
         </View>
         {photos.length > 1 && (
           <Caption
@@ -63,10 +74,10 @@ export function PhotoPager({
   );
 }
 
-function Caption({ text }: { text: string }) {
+function Caption({ text, lineCount = 1 }: { text: string; lineCount?: number }) {
   return (
-    <View className="rounded-xl bg-scrim px-2.5 py-1">
-      <Text variant="caption" tone="on-scrim" numberOfLines={2}>
+    <View className="max-w-full rounded-xl bg-scrim px-2.5 py-1">
+      <Text variant="caption" tone="on-scrim" numberOfLines={lineCount}>
         {text}
       </Text>
     </View>

@@ -25,10 +25,3 @@ export function applyProject(settings: SharingSettings, project: Project | null)
   const sharing = settings.sharing === 'project' ? 'private' : settings.sharing;
   return { ...settings, projectId: null, sharing };
 }
-
-export function getSharingSettings(
-  record: Partial<SharingSettings> & Pick<SharingSettings, 'sharing'>,
-): SharingSettings {
-  const { sharing, projectId = null, blurLocation = false } = record;
-  return { sharing, projectId, blurLocation };
-}
