@@ -91,10 +91,16 @@ export function listOwnAnnotations(db: SqlExecutor, accountId: string) {
 }
 
 /** For the sync layer and the queue: includes records that are deleted but still have content. */
-export function listRecordsById(db: SqlExecutor, ids: readonly string[]): Promise<OwnRecord[]> {
+export function listRecordsById(
+  db: SqlExecutor,
+  accountId: string,
+  ids: readonly string[],
+): Promise<OwnRecord[]> {
+  // The unary plus keeps SQLite on the primary key instead of scanning the account's records.
   const clauses = `records.id IN (SELECT value FROM json_each(?))
-    AND coalesce(records.edited_fields_json, records.server_copy_json) IS NOT NULL`;
-  return listRecordsWhere(db, clauses, [JSON.stringify(ids)]);
+    AND coalesce(records.edited_fields_json, records.server_copy_json) IS NOT NULL
+    AND +records.account_id = ?`;
+  return listRecordsWhere(db, clauses, [JSON.stringify(ids), accountId]);
 }
 
 export interface RecordFilter {

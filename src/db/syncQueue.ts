@@ -56,7 +56,7 @@ export async function listQueueEntries(
     [accountId, limit],
   );
   const targetIds = rows.map((row) => row.target_id);
-  const records = await listRecordsById(db, targetIds);
+  const records = await listRecordsById(db, accountId, targetIds);
   const recordsById = new Map(records.map((record) => [record.id, record]));
   return rows.map((row) => ({
     ...parseOutboxItem(row),

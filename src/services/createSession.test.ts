@@ -30,6 +30,16 @@ test('a token that outlived a reinstallation is cleared', async () => {
   expect(await device.adapters.secureStorage.getItem(SESSION_STORAGE_KEY)).toBeNull();
 });
 
+test('an unreadable token asks for sign-in and keeps the account’s records', async () => {
+  await device.saveObservation();
+  device.adapters.secureStorage.getItem = () => Promise.reject(new Error('Could not decrypt'));
+
+  await device.restart();
+
+  expect(getState().status).toBe('expired');
+  expect(await device.listRecords()).toHaveLength(1);
+});
+
 test('signing out works offline and lasts through a restart', async () => {
   await device.services.session.signOut();
   await device.restart();

@@ -58,7 +58,8 @@ export async function createSession(adapters: ServiceAdapters, database: Databas
   /** The keychain outlives a reinstallation, so a token counts only with its user in the database. */
   async function loadState(): Promise<SessionState> {
     const user = await getCurrentUser(database);
-    const storedJson = await secureStorage.getItem(SESSION_STORAGE_KEY);
+    // An Android backup restores the encrypted value without its key. Signing in again replaces it.
+    const storedJson = await secureStorage.getItem(SESSION_STORAGE_KEY).catch(() => null);
     const stored: { userId: string; token: string } | null = JSON.parse(storedJson ?? 'null');
     if (stored && stored.userId === user?.id) return buildState(user, stored.token);
     if (stored) await secureStorage.removeItem(SESSION_STORAGE_KEY);

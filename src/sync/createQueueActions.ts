@@ -33,7 +33,9 @@ export function createQueueActions(files: Files, runWrite: RunWrite) {
     write: (context: WriteContext, record: OwnRecord) => Promise<void>,
   ) {
     return runWrite(async (context) => {
-      const [record] = await listRecordsById(context.transaction, [item.targetId]);
+      const [record] = await listRecordsById(context.transaction, context.accountId, [
+        item.targetId,
+      ]);
       if (record && (await hasItem(context.transaction, item.id))) await write(context, record);
     });
   }

@@ -58,11 +58,15 @@ async function saveSighting(app: AppDriver, photoCount: number) {
   await app.tap('common.save');
 }
 
-async function swipeFirstRow({ page }: AppDriver) {
-  await page.mouse.move(340, 200);
-  await page.mouse.down();
-  await page.mouse.move(120, 200, { steps: 10 });
-  await page.mouse.up();
+async function swipeRow(app: AppDriver) {
+  const { mouse } = app.page;
+  const row = app.page.getByRole('button').filter({ hasText: 'Halcyon smyrnensis' }).first();
+  await row.hover();
+  await mouse.down();
+  const { x = 0, y = 0, height = 0 } = (await row.boundingBox()) ?? {};
+  await mouse.move(x, y + height / 2, { steps: 10 });
+  await mouse.up();
+  await app.waitUntilIdle();
 }
 
 async function searchRecords(app: AppDriver, text: string) {
@@ -88,14 +92,15 @@ export const scenes: Scene[] = [
       );
     },
   },
-  { name: 'swipe-actions', ...RECORDS, steps: swipeFirstRow },
+  { name: 'swipe-actions', ...RECORDS, steps: swipeRow },
   {
     name: 'undo',
     ...RECORDS,
     isTransient: true,
     async steps(app) {
       await app.setOnline(false);
-      await (await app.locate('common.delete')).dispatchEvent('click');
+      await app.tapText('Halcyon smyrnensis');
+      await app.tap('common.delete');
     },
   },
   { name: 'queue-empty', user: 'contributor', route: 'SyncQueue' },
@@ -119,8 +124,18 @@ export const scenes: Scene[] = [
   {
     name: 'queue-sending',
     user: 'contributor',
-    apiFault: { mode: 'stalled', path: '/media' },
+    route: 'SyncQueue',
     async steps(app) {
+      await queueRecords(app, [{ isNew: true }, {}]);
+      await app.setApiFault({ mode: 'stalled', path: '/observations' });
+      await app.setOnline(true);
+    },
+  },
+  {
+    name: 'queue-photos',
+    user: 'contributor',
+    async steps(app) {
+      await app.setOnline(false);
       await saveSighting(app, 2);
       await app.navigate('SyncQueue');
     },

@@ -24,7 +24,7 @@ export function useRecordDescription(record: OwnRecord): RecordDescription {
   const listedSpecies = useSpecies(record.kind === 'observation' ? record.speciesId : null);
 
   if (record.kind === 'annotation') {
-    const facts = t(`annotations.category.${record.category}`);
+    const facts = `${t(`annotations.category.${record.category}`)} · ${t(`annotations.shape.${record.geometry.type}`)}`;
     return { title: record.title, isTitleItalic: false, scientificName: null, facts, group: null };
   }
 

@@ -15,14 +15,14 @@ export function getEditedRecord(
 ): Promise<OwnRecord | null> {
   return database.transaction(async (transaction) => {
     if (!(await hasItem(transaction, item.id))) return null;
-    const [record] = await listRecordsById(transaction, [item.targetId]);
+    const [record] = await listRecordsById(transaction, item.accountId, [item.targetId]);
     return record ?? null;
   });
 }
 
 async function storeAcknowledgement(db: SqlExecutor, item: OutboxItem, record: ServerRecord) {
   // The account may have been erased while the request was in progress.
-  const [storedRecord] = await listRecordsById(db, [item.targetId]);
+  const [storedRecord] = await listRecordsById(db, item.accountId, [item.targetId]);
   if (!storedRecord) return;
   await storeServerCopy(db, item.accountId, record);
   // The change feed may already have brought a newer version than this response.
@@ -45,7 +45,7 @@ export async function sendEdit(
 }
 
 export async function discardEdit(context: WriteContext, item: OutboxItem): Promise<void> {
-  const [record] = await listRecordsById(context.transaction, [item.targetId]);
+  const [record] = await listRecordsById(context.transaction, item.accountId, [item.targetId]);
   // Without an acknowledgement the server may still have the record, if only the response was lost.
   if (record && !record.serverCopy) await enqueueDeletion(context, record, 0);
   else await revertToServerCopy(context.transaction, item.targetId);

@@ -14,34 +14,26 @@ type Props = {
   onChange: (selection: RecordSelection) => void;
 };
 
-/** Each count is what choosing that chip would show. A chip with nothing behind it is left out. */
+/** Each count is what choosing that chip would show. A chip for all or nothing is left out. */
 export function RecordFilterChips({ counts, selection, onChange }: Props) {
   const { t } = useTranslation();
-  const hasSeveralKinds = KINDS.every((kind) => countSelected(counts, { kind }) > 0);
-  const kinds = KINDS.filter((kind) => hasSeveralKinds || kind === selection.kind);
+  const totalCount = countSelected(counts, {});
+  const isNarrowing = (choice: RecordSelection) =>
+    countSelected(counts, choice) < totalCount &&
+    countSelected(counts, { ...selection, ...choice }) > 0;
   const statuses = STATUSES.filter(
-    (status) => status === selection.status || countSelected(counts, { ...selection, status }) > 0,
+    (status) => status === selection.status || isNarrowing({ status }),
   );
+  const kinds = KINDS.filter((kind) => kind === selection.kind || isNarrowing({ kind }));
 
   return (
     <ChipRow>
       <Chip
         label={t('common.all')}
-        count={countSelected(counts, {})}
+        count={totalCount}
         isSelected={!selection.kind && !selection.status}
         onPress={() => onChange({})}
       />
-      {kinds.map((kind) => (
-        <Chip
-          key={kind}
-          label={t(`records.kinds.${kind}`)}
-          count={countSelected(counts, { ...selection, kind })}
-          isSelected={kind === selection.kind}
-          onPress={() =>
-            onChange({ ...selection, kind: kind === selection.kind ? undefined : kind })
-          }
-        />
-      ))}
       {statuses.map((status) => (
         <Chip
           key={status}
@@ -50,6 +42,17 @@ export function RecordFilterChips({ counts, selection, onChange }: Props) {
           isSelected={status === selection.status}
           onPress={() =>
             onChange({ ...selection, status: status === selection.status ? undefined : status })
+          }
+        />
+      ))}
+      {kinds.map((kind) => (
+        <Chip
+          key={kind}
+          label={t(`records.kinds.${kind}`)}
+          count={countSelected(counts, { ...selection, kind })}
+          isSelected={kind === selection.kind}
+          onPress={() =>
+            onChange({ ...selection, kind: kind === selection.kind ? undefined : kind })
           }
         />
       ))}

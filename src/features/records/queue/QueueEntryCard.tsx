@@ -1,6 +1,6 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Pressable, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { getErrorMessage } from '~/api/getErrorMessage';
@@ -14,6 +14,7 @@ import { useServices } from '~/services/useServices';
 
 import { RecordThumbnail } from '../RecordThumbnail';
 import { useRecordDescription } from '../useRecordDescription';
+import { useRecordNavigation } from '../useRecordNavigation';
 import { DiscardButton } from './DiscardButton';
 import { QueueEntryActions } from './QueueEntryActions';
 
@@ -27,11 +28,18 @@ function EntrySummary({ entry, record }: { entry: QueueEntry; record: OwnRecord 
   const { t } = useTranslation();
   const { formatDate } = useFormat();
   const { title, isTitleItalic, group } = useRecordDescription(record);
+  const { openDetail } = useRecordNavigation();
+  const isDeleted = entry.kind === 'deletion' || entry.errorCode === 'record_deleted';
   const totalCount = record.photos.length;
   const sentCount = record.photos.filter((photo) => photo.key !== null).length;
 
   return (
-    <View className="flex-1 flex-row items-center gap-3">
+    <Pressable
+      role="button"
+      disabled={isDeleted}
+      onPress={() => openDetail(record)}
+      className="flex-1 flex-row items-center gap-3 active:opacity-70"
+    >
       <RecordThumbnail record={record} group={group} size={56} />
       <View className="flex-1">
         <Text weight="semibold" isItalic={isTitleItalic} numberOfLines={2}>
@@ -46,7 +54,7 @@ function EntrySummary({ entry, record }: { entry: QueueEntry; record: OwnRecord 
           </Text>
         )}
       </View>
-    </View>
+    </Pressable>
   );
 }
 
