@@ -14,7 +14,7 @@ export interface DataSet {
   name: string;
   /** Data sets that this one takes the place of. They are not loaded after it. */
   replaces?: string[];
-  load(context: DataContext): Promise<void>;
+  load: (context: DataContext) => Promise<void>;
 }
 
 async function markAsLoaded(transaction: pg.PoolClient, name: string): Promise<boolean> {

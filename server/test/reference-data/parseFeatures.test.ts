@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
-import { buildCollection, buildFeature, buildRectangle } from '../../test/factories/geojson.js';
-import { parseFeatures } from './parseFeatures.js';
+import { buildCollection, buildFeature, buildRectangle } from '../factories/geojson.js';
+import { parseFeatures } from '../../src/geometry/parseFeatures.js';
 
 const geometry = buildRectangle([76, 11, 77, 12]);
 const feature = buildFeature({ name: 'Wayanad' }, geometry);
