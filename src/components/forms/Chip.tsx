@@ -16,6 +16,7 @@ type Props = {
   count?: number;
   icon?: IconName;
   leading?: ReactNode;
+  /** Marks a chip that opens a sheet instead of toggling. */
   trailingIcon?: IconName;
   /** For chips above a map. */
   isFloating?: boolean;
@@ -25,10 +26,11 @@ export function Chip(props: Props) {
   const { label, onPress, isSelected, count, icon, leading, trailingIcon, isFloating } = props;
   const { formatNumber } = useFormat();
   const tone = isSelected ? 'on-link' : 'secondary';
+  const isToggle = isSelected !== undefined && !trailingIcon;
   return (
     <Pressable
-      role={isSelected === undefined ? 'button' : 'checkbox'}
-      aria-checked={isSelected}
+      role={isToggle ? 'checkbox' : 'button'}
+      aria-checked={isToggle ? isSelected : undefined}
       onPress={() => onPress()}
       className="min-h-11 max-w-full justify-center active:opacity-70"
     >
