@@ -2,6 +2,7 @@ const { getAndroidPreset, getIOSPreset } = require('jest-expo/config');
 
 /** Prefixes of the packages that ship JSX, Flow or ES modules, which Babel has to transform. */
 const TRANSFORMED_PACKAGE_PREFIXES = [
+  '@exodus',
   '@expo',
   '@gorhom',
   '@react-native',

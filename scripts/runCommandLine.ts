@@ -3,7 +3,8 @@ export function runCommandLine(main: () => Promise<void> | void): void {
   Promise.resolve()
     .then(main)
     .catch((error: unknown) => {
-      console.error(error instanceof Error ? error.message : error);
+      const message = error instanceof Error ? error.message : String(error);
+      if (message) console.error(message);
       process.exit(1);
     });
 }

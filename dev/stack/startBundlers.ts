@@ -13,7 +13,6 @@ function getExpoStartArguments(port: number): string[] {
 /** Starts Metro for a development build. It takes over the keyboard and prints its QR code. */
 export function startPhoneBundler({ port, apiUrl }: BundlerOptions): Promise<HttpProcess> {
   return startHttpProcess({
-    name: 'phone bundler',
     nodeArguments: [...getExpoStartArguments(port), '--dev-client'],
     workingDirectory: REPOSITORY_ROOT,
     environment: { EXPO_PUBLIC_API_URL: apiUrl, EXPO_NO_TELEMETRY: '1' },
@@ -25,7 +24,6 @@ export function startPhoneBundler({ port, apiUrl }: BundlerOptions): Promise<Htt
 
 export function startPreviewBundler({ port, apiUrl }: BundlerOptions): Promise<HttpProcess> {
   return startHttpProcess({
-    name: 'preview bundler',
     nodeArguments: [...getExpoStartArguments(port), '--localhost'],
     workingDirectory: PREVIEW_ROOT,
     environment: {

@@ -21,7 +21,6 @@ const STDIO_BY_OUTPUT_MODE = {
 } as const;
 
 interface HttpProcessOptions {
-  name: string;
   nodeArguments: string[];
   workingDirectory: string;
   environment: Record<string, string>;
@@ -54,7 +53,8 @@ export async function startHttpProcess(options: HttpProcessOptions): Promise<Htt
 
   while (!(await isResponding(url + options.readinessPath))) {
     if (subprocess.exitCode !== null || subprocess.signalCode !== null) {
-      throw new Error((await waitForExit()) || `The ${options.name} did not start.`);
+      // Output that went to the terminal has already given the reason, so the message is empty.
+      throw new Error(await waitForExit());
     }
     await delay(POLL_INTERVAL_MS);
   }

@@ -18,7 +18,6 @@ export async function startServer(options: ServerOptions): Promise<HttpProcess> 
   }
   const referenceDataDirectory = process.env.REFERENCE_DATA_DIRECTORY;
   return startHttpProcess({
-    name: 'server',
     nodeArguments: ['--import', 'tsx', 'dev/main.ts'],
     workingDirectory: SERVER_ROOT,
     environment: {
