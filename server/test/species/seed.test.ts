@@ -50,7 +50,8 @@ test('every name is written in the script of its language', async () => {
 });
 
 test('loading the seed list again keeps the catalogue version', async () => {
-  const getVersionRows = async () => (await database.query('TABLE species_catalogue')).rows;
+  const getVersionRows = async () =>
+    (await database.query<{ version: string }>('TABLE species_catalogue')).rows;
   const expectedRows = await getVersionRows();
 
   await loadSeedSpecies(database);

@@ -2,7 +2,12 @@ import sql, { empty } from 'sql-template-tag';
 import type { Queryable } from '../../db/pool.js';
 import { queryOptionalRow, queryRows } from '../../db/queries.js';
 import { createPage } from '../../http/paging.js';
-import type { CatalogueSpecies, Species, SpeciesListQuery } from './schemas.js';
+import {
+  speciesSchema,
+  type CatalogueSpecies,
+  type Species,
+  type SpeciesListQuery,
+} from './schemas.js';
 import { MODEL_SOURCE } from './sources.js';
 
 /** The fields of a `Species`, selected from the table `species`. */
@@ -90,5 +95,6 @@ export async function listSpecies(
         ORDER BY rank, id`,
   );
   const { items, nextCursor } = createPage(rows, limit, (row) => [row.rank, row.id]);
-  return { items: items.map(({ rank: _rank, ...species }) => species), nextCursor };
+  // Parsing drops `rank`.
+  return { items: items.map((row) => speciesSchema.parse(row)), nextCursor };
 }
