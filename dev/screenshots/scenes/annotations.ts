@@ -32,6 +32,7 @@ async function openDetail(app: AppDriver, isMatch: (annotation: Schemas['Annotat
 
 export const scenes: Scene[] = [
   { name: 'start', ...ANNOTATE },
+  { name: 'draw-area', route: 'DrawArea', params: { callerKey: 'none' } },
   {
     name: 'polygon',
     ...ANNOTATE,
