@@ -22,7 +22,7 @@ beforeAll(async () => {
   await putServerObservation(observer, { lat: 15, lng: 76, speciesId: 'pavo-cristatus' });
   await server.runSql(
     `INSERT INTO areas (id, kind, name, search_text, zone_type, geometry, source, licence, is_sample)
-     VALUES ('test-park', 'zone', 'Test Park', '|test park|', 'protected_area',
+     VALUES ('test-park', 'zone', 'Test Park', '| test park|', 'protected_area',
        ST_MakeEnvelope(72, 27, 72.5, 27.5, 4326), 'Test', 'CC0', true)`,
   );
 });
@@ -47,7 +47,7 @@ test('a threatened record is drawn as its cell and never as a point', async () =
   await moveMap(app, [81, 24.3], 10);
   const cell = await app.findByRole('button', { name: 'Mammals' });
   expect(JSON.parse(cell.props.accessibilityValue.text).coordinates[0][0]).toEqual([80.95, 24.25]);
-  expect(app.getByTestId('map-source-records')).toHaveProp('features', []);
+  await waitFor(() => expect(app.getByTestId('map-source-records')).toHaveProp('features', []));
 });
 
 test('records at one point open as a list', async () => {

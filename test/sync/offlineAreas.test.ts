@@ -47,7 +47,7 @@ function getStoredObservation(device: HeadlessDevice, id: string) {
 test('an area stores the zones within it', async () => {
   await server.runSql(
     `INSERT INTO areas (id, kind, name, search_text, zone_type, geometry, source, licence)
-     VALUES ('lake', 'zone', 'Lake', '|lake|', 'wetland', ST_MakeEnvelope(77.6, 13, 77.65, 13.05, 4326), 'Test', 'CC0')`,
+     VALUES ('lake', 'zone', 'Lake', '| lake|', 'wetland', ST_MakeEnvelope(77.6, 13, 77.65, 13.05, 4326), 'Test', 'CC0')`,
   );
   const device = await startHeadlessDevice({ server });
   await downloadArea(device);

@@ -22,14 +22,13 @@ async function pressMapAt(app: AppDriver, position: Coordinates, radiusDegrees: 
   await app.tap('map.title');
 }
 
-/** Presses the newest record of a species, with the map filtered to that species. */
-async function pressRecord(app: AppDriver, speciesId: string, radiusDegrees: number) {
-  const { items } = await getResponseBody(
-    app.api.GET('/observations', { params: { query: { taxon: speciesId, limit: 1 } } }),
-  );
-  if (!items[0]) throw new Error(`The server has no observation of ${speciesId}`);
-  await app.navigate('Map', { speciesId });
-  await pressMapAt(app, items[0], radiusDegrees);
+/** Presses a record near Wayanad that is alone at the zoom of the scene. */
+async function pressRecord(app: AppDriver, isObscured: boolean) {
+  const query = { bbox: '75.6,11,77,12.6', zoom: 8 };
+  const { points } = await getResponseBody(app.api.GET('/map/observations', { params: { query } }));
+  const point = points.find((candidate) => candidate.isObscured === isObscured);
+  if (!point) throw new Error(`No single record in ${query.bbox} has isObscured ${isObscured}`);
+  await pressMapAt(app, point, 0.12);
 }
 
 async function searchPlace(app: AppDriver, text: string) {
@@ -37,9 +36,11 @@ async function searchPlace(app: AppDriver, text: string) {
   await app.fill('map.searchPlace', text);
 }
 
-async function openPlace(app: AppDriver, text: string | RegExp) {
-  await tapAll(app, 'map.tools', 'map.showList', 'map.places');
-  await app.tapText(text);
+const listPlaces = (app: AppDriver) => tapAll(app, 'map.tools', 'map.showList', 'map.places');
+
+async function openPlace(app: AppDriver, key: ParseKeys) {
+  await listPlaces(app);
+  await app.tap(key);
 }
 
 export const scenes: Scene[] = [
@@ -72,23 +73,35 @@ export const scenes: Scene[] = [
   },
   { name: 'filter-dates', steps: (app) => app.tap('map.filters.anyTime') },
   { name: 'filter-season', steps: (app) => app.tap('map.filters.allSeasons') },
-  { name: 'sheet-record', steps: (app) => pressRecord(app, 'pavo-cristatus', 0.002) },
-  { name: 'sheet-obscured', steps: (app) => pressRecord(app, 'panthera-uncia', 0.2) },
-  { name: 'sheet-zone', steps: (app) => pressMapAt(app, { lat: 26.66, lng: 93.35 }, 0.002) },
+  { name: 'sheet-record', steps: (app) => pressRecord(app, false) },
+  { name: 'sheet-obscured', steps: (app) => pressRecord(app, true) },
+  {
+    name: 'sheet-zone',
+    route: 'Map',
+    params: { bounds: [93, 26.2, 93.7, 26.9] },
+    async steps(app) {
+      await listPlaces(app);
+      await app.tapText('Assam');
+    },
+  },
   {
     name: 'sheet-range',
     route: 'Map',
     params: { speciesId: 'elephas-maximus' },
-    steps: (app) => openPlace(app, 'Species range'),
+    steps: (app) => openPlace(app, 'map.layers.range'),
   },
-  { name: 'sheet-annotation', user: 'contributor', steps: (app) => openPlace(app, 'Water source') },
+  {
+    name: 'sheet-annotation',
+    user: 'contributor',
+    steps: (app) => openPlace(app, 'annotations.category.water_source'),
+  },
   {
     name: 'sheet-obis',
     route: 'Map',
     params: { bounds: [71, 9, 74, 13] },
     async steps(app) {
       await switchLayer(app, 'map.layers.obis');
-      await openPlace(app, 'Sea life from OBIS');
+      await openPlace(app, 'map.layers.obis');
     },
   },
   { name: 'search', steps: (app) => searchPlace(app, 'ka') },
@@ -96,14 +109,14 @@ export const scenes: Scene[] = [
     name: 'search-result',
     async steps(app) {
       await searchPlace(app, 'kaziranga');
-      await app.tapText(/^Kaziranga/);
+      await app.tapText('Assam');
     },
   },
   { name: 'list', ...WESTERN_GHATS, steps: (app) => tapAll(app, 'map.tools', 'map.showList') },
   {
     name: 'list-places',
     ...WESTERN_GHATS,
-    steps: (app) => tapAll(app, 'map.tools', 'map.showList', 'map.places'),
+    steps: listPlaces,
   },
   { name: 'location', steps: (app) => app.tap('observations.location.useGps') },
   {

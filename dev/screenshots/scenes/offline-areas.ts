@@ -21,7 +21,7 @@ export const scenes: Scene[] = [
   { name: 'too-large', route: 'Map', params: { isChoosingOfflineArea: true } },
   {
     name: 'downloading',
-    isTransient: true,
+    apiFault: { mode: 'stalled', path: '/observations' },
     async steps(app) {
       await startDownload(app, WAYANAD_BOUNDS);
       await app.navigate('OfflineAreas');

@@ -1,6 +1,6 @@
 import { circle } from '@turf/circle';
 import type { Geometry } from 'geojson';
-import { useEffect, useEffectEvent, useMemo, useRef } from 'react';
+import { useEffect, useEffectEvent, useMemo, useState } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 
 import type { MapMarker, MapSource } from '~/adapters/map/types';
@@ -69,9 +69,9 @@ export function EmbeddedMap({
   const viewport = useMapViewport(target, height);
 
   // The camera follows the content, except to a pin that the user has just placed on this map.
-  const placedPin = useRef<Coordinates>(undefined);
+  const [placedPin, setPlacedPin] = useState<Coordinates>();
   const followTarget = useEffectEvent((nextTarget: CameraTarget) => {
-    if (pin && pin.lat === placedPin.current?.lat && pin.lng === placedPin.current.lng) return;
+    if (pin && pin.lat === placedPin?.lat && pin.lng === placedPin.lng) return;
     if (Array.isArray(nextTarget)) viewport.fitBounds(nextTarget);
     else viewport.moveTo(nextTarget);
   });
@@ -80,8 +80,9 @@ export function EmbeddedMap({
   const placePin =
     onPinChange &&
     ((position: LngLat) => {
-      placedPin.current = { lng: position[0], lat: position[1] };
-      onPinChange(placedPin.current);
+      const nextPin = { lng: position[0], lat: position[1] };
+      setPlacedPin(nextPin);
+      onPinChange(nextPin);
     });
 
   const sources = useMemo((): MapSource[] => {

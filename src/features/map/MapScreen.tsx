@@ -31,7 +31,7 @@ import type { MapItem } from './mapItems';
 import { getSplittingCamera, type RecordMark } from './records/clusterMarks';
 import { useRecordMarks } from './records/useRecordMarks';
 import { useRecordOverlay } from './records/useRecordOverlay';
-import { useMapFocus } from './useMapFocus';
+import { COUNTRY_VIEW_BOUNDS, useMapFocus } from './useMapFocus';
 import { useMapViewport } from './useMapViewport';
 import type { MapFocus } from './useOpenMap';
 
@@ -50,7 +50,7 @@ export function MapScreen({ route }: StaticScreenProps<MapFocus | undefined>) {
   const closePanel = () => setPanel(null);
   useBackButton(closePanel, panel === 'speciesSearch');
 
-  const viewport = useMapViewport();
+  const viewport = useMapViewport(COUNTRY_VIEW_BOUNDS);
   const { camera, bounds } = viewport;
   const closeZoom = CLOSE_ZOOMS[useStyleUrl(camera.center) ? 'hosted' : 'bundled'];
   const { filters, area, isChoosingOfflineArea, updateFocus } = useMapFocus(
@@ -69,7 +69,7 @@ export function MapScreen({ route }: StaticScreenProps<MapFocus | undefined>) {
   const recordOverlay = useRecordOverlay(records.marks, viewport, openMark);
   const featureOverlay = useFeatureOverlay({
     features,
-    focusedArea: area,
+    focusedArea: selectedItem?.kind === 'area' ? selectedItem.area : area,
     offlineAreas: !isOnline || isChoosingOfflineArea ? offlineAreas : undefined,
     userPosition: user.position,
     zoom: camera.zoom,
@@ -174,6 +174,8 @@ export function MapScreen({ route }: StaticScreenProps<MapFocus | undefined>) {
               updateFocus({ filters: { ...filters, group: undefined, speciesId: id } });
             }}
           />
+          {/* Keeps the field clear of the raised tab button. */}
+          <View className="h-3 bg-surface" />
         </View>
       )}
       <LayerSheet

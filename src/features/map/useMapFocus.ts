@@ -1,12 +1,16 @@
 import { useQuery } from '@tanstack/react-query';
 import { useEffect, useEffectEvent, useState } from 'react';
 
+import type { Bounds } from '~/lib/mercator';
 import { useServices } from '~/services/useServices';
 
 import type { MapFilters } from './filters/mapFilters';
 import { toBounds } from './geoJson';
-import { INDIA_BOUNDS, type MapViewport } from './useMapViewport';
+import type { MapViewport } from './useMapViewport';
 import type { MapFocus } from './useOpenMap';
+
+/** India, with room in the north for the search field and the chips. */
+export const COUNTRY_VIEW_BOUNDS: Bounds = [69.5, 6.5, 96, 42];
 
 interface FocusState {
   filters: MapFilters;
@@ -46,7 +50,7 @@ export function useMapFocus(
     if (bounds) viewport.fitBounds(bounds);
     else if (lat !== undefined && lng !== undefined)
       viewport.moveTo({ center: [lng, lat], zoom: closeZoom });
-    else if (speciesId) viewport.fitBounds(INDIA_BOUNDS);
+    else if (speciesId) viewport.fitBounds(COUNTRY_VIEW_BOUNDS);
     else if (area) viewport.fitBounds(toBounds(area.bbox));
   });
   // An area that comes without bounds is fitted once it has loaded.

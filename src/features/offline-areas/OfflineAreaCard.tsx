@@ -7,6 +7,7 @@ import { Button } from '~/components/Button';
 import { IconButton } from '~/components/IconButton';
 import { IconTile } from '~/components/IconTile';
 import { Card } from '~/components/layout/Card';
+import { useToast } from '~/components/overlays/ToastProvider';
 import { ProgressBar } from '~/components/ProgressBar';
 import { Text } from '~/components/Text';
 import type { OfflineArea } from '~/db/offlineAreas';
@@ -31,14 +32,18 @@ export function OfflineAreaCard({ area }: { area: OfflineArea }) {
   const { offlineAreas } = useServices();
   const { formatDate, formatNumber } = useFormat();
   const formatSize = useFormatSize();
+  const showToast = useToast();
   const openMap = useOpenMap();
   const isOnline = useIsOnline();
   const { id, name, state, progress, errorCode } = area;
   const percent = formatNumber(progress, { style: 'percent' });
-  const progressText =
-    state === 'complete'
-      ? t('offlineAreas.downloaded', { date: formatDate(area.downloadedAt) })
-      : percent;
+  const size = formatSize(area.sizeBytes);
+
+  async function deleteArea() {
+    await offlineAreas
+      .deleteArea(id)
+      .catch((error) => showToast({ message: getErrorMessage(error, t) }));
+  }
 
   async function confirmDeletion() {
     const isConfirmed = await dialogs.confirm({
@@ -48,7 +53,7 @@ export function OfflineAreaCard({ area }: { area: OfflineArea }) {
       cancelLabel: t('common.cancel'),
       isDestructive: true,
     });
-    if (isConfirmed) await offlineAreas.deleteArea(id);
+    if (isConfirmed) await deleteArea();
   }
 
   return (
@@ -58,8 +63,13 @@ export function OfflineAreaCard({ area }: { area: OfflineArea }) {
         <View className="flex-1 items-start">
           <Text weight="semibold">{name}</Text>
           <Text variant="small" tone="muted">
-            {`${formatSize(area.sizeBytes)} · ${progressText}`}
+            {state === 'complete' ? size : `${size} · ${percent}`}
           </Text>
+          {state === 'complete' && (
+            <Text variant="small" tone="muted">
+              {t('offlineAreas.downloaded', { date: formatDate(area.downloadedAt) })}
+            </Text>
+          )}
         </View>
         {state !== 'downloading' && (
           <IconButton icon="trash-outline" label={t('common.delete')} onPress={confirmDeletion} />
@@ -71,12 +81,7 @@ export function OfflineAreaCard({ area }: { area: OfflineArea }) {
             fraction={progress}
             label={t('offlineAreas.downloading', { name, percent })}
           />
-          <Button
-            isCompact
-            variant="outline"
-            label={t('common.cancel')}
-            onPress={() => offlineAreas.deleteArea(id)}
-          />
+          <Button isCompact variant="outline" label={t('common.cancel')} onPress={deleteArea} />
         </>
       )}
       {state === 'incomplete' && (

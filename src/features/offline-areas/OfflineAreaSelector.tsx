@@ -20,11 +20,17 @@ import { useFormatSize } from './useFormatSize';
 import { useOfflineAreas } from './useOfflineAreas';
 
 const FRAME_MARGIN = 24;
+const MIN_FRAME_SIDE = 120;
+/** The height that the panels above and below the frame take, with large text. */
+const PANEL_CLEARANCE = 160;
 const NAME_LOOKUP_TIMEOUT_MS = 5000;
 
 /** A square in the middle of the map. */
 function getFrame({ camera, size }: MapViewport) {
-  const side = Math.min(size.width - 2 * FRAME_MARGIN, size.height * 0.5);
+  const side = Math.max(
+    MIN_FRAME_SIDE,
+    Math.min(size.width - 2 * FRAME_MARGIN, size.height - 2 * PANEL_CLEARANCE),
+  );
   const [left, top] = [(size.width - side) / 2, (size.height - side) / 2];
   const [west, north] = unprojectFromScreen({ x: left, y: top }, camera, size);
   const [east, south] = unprojectFromScreen({ x: left + side, y: top + side }, camera, size);

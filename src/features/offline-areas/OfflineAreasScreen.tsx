@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { Button } from '~/components/Button';
 import { BottomBar } from '~/components/layout/BottomBar';
 import { Screen } from '~/components/layout/Screen';
-import { Section } from '~/components/layout/Section';
 import { List } from '~/components/lists/List';
 import { ProgressBar } from '~/components/ProgressBar';
 import { EmptyState } from '~/components/states/EmptyState';
@@ -45,10 +45,10 @@ function OfflineAreaList({ areas }: { areas: OfflineArea[] }) {
   });
   return (
     <>
-      <Section>
+      <View className="gap-2 border-b border-outline bg-surface p-4">
         <Text weight="semibold">{storageUse}</Text>
         <ProgressBar fraction={totalBytes / MAX_TOTAL_BYTES} label={storageUse} />
-      </Section>
+      </View>
       <List
         hasCards
         data={areas}
