@@ -11,6 +11,10 @@ export const DEFAULT_TIMEOUT_MS = 30_000;
 /** Half of 40 kbit/s, the slowest connection that uploads must survive. */
 const MIN_UPLOAD_BYTES_PER_SECOND = 2_500;
 
+export function getUploadTimeoutMs(sizeBytes: number): number {
+  return DEFAULT_TIMEOUT_MS + (sizeBytes / MIN_UPLOAD_BYTES_PER_SECOND) * 1000;
+}
+
 export interface RequestOptions {
   signal?: AbortSignal;
   timeoutMs?: number;
@@ -92,7 +96,7 @@ export function createApi(
     },
 
     async uploadPhoto(fileUri, sizeBytes) {
-      const timeoutMs = DEFAULT_TIMEOUT_MS + (sizeBytes / MIN_UPLOAD_BYTES_PER_SECOND) * 1000;
+      const timeoutMs = getUploadTimeoutMs(sizeBytes);
       const { data } = await send(
         async (headers, signal) => {
           const url = `${http.apiBaseUrl}/media`;

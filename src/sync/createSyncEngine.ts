@@ -55,7 +55,10 @@ export function createSyncEngine(options: SyncEngineOptions) {
   const pull = createCoalescedTask(async () => {
     cancelPullTimer();
     const context = getContext();
-    if (!context || context.accountId === VISITOR_ACCOUNT_ID) return;
+    if (!context || context.accountId === VISITOR_ACCOUNT_ID) {
+      feedStore.setState({ errorCode: null });
+      return;
+    }
     feedStore.setState({ isPulling: true });
     let errorCode = null;
     try {
@@ -76,7 +79,7 @@ export function createSyncEngine(options: SyncEngineOptions) {
       connectivity.getState().isWifi || !settingsStore.getState().uploadPhotosOnWifiOnly,
     onIdle(outcomes) {
       // "Apply again" and "discard" both need the version that won.
-      if (outcomes.has('conflicted')) void pull();
+      if (outcomes.has('conflicted') || outcomes.has('needsPull')) void pull();
       if (!outcomes.has('completed')) return;
       onServerChange();
       void cleanUp();

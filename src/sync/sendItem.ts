@@ -9,7 +9,13 @@ import type { OutboxHandler, SendResult, SyncContext } from './types';
  * newer version. 'unauthorized' and 'unreachable' leave the item unchanged.
  */
 export type SendOutcome =
-  'completed' | 'progressed' | 'failed' | 'conflicted' | 'unauthorized' | 'unreachable';
+  | 'completed'
+  | 'needsPull'
+  | 'progressed'
+  | 'failed'
+  | 'conflicted'
+  | 'unauthorized'
+  | 'unreachable';
 
 const HEALTH_TIMEOUT_MS = 10_000;
 
@@ -57,5 +63,6 @@ export async function sendItem(
     else await resetItems(transaction, [item.id]);
     await result.commit?.(transaction);
   });
+  if (result.needsPull) return 'needsPull';
   return result.isComplete ? 'completed' : 'progressed';
 }

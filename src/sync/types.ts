@@ -28,6 +28,8 @@ export interface WriteContext {
 export interface SendResult {
   /** False when the item needs further requests. It then stays due, with its failures forgotten. */
   isComplete: boolean;
+  /** The request changed records that only the change feed delivers. */
+  needsPull?: boolean;
   /** Stores the response, in the transaction that removes a complete item. */
   commit?(transaction: SqlExecutor): Promise<void>;
 }

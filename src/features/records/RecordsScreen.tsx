@@ -7,6 +7,7 @@ import { IconButton } from '~/components/IconButton';
 import { TabScreen } from '~/components/layout/TabScreen';
 import { QueryContent } from '~/components/states/QueryContent';
 import { RECORD_TABLES } from '~/db/recordQueries';
+import { useImportRefresh } from '~/features/imports/useImportRefresh';
 import { useDatabaseQuery } from '~/services/useDatabaseQuery';
 
 import type { RecordsLayout } from './list/buildListItems';
@@ -24,11 +25,12 @@ export function RecordsScreen() {
   // Null while the search field is closed.
   const [typedText, setTypedText] = useState<string | null>(null);
   const { limit, extendLimit, resetLimit } = usePageLimit();
+  useImportRefresh();
 
   const listQuery = { ...selection, searchText: typedText?.trim() ?? '', limit };
   const query = useDatabaseQuery({
     queryKey: ['recordList', listQuery],
-    tables: [...RECORD_TABLES, 'drafts'],
+    tables: [...RECORD_TABLES, 'drafts', 'imports'],
     queryFn: (db, accountId) => loadRecordList(db, accountId, listQuery),
     keepsPreviousData: true,
   });

@@ -5,7 +5,7 @@ import { ChipRow } from '~/components/forms/ChipRow';
 
 import { countSelected, type ListedCount, type RecordSelection } from './recordSelection';
 
-const KINDS = ['observation', 'annotation'] as const;
+const KINDS = ['observation', 'annotation', 'import'] as const;
 const STATUSES = ['failed', 'queued', 'draft', 'flagged', 'hidden', 'synced'] as const;
 
 type Props = {
@@ -48,7 +48,7 @@ export function RecordFilterChips({ counts, selection, onChange }: Props) {
       {kinds.map((kind) => (
         <Chip
           key={kind}
-          label={t(`records.kinds.${kind}`)}
+          label={kind === 'import' ? t('imports.listTitle') : t(`records.kinds.${kind}`)}
           count={countSelected(counts, { ...selection, kind })}
           isSelected={kind === selection.kind}
           onPress={() =>

@@ -2,10 +2,16 @@ import { type ReactElement, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { List } from '~/components/lists/List';
+import { ImportRow } from '~/features/imports/ImportRow';
 import { useServices } from '~/services/useServices';
 
 import { ListHeading } from '../ListHeading';
-import { buildListItems, type RecordListItem, type RecordsLayout } from './buildListItems';
+import {
+  buildImportItems,
+  buildListItems,
+  type RecordListItem,
+  type RecordsLayout,
+} from './buildListItems';
 import { DayHeading } from './DayHeading';
 import { DraftRow } from './DraftRow';
 import type { RecordList } from './loadRecordList';
@@ -19,6 +25,10 @@ function ListItem({ item }: { item: RecordListItem }) {
       return <ListHeading title={t('records.drafts')} />;
     case 'draft':
       return <DraftRow draft={item.draft} />;
+    case 'importsHeading':
+      return <ListHeading title={t('imports.listTitle')} />;
+    case 'import':
+      return <ImportRow ownImport={item.ownImport} />;
     case 'dayHeading':
       return <DayHeading day={item.day} />;
     case 'row':
@@ -38,7 +48,10 @@ type Props = {
 export function RecordListBody({ list, layout, emptyState, onEndReached }: Props) {
   const { syncEngine } = useServices();
   const [isRefreshing, setIsRefreshing] = useState(false);
-  const items = useMemo(() => buildListItems(list.drafts, list.records, layout), [list, layout]);
+  const items = useMemo(
+    () => [...buildImportItems(list.imports), ...buildListItems(list.drafts, list.records, layout)],
+    [list, layout],
+  );
 
   async function refreshRecords() {
     setIsRefreshing(true);

@@ -2,6 +2,7 @@ import chunk from 'lodash/chunk';
 import groupBy from 'lodash/groupBy';
 
 import type { Draft } from '~/db/drafts';
+import type { OwnImport } from '~/db/imports';
 import type { OwnRecord } from '~/db/recordTypes';
 import { getIndiaDay } from '~/lib/dates';
 
@@ -12,6 +13,8 @@ export const GRID_COLUMN_COUNT = 2;
 export type RecordListItem = { key: string } & (
   | { type: 'draftsHeading' }
   | { type: 'draft'; draft: Draft }
+  | { type: 'importsHeading' }
+  | { type: 'import'; ownImport: OwnImport }
   | { type: 'dayHeading'; day: string }
   | { type: 'row'; record: OwnRecord }
   | { type: 'tiles'; records: OwnRecord[] }
@@ -28,6 +31,14 @@ function buildDayItems(records: OwnRecord[], layout: RecordsLayout): RecordListI
     key: rowRecords.map((record) => record.id).join(),
     records: rowRecords,
   }));
+}
+
+export function buildImportItems(imports: readonly OwnImport[]): RecordListItem[] {
+  if (imports.length === 0) return [];
+  return [
+    { type: 'importsHeading', key: 'imports' },
+    ...imports.map((ownImport) => ({ type: 'import' as const, key: ownImport.id, ownImport })),
+  ];
 }
 
 /** Flattens drafts and records (newest first) into one list, with a heading for each day in India. */

@@ -1,5 +1,6 @@
 import type { SqlExecutor } from '~/db/connection';
 import { type Draft, listDrafts, parseDraftKey } from '~/db/drafts';
+import { listOwnImports, type OwnImport } from '~/db/imports';
 import { countOwnRecords, listOwnRecords, listMatchingSpeciesIds } from '~/db/recordQueries';
 import type { OwnRecord } from '~/db/recordTypes';
 
@@ -12,6 +13,7 @@ export interface RecordListQuery extends RecordSelection {
 
 export interface RecordList {
   drafts: Draft[];
+  imports: OwnImport[];
   records: OwnRecord[];
   /** Of everything that matches the search, whichever chips are chosen. */
   counts: ListedCount[];
@@ -19,6 +21,10 @@ export interface RecordList {
 
 function getDraftCount(draft: Draft): ListedCount {
   return { kind: parseDraftKey(draft.key).kind, status: 'draft', count: 1 };
+}
+
+function getImportCount({ status }: OwnImport): ListedCount {
+  return { kind: 'import', status, count: 1 };
 }
 
 /** A draft's content is its form's business, so a search leaves drafts out. */
@@ -31,12 +37,30 @@ export async function loadRecordList(
     ? { text: searchText, speciesIds: await listMatchingSpeciesIds(db, accountId, searchText) }
     : undefined;
   const drafts = search ? [] : await listDrafts(db, accountId);
+  const imports = (await listOwnImports(db, accountId)).filter(({ fileName }) =>
+    fileName.toLowerCase().includes(searchText.toLowerCase()),
+  );
   const records =
-    status === 'draft' ? [] : await listOwnRecords(db, accountId, { kind, status, search, limit });
+    status === 'draft' || kind === 'import'
+      ? []
+      : await listOwnRecords(db, accountId, { kind, status, search, limit });
+
+  const selectedImports = imports.filter((entry) =>
+    isSelected(getImportCount(entry), { kind, status }),
+  );
+  // Without a filter, older imports would push the records off the screen.
+  const isFiltered = Boolean(kind || status || search);
 
   return {
     drafts: drafts.filter((draft) => isSelected(getDraftCount(draft), { kind, status })),
+    imports: selectedImports.filter(
+      (entry, index) => isFiltered || index === 0 || entry.status !== 'synced',
+    ),
     records,
-    counts: [...(await countOwnRecords(db, accountId, { search })), ...drafts.map(getDraftCount)],
+    counts: [
+      ...(await countOwnRecords(db, accountId, { search })),
+      ...drafts.map(getDraftCount),
+      ...imports.map(getImportCount),
+    ],
   };
 }

@@ -6,7 +6,7 @@ export type ListedStatus = RecordStatus | 'draft';
 
 /** The chosen chips. An absent member matches everything. */
 export interface RecordSelection {
-  kind?: RecordKind;
+  kind?: RecordKind | 'import';
   status?: ListedStatus;
 }
 

@@ -13,13 +13,20 @@ export function DiscardButton({ entry }: { entry: QueueEntry }) {
   const { dialogs } = useAdapters();
   const { queue } = useServices();
   const runAction = useReportedAction();
-  const isDeletion = entry.kind === 'deletion';
+  const isDeletion = entry.kind === 'deletion' || entry.kind === 'importUndo';
   const isEdit = Boolean(entry.record?.serverCopy);
+
+  function getQuestion() {
+    if (entry.kind === 'import')
+      return { title: t('imports.undo.title'), message: t('imports.undo.unsentMessage') };
+    return isEdit
+      ? { title: t('sync.discardEditTitle'), message: t('sync.discardEditMessage') }
+      : { title: t('sync.discardNewTitle'), message: t('sync.discardNewMessage') };
+  }
 
   function confirmDiscard() {
     return dialogs.confirm({
-      title: isEdit ? t('sync.discardEditTitle') : t('sync.discardNewTitle'),
-      message: isEdit ? t('sync.discardEditMessage') : t('sync.discardNewMessage'),
+      ...getQuestion(),
       confirmLabel: t('common.discard'),
       cancelLabel: t('common.cancel'),
       isDestructive: true,

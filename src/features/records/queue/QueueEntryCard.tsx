@@ -9,6 +9,7 @@ import { Spinner } from '~/components/Spinner';
 import { Text } from '~/components/Text';
 import type { OwnRecord } from '~/db/recordTypes';
 import type { QueueEntry } from '~/db/syncQueue';
+import { ImportQueueSummary } from '~/features/imports/ImportQueueSummary';
 import { useFormat } from '~/hooks/useFormat';
 import { useServices } from '~/services/useServices';
 
@@ -46,7 +47,7 @@ function EntrySummary({ entry, record }: { entry: QueueEntry; record: OwnRecord 
           {title}
         </Text>
         <Text variant="caption" tone="muted">
-          {t(getOperationKey(entry, record))} · {formatDate(entry.createdAt, 'dayAndTime')}
+          {t(getOperationKey(entry, record))} · {formatDate(entry.createdAt)}
         </Text>
         {entry.hasUploads && (
           <Text variant="caption" tone="muted">
@@ -70,6 +71,9 @@ export const QueueEntryCard = memo(function QueueEntryCard({ entry }: { entry: Q
     <Card className="gap-2.5 p-2.5">
       <View className="flex-row items-center gap-1">
         {record && <EntrySummary entry={entry} record={record} />}
+        {(entry.kind === 'import' || entry.kind === 'importUndo') && (
+          <ImportQueueSummary item={entry} />
+        )}
         {isSending && (
           <View accessible aria-label={t('sync.sending')} className="w-11 items-center">
             <Spinner tone="link" />
