@@ -3,6 +3,7 @@ import { AnnotationDetailScreen } from '~/features/annotations/AnnotationDetailS
 import { DrawAreaScreen } from '~/features/annotations/DrawAreaScreen';
 import { SignInScreen } from '~/features/auth/SignInScreen';
 import { ImportDetailScreen } from '~/features/imports/ImportDetailScreen';
+import { ImportScreen } from '~/features/imports/ImportScreen';
 import { MapListScreen } from '~/features/map/MapListScreen';
 import { MapPlaceSearchScreen } from '~/features/map/MapPlaceSearchScreen';
 import { CameraScreen } from '~/features/observations/CameraScreen';
@@ -25,6 +26,7 @@ export const stackScreens = {
   DrawArea: DrawAreaScreen,
   SignIn: SignInScreen,
   ImportDetail: ImportDetailScreen,
+  Import: ImportScreen,
   MapList: MapListScreen,
   MapPlaceSearch: MapPlaceSearchScreen,
   Camera: CameraScreen,
