@@ -158,6 +158,17 @@ test('a full phone pauses sending with a named error and keeps the record', asyn
   expect(await getStatus(id)).toBe('synced');
 });
 
+test('a change feed error is forgotten when its account signs out', async () => {
+  device.adapters.http.failRequest('GET /changes');
+  await device.sync();
+  expect(device.services.syncEngine.feedStore.getState().errorCode).toBe('unreachable');
+
+  await device.services.session.signOut();
+  await device.sync();
+
+  expect(device.services.syncEngine.feedStore.getState().errorCode).toBeNull();
+});
+
 test('a deletion is not sent while its Undo is offered', async () => {
   const { id } = await saveAndSend();
 

@@ -1,6 +1,8 @@
 import type { AppDriver } from '../../browser/AppDriver';
 import type { Scene } from '../scene';
 
+const SWIPE_STEP_COUNT = 10;
+const SWIPE_STEP_PX = 20;
 const RECORDS = { user: 'contributor', route: 'Records' };
 
 interface QueuedRecord {
@@ -51,21 +53,29 @@ async function queueFailures(app: AppDriver) {
 
 async function saveSighting(app: AppDriver, photoCount: number) {
   await app.navigate('ObservationForm');
-  if (photoCount > 0) await app.pickSamplePhotos('observations.photos.choose', photoCount);
+  if (photoCount > 0) {
+    await app.pickSamplePhotos('observations.photos.choose', photoCount);
+    await app.tap('observations.photos.confirmAccept');
+  }
   await app.tap('observations.species.search');
   await app.fill('species.searchPlaceholder', 'Pavo cristatus');
   await app.tapText(/^Pavo cristatus$/);
   await app.tap('common.save');
 }
 
+/** Uses touch events, because the browser takes a mouse drag for a click as well. */
 async function swipeRow(app: AppDriver) {
-  const { mouse } = app.page;
   const row = app.page.getByRole('button').filter({ hasText: 'Halcyon smyrnensis' }).first();
-  await row.hover();
-  await mouse.down();
-  const { x = 0, y = 0, height = 0 } = (await row.boundingBox()) ?? {};
-  await mouse.move(x, y + height / 2, { steps: 10 });
-  await mouse.up();
+  await row.scrollIntoViewIfNeeded();
+  const { y = 0, width = 0, height = 0 } = (await row.boundingBox()) ?? {};
+  const session = await app.page.context().newCDPSession(app.page);
+  for (let step = 0; step <= SWIPE_STEP_COUNT; step++) {
+    await session.send('Input.dispatchTouchEvent', {
+      type: step === 0 ? 'touchStart' : 'touchMove',
+      touchPoints: [{ x: width - step * SWIPE_STEP_PX, y: y + height / 2 }],
+    });
+  }
+  await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
   await app.waitUntilIdle();
 }
 
