@@ -60,6 +60,10 @@ export function DrawingEditor({
   const geometry = useMemo(() => toGeometry(drawing), [drawing]);
   const hasCrossing = useMemo(() => geometry !== null && isSelfIntersecting(geometry), [geometry]);
   const hasChanges = drawing.previous !== null;
+  const limitMessage = isAtVertexLimit(drawing)
+    ? t('annotations.drawing.vertexLimit', { max: MAX_VERTEX_COUNT })
+    : null;
+  const problem = hasCrossing ? t('annotations.drawing.selfIntersecting') : limitMessage;
 
   function applyAction(action: DrawingAction) {
     device.playHaptic('selection');
@@ -100,20 +104,16 @@ export function DrawingEditor({
         onAction={applyAction}
         onSelect={(index) => setSelectedIndex(index === selectedIndex ? null : index)}
       />
-      <View pointerEvents="box-none" className="absolute inset-x-3 top-3 gap-2">
-        <View pointerEvents="box-none" className="flex-row items-start justify-between gap-2">
+      <View
+        pointerEvents="box-none"
+        className="absolute inset-x-3 top-3 flex-row items-start justify-between gap-2"
+      >
+        {problem ? (
+          <Notice tone="danger" message={problem} className="flex-1" />
+        ) : (
           <MapHint text={t(`annotations.drawing.hint.${drawing.shape}`)} />
-          <LocateButton tracking={tracking} />
-        </View>
-        {hasCrossing && (
-          <Notice tone="danger" message={t('annotations.drawing.selfIntersecting')} />
         )}
-        {isAtVertexLimit(drawing) && (
-          <Notice
-            tone="warning"
-            message={t('annotations.drawing.vertexLimit', { max: MAX_VERTEX_COUNT })}
-          />
-        )}
+        <LocateButton tracking={tracking} />
       </View>
       <View
         pointerEvents="box-none"

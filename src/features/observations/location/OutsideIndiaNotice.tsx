@@ -22,6 +22,7 @@ export function OutsideIndiaNotice({ position, onSwap }: Props) {
           icon="swap-horizontal"
           label={t('observations.location.swap')}
           onPress={() => onSwap(swappedPosition)}
+          className="max-w-full"
         />
       )}
     </Notice>
