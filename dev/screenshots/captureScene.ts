@@ -22,7 +22,13 @@ async function emulateScreen(page: Page, { size, theme }: Variant): Promise<void
 }
 
 async function playScene(device: BrowserDevice, scene: Scene, variant: Variant) {
-  const { name: _name, isTransient: _isTransient, steps, ...installOptions } = scene;
+  const {
+    name: _name,
+    isTransient: _isTransient,
+    allowsOverflow: _allowsOverflow,
+    steps,
+    ...installOptions
+  } = scene;
   const settings = { ...scene.settings, ...getVariantSettings(variant) };
   const app = await device.installApp({ ...installOptions, settings });
   await steps?.(app);
@@ -35,7 +41,7 @@ async function saveScreenshot(page: Page, scene: Scene, variant: Variant, option
   await page.screenshot({ path: path.join(options.outputDirectory, fileName) });
   const problems = [
     ...(await findRawKeys(page)),
-    ...(await findHorizontalOverflow(page)),
+    ...(scene.allowsOverflow ? [] : await findHorizontalOverflow(page)),
     ...(options.runsAxe ? await findAccessibilityViolations(page) : []),
   ];
   return problems.map((problem) => `${fileName}: ${problem}`);

@@ -8,4 +8,6 @@ export interface Scene extends InstallOptions {
   steps?(app: AppDriver): Promise<void>;
   /** Replays the scene for each capture, for a state that does not last, such as a toast. */
   isTransient?: boolean;
+  /** Skips the overflow check, for text that is meant to leave the screen, such as a swiped row. */
+  allowsOverflow?: boolean;
 }

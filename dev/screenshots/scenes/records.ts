@@ -102,7 +102,7 @@ export const scenes: Scene[] = [
       );
     },
   },
-  { name: 'swipe-actions', ...RECORDS, steps: swipeRow },
+  { name: 'swipe-actions', ...RECORDS, steps: swipeRow, allowsOverflow: true },
   {
     name: 'undo',
     ...RECORDS,
