@@ -6,7 +6,7 @@ import { getIndiaDayStart, getSeason } from '../lib/dates.js';
 import type { ObservationRow } from './observationRows.js';
 import type { Viewer } from './viewer.js';
 
-const OPEN_LICENCE = 'CC-BY-4.0';
+export const OPEN_LICENCE = 'CC-BY-4.0';
 
 export function toObservation(row: ObservationRow, viewer: Viewer): Observation {
   if (viewer && row.userId === viewer.id) return getCompleteView(row);

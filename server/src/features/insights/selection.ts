@@ -1,0 +1,77 @@
+import sql, { join, type Sql } from 'sql-template-tag';
+import type { Queryable } from '../../db/pool.js';
+import { queryRow } from '../../db/queries.js';
+import { buildFilterCondition } from '../../visibility/filters.js';
+import { listCountedScopes } from '../../visibility/statistics.js';
+import type { Viewer } from '../../visibility/viewer.js';
+import type { ResolvedArea } from './areas.js';
+import type { Period } from './periods.js';
+import type { InsightsInput } from './schemas.js';
+
+/** The `cell_id` of every grid cell of the area that has public records. */
+interface AreaCells {
+  interiorIds: number[];
+  boundaryIds: number[];
+}
+
+/** The records that a set of figures counts. */
+export interface Selection extends Period {
+  viewer: Viewer;
+  area: ResolvedArea;
+  cells: AreaCells;
+  taxon: InsightsInput['taxon'];
+}
+
+/** Equals `public_location`, from the columns that the covering indexes hold. */
+export const publicPoint = sql`
+  ST_Point(o.public_lng_e6 / 1e6::float8, o.public_lat_e6 / 1e6::float8, 4326)`;
+
+/** Starts from the map's roll-up, so that the work is bounded by the data, not by the area. */
+function classifyCells(database: Queryable, { geometry }: ResolvedArea) {
+  const getCellIndex = (degrees: Sql) => sql`(${degrees} * 1e6)::integer >> 16`;
+  return queryRow<AreaCells>(
+    database,
+    sql`WITH bounds AS (SELECT Box3D(${geometry}) AS box),
+        cells AS MATERIALIZED (
+          SELECT cell_y * 8192 + cell_x AS id, ST_Covers(${geometry}, envelope) AS is_interior
+          FROM cell_counts, bounds, LATERAL ST_MakeEnvelope(
+            (cell_x << 16) / 1e6::float8, (cell_y << 16) / 1e6::float8,
+            ((cell_x + 1) << 16) / 1e6::float8, ((cell_y + 1) << 16) / 1e6::float8, 4326
+          ) AS envelope
+          WHERE cell_shift = 16 AND group_id = 0 AND observed_month = 0 AND row_count > 0
+            AND cell_x BETWEEN ${getCellIndex(sql`ST_XMin(box)`)} AND ${getCellIndex(sql`ST_XMax(box)`)}
+            AND cell_y BETWEEN ${getCellIndex(sql`ST_YMin(box)`)} AND ${getCellIndex(sql`ST_YMax(box)`)}
+            AND ST_Intersects(${geometry}, envelope))
+        SELECT ARRAY(SELECT id FROM cells WHERE is_interior) AS "interiorIds",
+               ARRAY(SELECT id FROM cells WHERE NOT is_interior) AS "boundaryIds"`,
+  );
+}
+
+export async function createSelection(
+  database: Queryable,
+  viewer: Viewer,
+  area: ResolvedArea,
+  { from, to, taxon }: InsightsInput,
+): Promise<Selection> {
+  return { viewer, area, from, to, taxon, cells: await classifyCells(database, area) };
+}
+
+/**
+ * A query for `columns` of the selected records, which it calls `o`. A point on the boundary is
+ * inside. Open records in interior cells need no geometry test.
+ */
+export function selectRecords(selection: Selection, columns: Sql): Sql {
+  const { viewer, area, cells, from, to, taxon } = selection;
+  const isInside = sql`ST_Intersects(${area.geometry}, ${publicPoint})`;
+  const publicConditions = [
+    sql`o.cell_id = ANY (${cells.interiorIds})`,
+    sql`o.cell_id = ANY (${cells.boundaryIds}) AND ${isInside}`,
+  ];
+  const branches = listCountedScopes(viewer).flatMap((scope) => {
+    const filter = buildFilterCondition(viewer, scope, { from, to, taxon });
+    return (scope.name === 'public' ? publicConditions : [isInside]).map(
+      (condition) => sql`SELECT ${columns} FROM observations AS o WHERE ${filter} AND ${condition}`,
+    );
+  });
+  return join(branches, ' UNION ALL ');
+}
