@@ -45,7 +45,7 @@ export function Button({
       disabled={isDisabled || isLoading}
       onPress={() => onPress()}
       className={clsx(
-        'flex-row items-center justify-center gap-2 rounded-xl py-2',
+        'max-w-full flex-row items-center justify-center gap-2 rounded-xl py-2',
         isCompact ? 'min-h-11 px-3' : 'min-h-12 px-4',
         variantClassName,
         isDisabled && 'opacity-50',

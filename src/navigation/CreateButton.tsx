@@ -29,6 +29,11 @@ export function CreateButton() {
       icon: 'shapes-outline',
       onPress: () => navigation.navigate('Annotate'),
     },
+    {
+      label: t('imports.title'),
+      icon: 'document-attach-outline',
+      onPress: () => navigation.navigate('Import'),
+    },
   ];
 
   return (

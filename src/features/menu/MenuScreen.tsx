@@ -26,6 +26,11 @@ export function MenuScreen() {
         <RowGroup title={t('menu.fieldwork')}>
           <LinkRow label={t('menu.syncQueue')} onPress={() => navigation.navigate('SyncQueue')} />
           <OfflineAreasRow />
+          <LinkRow
+            label={t('imports.title')}
+            description={t('imports.menuHint')}
+            onPress={() => navigation.navigate('Import')}
+          />
         </RowGroup>
         <RowGroup title={t('common.appName')}>
           <LanguageRow />
