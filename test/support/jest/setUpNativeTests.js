@@ -14,5 +14,9 @@ for (const [name, value] of Object.entries(globalThis.nodeHttpGlobals)) {
   Object.defineProperty(globalThis, name, { value, configurable: true, writable: true });
 }
 
+// Where Node's Buffer exists, @exodus/bytes takes the global TextDecoder for Node's, but Expo's
+// decodes only UTF-8. On a phone there is no Buffer, and the library uses its own decoders.
+globalThis.TextDecoder = require('node:util').TextDecoder;
+
 // The default of one second is too short for a screen that waits for a server on a busy machine.
 require('@testing-library/react-native').configure({ asyncUtilTimeout: 20_000 });
