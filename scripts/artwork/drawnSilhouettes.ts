@@ -34,6 +34,11 @@ const MOTH_HALF =
 const MOTH_BODY = 'M32 17C37.5 17 36.8 44 32 53 27.2 44 26.5 17 32 17Z';
 
 export const DRAWN_SILHOUETTES = {
+  mammals: [
+    'M32 30C22 30 21 39 16 44C10 52 17 60 25 57Q32 54 39 57C47 60 54 52 48 44C43 39 42 30 32 30Z',
+    'M5 29a6 8.5 0 1 0 12 0a6 8.5 0 1 0-12 0ZM47 29a6 8.5 0 1 0 12 0a6 8.5 0 1 0-12 0Z',
+    'M17 15a6.5 10 0 1 0 13 0a6.5 10 0 1 0-13 0ZM34 15a6.5 10 0 1 0 13 0a6.5 10 0 1 0-13 0Z',
+  ].join(''),
   birds: BULBUL_BODY + BULBUL_WING + createCircle(48.5, 16, 1.3),
   butterflies: addMirrorImage(BUTTERFLY_HALF) + BUTTERFLY_BODY,
   moths: addMirrorImage(MOTH_HALF) + MOTH_BODY,

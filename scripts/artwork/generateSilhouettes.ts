@@ -19,7 +19,6 @@ const GAME_ICON_NAMES = {
   fishes: 'salmon',
   fungi: 'mushroom-gills',
   insects: 'scarab-beetle',
-  mammals: 'deer',
   molluscs: 'snail',
   odonates: 'dragonfly',
   other: 'earth-worm',

@@ -2,28 +2,23 @@ import { readFileSync } from 'node:fs';
 import sharp from 'sharp';
 import { z } from 'zod';
 import { createRandom } from '../samples/random.js';
+import { DEER_PATH } from './deerPath.js';
 import { type Landscape, palettesByLandscape } from './palettes.js';
 import { GROUND_Y, drawScene } from './scenes.js';
 import { SCENE_WIDTH } from './shapes.js';
 
 const SILHOUETTES_FILE = new URL('../../../assets/silhouettes/silhouettes.json', import.meta.url);
 const SILHOUETTE_VIEW_BOX_SIZE = 64;
-const STANDING_SUBJECTS = new Set(['birds', 'mammals', 'amphibians', 'fungi', 'molluscs']);
-
-const PAW_PRINT_PATH = [
-  'M32 30C22 30 21 39 16 44C10 52 17 60 25 57Q32 54 39 57C47 60 54 52 48 44C43 39 42 30 32 30Z',
-  'M5 29a6 8.5 0 1 0 12 0a6 8.5 0 1 0-12 0ZM47 29a6 8.5 0 1 0 12 0a6 8.5 0 1 0-12 0Z',
-  'M17 15a6.5 10 0 1 0 13 0a6.5 10 0 1 0-13 0ZM34 15a6.5 10 0 1 0 13 0a6.5 10 0 1 0-13 0Z',
-].join('');
+const STANDING_SUBJECTS = new Set(['birds', 'deer', 'amphibians', 'fungi', 'molluscs']);
 
 const pathsBySubject: Record<string, string> = {
   ...z.record(z.string(), z.string()).parse(JSON.parse(readFileSync(SILHOUETTES_FILE, 'utf8'))),
-  pawPrint: PAW_PRINT_PATH,
+  deer: DEER_PATH,
   none: '',
 };
 
 export interface Illustration {
-  /** A taxon group, `pawPrint`, or `none` for the landscape alone. */
+  /** A taxon group, `deer`, or `none` for the landscape alone. */
   subject: string;
   landscape: Landscape;
   /** An index into the landscape's palettes. */

@@ -19,10 +19,10 @@ export interface SampleObservation extends NewObservation {
   illustrations: Illustration[];
 }
 
-/** The mammal silhouette is a deer and the reptile a lizard, which would misdescribe the others. */
+/** The mammal silhouette is a paw print and the reptile a lizard, which would misdescribe the others. */
 function getSubject({ group, family }: SampleSpecies, landscape: Landscape): string {
-  if (PAWED_FAMILIES.includes(family ?? '')) return 'pawPrint';
-  if (group === 'mammals' && !HOOFED_FAMILIES.includes(family ?? '')) return 'none';
+  if (HOOFED_FAMILIES.includes(family ?? '')) return 'deer';
+  if (group === 'mammals' && !PAWED_FAMILIES.includes(family ?? '')) return 'none';
   return group === 'reptiles' && landscape === 'reef' ? 'none' : group;
 }
 
