@@ -5,12 +5,14 @@ import { changesRoutes } from './features/changes/routes.js';
 import { creditsRoutes } from './features/credits/routes.js';
 import { healthRoutes } from './features/health/routes.js';
 import { importsRoutes } from './features/imports/routes.js';
+import { insightsRoutes } from './features/insights/routes.js';
 import { mapRoutes } from './features/map/routes.js';
 import { mediaRoutes } from './features/media/routes.js';
 import { obisRoutes } from './features/obis/routes.js';
 import { observationsRoutes } from './features/observations/routes.js';
 import { projectsRoutes } from './features/projects/routes.js';
 import { rangesRoutes } from './features/ranges/routes.js';
+import { reportsRoutes } from './features/reports/routes.js';
 import { speciesRoutes } from './features/species/routes.js';
 import { usersRoutes } from './features/users/routes.js';
 
@@ -23,12 +25,14 @@ export const routes = [
   ...creditsRoutes,
   ...healthRoutes,
   ...importsRoutes,
+  ...insightsRoutes,
   ...mapRoutes,
   ...mediaRoutes,
   ...obisRoutes,
   ...observationsRoutes,
   ...projectsRoutes,
   ...rangesRoutes,
+  ...reportsRoutes,
   ...speciesRoutes,
   ...usersRoutes,
 ];
