@@ -2,7 +2,7 @@ import type { SqlExecutor } from './connection';
 import type { RecordKind } from './recordTypes';
 
 export interface Draft {
-  /** `<record kind>:new` or `<record kind>:<record id>`. */
+  /** `<kind>:new` or `<kind>:<id>`. */
   key: string;
   /** The form's own JSON, which only the form interprets. */
   value: unknown;
@@ -58,9 +58,12 @@ export async function getDraft(
   return row && parseDraft(row);
 }
 
+/** Lists the drafts of records. Other forms' drafts are reached only through their own screens. */
 export async function listDrafts(db: SqlExecutor, accountId: string): Promise<Draft[]> {
   const rows = await db.getAll<DraftRow>(
-    'SELECT * FROM drafts WHERE account_id = ? ORDER BY updated_at DESC',
+    `SELECT * FROM drafts
+     WHERE account_id = ? AND (key LIKE 'observation:%' OR key LIKE 'annotation:%')
+     ORDER BY updated_at DESC`,
     [accountId],
   );
   return rows.map(parseDraft);

@@ -12,22 +12,30 @@ function countVertices(geometry: Geometry): number {
   return positionCount;
 }
 
-/** Checks geometry that a user drew or uploaded, and throws the matching `ApiError`. */
-export async function assertValidGeometry(
-  database: Queryable,
-  geometry: Geometry,
-  maxVertexCount: number,
-): Promise<void> {
-  const vertexCount = countVertices(geometry);
+export function assertVertexLimit(geometries: Geometry[], maxVertexCount: number): void {
+  const vertexCount = geometries.reduce((sum, geometry) => sum + countVertices(geometry), 0);
   if (vertexCount > maxVertexCount) {
     throw new ApiError(
       'too_many_vertices',
       `geometry must have at most ${maxVertexCount} vertices, received ${vertexCount}`,
     );
   }
-  const defect = await findGeometryDefect(database, [geometry]);
+}
+
+export async function assertNoDefect(database: Queryable, geometries: Geometry[]): Promise<void> {
+  const defect = await findGeometryDefect(database, geometries);
   if (defect) {
     const code = defect.isSelfIntersection ? 'self_intersecting_geometry' : 'invalid_geometry';
     throw new ApiError(code, `geometry is invalid: ${defect.reason}`);
   }
+}
+
+/** Checks geometry that a user drew or uploaded, and throws the matching `ApiError`. */
+export async function assertValidGeometry(
+  database: Queryable,
+  geometry: Geometry,
+  maxVertexCount: number,
+): Promise<void> {
+  assertVertexLimit([geometry], maxVertexCount);
+  await assertNoDefect(database, [geometry]);
 }

@@ -14,6 +14,9 @@ export class GeoJsonError extends Error {
   }
 }
 
+/** The positions are projected, in another datum, or in latitude, longitude order. */
+export class CoordinateSystemError extends GeoJsonError {}
+
 const CONVERSION_HINT = 'convert it with: ogr2ogr -t_srs EPSG:4326 output.geojson INPUT';
 const WGS84_NAME_PATTERN = /(CRS:?84|\b4326|\b4979)$/i;
 
@@ -35,7 +38,9 @@ function parseJson(text: string, featureIndex?: number): unknown {
 }
 
 /** In one JSON document, a line that ends an object is never followed by one that starts another. */
-function parseDocument(text: string): unknown {
+export function parseGeoJsonDocument(fileText: string): unknown {
+  // trim() also removes a byte order mark.
+  const text = fileText.trim();
   const isLineDelimited = /\}[ \r]*\n\s*\{/.test(text);
   return isLineDelimited ? { features: text.split(/\n\s*/).map(parseJson) } : parseJson(text);
 }
@@ -55,7 +60,12 @@ function parseFeature(value: unknown, index: number): Feature {
   const { type, coordinates } = feature.geometry;
   const result = areaGeometrySchema.safeParse({ type, coordinates: removeAltitudes(coordinates) });
   if (!result.success) {
-    throw new GeoJsonError(`${type} is invalid: ${result.error.issues[0]?.message}`, index);
+    const [issue] = result.error.issues;
+    const message = `${type} is invalid: ${issue?.message}`;
+    const isOutOfRange = issue?.code === 'custom' && issue.params?.isOutOfRange === true;
+    throw isOutOfRange
+      ? new CoordinateSystemError(message, index)
+      : new GeoJsonError(message, index);
   }
   return { properties: feature.properties ?? {}, geometry: result.data };
 }
@@ -67,12 +77,14 @@ function hasSwappedAxes({ geometry }: Feature): boolean {
 
 /** Parses a FeatureCollection, a Feature, or one Feature per line. Throws `GeoJsonError`. */
 export function parseFeatures(text: string): Feature[] {
-  // trim() also removes a byte order mark.
-  const document = parseDocument(text.trim());
+  return readFeatures(parseGeoJsonDocument(text));
+}
 
+/** Validates a parsed FeatureCollection or Feature. Throws `GeoJsonError`. */
+export function readFeatures(document: unknown): Feature[] {
   const crsName = crsSchema.safeParse(document).data?.crs.properties.name;
   if (crsName && !WGS84_NAME_PATTERN.test(crsName)) {
-    throw new GeoJsonError(
+    throw new CoordinateSystemError(
       `coordinate system must be WGS 84, received ${crsName}; ${CONVERSION_HINT}`,
     );
   }
@@ -83,7 +95,9 @@ export function parseFeatures(text: string): Feature[] {
 
   const features = values.map(parseFeature);
   if (features.every(hasSwappedAxes)) {
-    throw new GeoJsonError('positions must be longitude, latitude; received latitude, longitude');
+    throw new CoordinateSystemError(
+      'positions must be longitude, latitude; received latitude, longitude',
+    );
   }
   return features;
 }

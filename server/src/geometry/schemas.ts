@@ -4,6 +4,7 @@ const positionSchema = z
   .array(z.number())
   .length(2)
   .refine(([lng = 0, lat = 0]) => Math.abs(lng) <= 180 && Math.abs(lat) <= 90, {
+    params: { isOutOfRange: true },
     error: ({ input }) =>
       `coordinate system must be WGS 84 longitude and latitude, received ${JSON.stringify(input)}`,
   })

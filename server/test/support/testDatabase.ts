@@ -57,9 +57,11 @@ async function updateTemplate(client: pg.Client, serverUrl: string): Promise<voi
 async function hashTemplateSources(): Promise<string> {
   const contents = [];
   for (const directory of TEMPLATE_SOURCES) {
-    for (const fileName of (await readdir(directory)).sort()) {
-      contents.push(await readFile(path.join(directory, fileName)));
-    }
+    const entries = await readdir(directory, { recursive: true, withFileTypes: true });
+    const filePaths = entries
+      .filter((entry) => entry.isFile())
+      .map((entry) => path.join(entry.parentPath, entry.name));
+    for (const filePath of filePaths.sort()) contents.push(await readFile(filePath));
   }
   return computeSha256(Buffer.concat(contents)).toString('hex');
 }

@@ -1,7 +1,7 @@
 import sql from 'sql-template-tag';
 import type { Queryable } from '../../db/pool.js';
 import type { AreaGeometry } from '../../geometry/schemas.js';
-import { normalizeAreaName } from './normalizeAreaName.js';
+import { normalizeSearchText } from '../../lib/searchText.js';
 import type { AreaKind, ZoneType } from './schemas.js';
 
 export interface AreaRow {
@@ -21,9 +21,13 @@ export interface AreaRow {
   isSample?: boolean;
 }
 
-function buildSearchText({ name, alternateName, localNames }: AreaRow): string {
+export function buildSearchText({
+  name,
+  alternateName,
+  localNames,
+}: Pick<AreaRow, 'name' | 'alternateName' | 'localNames'>): string {
   const names = [name, alternateName ?? name, ...Object.values(localNames)];
-  return `|${[...new Set(names.map(normalizeAreaName))].join('|')}|`;
+  return `|${[...new Set(names.map(normalizeSearchText))].join('|')}|`;
 }
 
 /**
