@@ -8,6 +8,7 @@ import {
   loadSampleObservations,
   removeSampleObservations,
 } from './samples/loadSampleObservations.js';
+import { loadSampleProjects } from './samples/loadSampleProjects.js';
 
 const sampleAreas: DataSet = { name: 'sample outlines', load: loadSampleAreas };
 const sampleObservations: DataSet = { name: 'sample observations', load: loadSampleObservations };
@@ -16,6 +17,7 @@ const sampleObservations: DataSet = { name: 'sample observations', load: loadSam
 const testLoginDataSets: DataSet[] = [
   { name: 'sample records of the test logins', load: loadContributorRecords },
   { name: 'sample annotations', load: loadSampleAnnotations },
+  { name: 'sample projects', load: loadSampleProjects },
 ];
 
 export const sampleDataSets: DataSet[] = [sampleAreas, sampleObservations, ...testLoginDataSets];

@@ -14,4 +14,7 @@ export const limits = {
   signInCodeLength: 6,
   signInCodeLifetimeMinutes: 10,
   signInCodeAttempts: 5,
+  invitationsPerLeadPerHour: 100,
+  invitationsPerRecipientPerHour: 5,
+  exportsPerHour: 120,
 } as const;

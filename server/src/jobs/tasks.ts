@@ -2,12 +2,14 @@ import type { TaskList } from 'graphile-worker';
 import type { Dependencies } from '../dependencies.js';
 import { deleteExpiredCredentials } from '../features/auth/queries.js';
 import { removeMediaFiles, removeOrphanedMedia } from '../features/media/removal.js';
+import { sendInvitation } from '../features/projects/sendInvitation.js';
 
 declare global {
   // eslint-disable-next-line @typescript-eslint/no-namespace -- graphile-worker's way to type payloads
   namespace GraphileWorker {
     interface Tasks {
       removeMediaFiles: { keys: string[] };
+      sendInvitation: { id: string };
       removeOrphanedMedia: Record<string, never>;
       deleteExpiredCredentials: Record<string, never>;
     }
@@ -25,6 +27,7 @@ export function createTasks(dependencies: Dependencies): TaskList {
   const { database, clock, mediaStorage } = dependencies;
   return {
     removeMediaFiles: ({ keys }) => removeMediaFiles(mediaStorage, keys),
+    sendInvitation: ({ id }) => sendInvitation(dependencies, id),
     removeOrphanedMedia: () => removeOrphanedMedia(database, clock.now()),
     deleteExpiredCredentials: () => deleteExpiredCredentials(database, clock.now()),
   };

@@ -20,6 +20,11 @@ export function getIndiaDay(instant: Date): string {
   return new Date(instant.getTime() + INDIA_OFFSET_MS).toISOString().slice(0, 10);
 }
 
+/** Returns the ISO 8601 timestamp with India's offset, to the second. */
+export function formatIndiaTimestamp(instant: Date): string {
+  return `${new Date(instant.getTime() + INDIA_OFFSET_MS).toISOString().slice(0, 19)}+05:30`;
+}
+
 /** Returns the ISO 8601 timestamp at which `day` (YYYY-MM-DD) starts in India. */
 export function getIndiaDayStart(day: string): string {
   return `${day}T00:00:00+05:30`;

@@ -33,7 +33,7 @@ export async function saveAnnotation(
       await upsertAnnotation(transaction, {
         ...input,
         ...editState,
-        ...resolveSharing(input, owner),
+        ...(await resolveSharing(transaction, input, owner)),
         id,
         userId: owner.id,
         blurLocation: input.blurLocation ?? isBlurredByDefault(input),

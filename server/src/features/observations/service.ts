@@ -36,7 +36,7 @@ export async function saveObservation(
       await upsertObservation(transaction, {
         ...input,
         ...editState,
-        ...resolveSharing(input, owner),
+        ...(await resolveSharing(transaction, input, owner)),
         id,
         userId: owner.id,
         speciesKey: await resolveSpeciesKey(transaction, input.speciesId),
