@@ -21,6 +21,8 @@ const MAX_RESULTS_HEIGHT = 288;
 const MAX_WINDOW_FRACTION = 0.3;
 
 type Props = {
+  /** What the species is being chosen for, where the screen may not show it. */
+  title?: string;
   onSelect: (species: Species) => void;
   /** Offers the typed text as a name of the user's own. */
   onFreeText?: (text: string) => void;
@@ -33,7 +35,7 @@ type Props = {
  * A focused search field with its results above it, which rides above the keyboard. Mount it as a
  * screen's last child while a species is being chosen.
  */
-export function SpeciesSearchBar({ onSelect, onFreeText, onClose, maxLength }: Props) {
+export function SpeciesSearchBar({ title, onSelect, onFreeText, onClose, maxLength }: Props) {
   const { t } = useTranslation();
   const { height: windowHeight } = useWindowDimensions();
   const [text, setText] = useState('');
@@ -48,6 +50,11 @@ export function SpeciesSearchBar({ onSelect, onFreeText, onClose, maxLength }: P
 
   return (
     <BottomBar className="pb-2">
+      {title !== undefined && (
+        <Text role="heading" weight="semibold" numberOfLines={1} className="bg-inset px-4 py-2">
+          {title}
+        </Text>
+      )}
       <FlatList
         // A new list starts at its best result.
         key={searchText}

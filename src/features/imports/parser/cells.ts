@@ -14,6 +14,7 @@ export function cleanCell(cell: string | undefined = ''): string {
 /** Prepares a date, coordinate or count: Latin digits, lower case, single spaces, plain hyphens. */
 export function normalizeValue(text: string): string {
   return normalizeDigits(text)
+    .replace(/[！-～]/g, (fullWidthCharacter) => fullWidthCharacter.normalize('NFKC'))
     .replace(/[‐-―−]/g, '-')
     .replace(/[\u200B-\u200F\uFEFF]/g, '')
     .replace(/\s+/g, ' ')

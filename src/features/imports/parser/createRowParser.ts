@@ -112,7 +112,7 @@ export function createRowParser(columns: string[], options: ParseOptions) {
     const extraCell = cells.slice(columns.length).find((cell) => cell.trim() !== '');
     if (extraCell) return createError('too_many_cells', '', extraCell);
 
-    const name = readField('name');
+    const name = readField('name').replace(/\s/g, ' ');
     if (name === '') return rejectRow({ code: 'name_missing', fields: ['name'] });
     if (name.length > ROW_LIMITS.name.maxLength) {
       return rejectRow({ code: 'name_too_long', fields: ['name'] });

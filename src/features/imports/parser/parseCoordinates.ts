@@ -17,7 +17,7 @@ const MAX_PAIR_LENGTH = 100;
 
 const NUMBER = '(\\d+(?:[.,]\\d+)?)';
 const HEMISPHERE = /^([nsew]) ?(.*[^a-z])$|^([^a-z].*?) ?([nsew])$/;
-const DECIMAL_DEGREES = new RegExp(`^${NUMBER} ?°?$`);
+const DECIMAL_DEGREES = /^(\d+(?:[.,]\d+)?(?:e[+-]?\d{1,2})?) ?°?$/;
 const DEGREES_MINUTES = new RegExp(`^(\\d+)(?: ?° ?| )${NUMBER} ?'?$`);
 const DEGREES_MINUTES_SECONDS = new RegExp(
   `^(\\d+)(?: ?[°:] ?| )(\\d{1,2})(?: ?[':] ?| )${NUMBER} ?"?$`,

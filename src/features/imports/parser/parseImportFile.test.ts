@@ -30,6 +30,15 @@ describe('file layout', () => {
     expect(parseImportFile(bytes, NOW).rows).toMatchObject([EXPECTED_ROW]);
   });
 
+  test.each([
+    ['utf8', 'നീർക്കോലി'],
+    ['latin1', 'Raorchestes glandulosus Günther'],
+  ] as const)('reads %s text that first appears late in a file', (encoding, name) => {
+    const lines = [HEADER, ...Array(2000).fill(ROW), `${name},2024-07-01,12.97,77.59`];
+    const { rows } = parseImportFile(Buffer.from(lines.join('\n'), encoding), NOW);
+    expect(rows.at(-1)?.name).toBe(name);
+  });
+
   test('numbers rows as a spreadsheet does', () => {
     const lines = ['Bird count', 'Date:,July', '', `${HEADER},notes`, `${ROW},"a\nb"`, ',,,', ROW];
     expect(parseLines(...lines).rows.map((row) => row.rowNumber)).toEqual([5, 7]);
@@ -39,6 +48,12 @@ describe('file layout', () => {
     const lines = [`${HEADER},notes`, `${ROW},"big one`, `${ROW},`, `${ROW},about 5"`];
     const { rows } = parseLines(...lines.map((line) => line.replaceAll(',', delimiter)));
     expect(rows.map((row) => row.rowNumber)).toEqual([2, 3, 4]);
+  });
+
+  test('a large file with quoted line breaks and empty rows keeps its row numbers', () => {
+    const lines = Array(2000).fill(`${ROW},"a\nb"\n`);
+    const { rows } = parseLines(`${HEADER},notes`, ...lines);
+    expect(rows.map((row) => row.rowNumber)).toEqual(lines.map((_, index) => 2 + index * 2));
   });
 
   test('rejects a row whose cells an unquoted comma has moved', () => {
@@ -101,6 +116,7 @@ describe('rows', () => {
     ['X', 1],
     ['NA', 1],
     ['12.0', 12],
+    ['1.20E+01', 12],
     ['1,00,000', 100_000],
   ])('the count %j is %d', (cell, count) => {
     expect(parseWithColumn('count', cell).rows).toMatchObject([{ count }]);

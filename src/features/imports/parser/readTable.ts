@@ -1,6 +1,7 @@
 import { TextDecoder } from '@exodus/bytes/encoding-lite.js';
 import { detect } from 'chardet';
 import maxBy from 'lodash/maxBy';
+import orderBy from 'lodash/orderBy';
 
 import { fieldLimits } from '~/api/generated/limits';
 
@@ -12,12 +13,12 @@ import type { Table } from './types';
 export const MAX_FILE_MEGABYTES = 20;
 export const MAX_ROW_COUNT = fieldLimits.ImportInput.rows.maxItems;
 
+const ENCODING_SAMPLE_BYTES = 16_384;
 const DELIMITERS = ['\t', ';', ',', '|'];
 const SEPARATOR_LINE = /^"?sep=(.)"?[,;\t]*\n/i;
 const CONTROL_CHARACTERS = /[\0-\x08\x0E-\x1F]/g;
 
-/** The delimiter and the header are searched for in this much of the file. */
-const SAMPLE_LENGTH = 50_000;
+/** The delimiter and the header are searched for in this many records. */
 const SAMPLE_RECORD_COUNT = 40;
 
 export function assertFileSize(sizeBytes: number): void {
@@ -29,8 +30,11 @@ export function assertFileSize(sizeBytes: number): void {
   );
 }
 
+/** chardet takes about a second a megabyte, so it reads only the part where ASCII first ends. */
 function decodeText(bytes: Uint8Array): string {
-  return new TextDecoder(detect(bytes) ?? undefined).decode(bytes);
+  const start = Math.max(bytes.findIndex((byte) => byte > 0x7f) - ENCODING_SAMPLE_BYTES / 2, 0);
+  const encoding = detect(bytes.subarray(start, start + ENCODING_SAMPLE_BYTES));
+  return new TextDecoder(encoding ?? undefined).decode(bytes);
 }
 
 /** Workbooks, archives and photos begin with several control characters. */
@@ -48,15 +52,13 @@ function countFilledCells(cells: string[]): number {
  * The header is the first record that names the most fields. Where no record names two, it is the
  * first that is more than half as wide as the widest, which passes over titles.
  */
-function findHeader(sample: string, delimiter: string) {
-  const candidates = splitRecords(sample, delimiter)
-    .slice(0, SAMPLE_RECORD_COUNT)
-    .map((cells, index) => ({
-      delimiter,
-      index,
-      width: countFilledCells(cells),
-      fieldCount: countRecognizedFields(cells),
-    }));
+function findHeader(text: string, delimiter: string) {
+  const candidates = splitRecords(text, delimiter, SAMPLE_RECORD_COUNT).map((cells, index) => ({
+    delimiter,
+    index,
+    width: countFilledCells(cells),
+    fieldCount: countRecognizedFields(cells),
+  }));
   const bestNamed = maxBy(candidates, 'fieldCount');
   if (bestNamed && bestNamed.fieldCount >= 2) return bestNamed;
   const maxWidth = maxBy(candidates, 'width')?.width ?? 0;
@@ -83,9 +85,9 @@ export function readTable(bytes: Uint8Array): Table {
   const declaredDelimiter = SEPARATOR_LINE.exec(fullText)?.[1];
   const text = fullText.replace(SEPARATOR_LINE, '');
   const headers = (declaredDelimiter ? [declaredDelimiter] : DELIMITERS).flatMap(
-    (delimiter) => findHeader(text.slice(0, SAMPLE_LENGTH), delimiter) ?? [],
+    (delimiter) => findHeader(text, delimiter) ?? [],
   );
-  const header = maxBy(headers, ({ fieldCount, width }) => fieldCount * SAMPLE_LENGTH + width);
+  const [header] = orderBy(headers, ['fieldCount', 'width'], ['desc', 'desc']);
 
   const records = header ? splitRecords(text, header.delimiter) : [];
   const headerIndex = header?.index ?? 0;

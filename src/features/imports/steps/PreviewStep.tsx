@@ -121,7 +121,11 @@ export function PreviewStep({ file, choices, onChange, onBack, onQueued }: Props
         )}
       </QueryContent>
       {chooser === 'search' ? (
-        <SpeciesSearchBar onSelect={chooseSpecies} onClose={() => setChooser(null)} />
+        <SpeciesSearchBar
+          title={editedMatch?.name}
+          onSelect={chooseSpecies}
+          onClose={() => setChooser(null)}
+        />
       ) : (
         <StepButtons
           label={rowCount ? t('imports.preview.import', { count: rowCount }) : t('common.continue')}
