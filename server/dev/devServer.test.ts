@@ -59,7 +59,9 @@ describe('the stand-ins', () => {
   it('deliver a sign-in code through SMTP to /dev/messages', async () => {
     const mailServer = await startMailServer(() => undefined);
     const mailer = createSmtpMailer(mailServer.url, 'no-reply@example.org');
-    const api = supertest(createDevApp({ ...dependencies, mailer }, mailServer));
+    const api = supertest(
+      createDevApp({ ...dependencies, mailer }, mailServer, { listMessages: () => [] }),
+    );
     const { email } = testLogins.curator;
 
     await api.post('/auth/request-code').send({ email, language: 'hi' }).expect(204);

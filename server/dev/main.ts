@@ -1,4 +1,4 @@
-// The development entry point: the real server with local stand-ins for SMTP and OBIS.
+// The development entry point: the real server with local stand-ins for SMTP, OBIS and push.
 import { once } from 'node:events';
 import { fileURLToPath } from 'node:url';
 import { resolveUserPath } from '../src/cli/resolveUserPath.js';
@@ -12,6 +12,7 @@ import { listRealDataSets, sampleDataSets } from './dataSets.js';
 import { loadDataSets } from './loadDataSets.js';
 import { startMailServer } from './startMailServer.js';
 import { startObisServer } from './startObisServer.js';
+import { startPushServer } from './startPushServer.js';
 import { createTestLogins } from './testLogins.js';
 
 const DEFAULT_MEDIA_DIRECTORY = fileURLToPath(new URL('.media', import.meta.url));
@@ -30,6 +31,7 @@ await runCommand(async () => {
   const mailServer = await startMailServer(({ to, code }) => {
     if (code) console.log(`Sign-in code for ${to}: ${code}`);
   });
+  const pushServer = await startPushServer();
   const config = readConfig({
     LOG_LEVEL: 'warn',
     ...environment,
@@ -37,6 +39,7 @@ await runCommand(async () => {
     SMTP_URL: mailServer.url,
     MAIL_FROM: 'Vanika <no-reply@example.org>',
     OBIS_URL: await startObisServer(),
+    EXPO_BASE_URL: pushServer.url,
     SIGN_IN_CODES_PER_EMAIL_PER_HOUR: SIGN_IN_CODES_PER_HOUR,
     SIGN_IN_CODES_PER_ADDRESS_PER_HOUR: SIGN_IN_CODES_PER_HOUR,
   });
@@ -46,7 +49,10 @@ await runCommand(async () => {
   await createTestLogins(dependencies.database);
   await loadDataSets(dependencies, selectDataSets(environment), console.log);
 
-  const server = await startServer(createDevApp(dependencies, mailServer), dependencies);
+  const server = await startServer(
+    createDevApp(dependencies, mailServer, pushServer),
+    dependencies,
+  );
   console.log(`Server listening on http://localhost:${server.port}`);
 
   await Promise.race([once(process, 'SIGINT'), once(process, 'SIGTERM')]);

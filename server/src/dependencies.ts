@@ -4,6 +4,7 @@ import { systemClock, type Clock } from './adapters/clock.js';
 import { createSmtpMailer, type Mailer } from './adapters/mail.js';
 import { createDiskMediaStorage, type MediaStorage } from './adapters/mediaStorage.js';
 import { createObisClient, type ObisClient } from './adapters/obis.js';
+import { createExpoPushClient, type PushClient } from './adapters/push.js';
 import type { Config } from './config.js';
 import { createPool } from './db/pool.js';
 import { createLogger } from './logger.js';
@@ -17,6 +18,7 @@ export interface Dependencies {
   mailer: Mailer;
   mediaStorage: MediaStorage;
   obis: ObisClient;
+  push: PushClient;
 }
 
 /** Creates the real adapters. None of them connects before its first use. */
@@ -30,5 +32,9 @@ export function createDependencies(config: Config): Dependencies {
     mailer: createSmtpMailer(config.SMTP_URL, config.MAIL_FROM),
     mediaStorage: createDiskMediaStorage(config.MEDIA_DIRECTORY),
     obis: createObisClient({ baseUrl: config.OBIS_URL }),
+    push: createExpoPushClient({
+      baseUrl: config.EXPO_BASE_URL,
+      accessToken: config.EXPO_ACCESS_TOKEN,
+    }),
   };
 }

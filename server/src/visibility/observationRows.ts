@@ -14,6 +14,15 @@ export interface ObservationRow extends Omit<
   allowsLocalKnowledge: boolean;
 }
 
+/** A row of the `species` table as the API's ObservedSpecies. */
+export const observedSpeciesJson = sql`json_build_object(
+  'id', species.id, 'scientificName', species.scientific_name, 'kingdom', species.kingdom,
+  'group', (SELECT name FROM taxon_groups WHERE id = species.group_id),
+  'status', species.status, 'isSensitive', species.is_sensitive,
+  'localNames', (SELECT coalesce(json_object_agg(language, name), '{}') FROM species_names
+                 WHERE species_id = species.id AND is_preferred)
+)`;
+
 /** `source` is the observations table, or a parenthesised query that returns its rows. */
 export function selectObservationRows(source: Sql): Sql {
   return sql`
@@ -35,13 +44,7 @@ export function selectObservationRows(source: Sql): Sql {
       projects.name AS "projectName", projects.community_name AS "communityName",
       coalesce(projects.allows_local_knowledge, false) AS "allowsLocalKnowledge",
       species.id AS "speciesId",
-      CASE WHEN species.id IS NOT NULL THEN json_build_object(
-        'id', species.id, 'scientificName', species.scientific_name, 'kingdom', species.kingdom,
-        'group', (SELECT name FROM taxon_groups WHERE id = species.group_id),
-        'status', species.status, 'isSensitive', species.is_sensitive,
-        'localNames', (SELECT coalesce(json_object_agg(language, name), '{}') FROM species_names
-                       WHERE species_id = species.id AND is_preferred)
-      ) END AS species,
+      CASE WHEN species.id IS NOT NULL THEN ${observedSpeciesJson} END AS species,
       ARRAY(SELECT media_key FROM observation_photos WHERE observation_id = o.id
             ORDER BY photo_index) AS "photoKeys",
       ARRAY(SELECT json_build_object('key', key, 'credit', credit, 'licence', licence)

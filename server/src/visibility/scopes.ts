@@ -28,6 +28,10 @@ export const publicScope: Scope = {
   ...publicPosition,
 };
 
+/** Where a record may be, as far as others know: its point, or its 0.1° cell if it is obscured. */
+export const publicFootprint = sql`
+  CASE WHEN o.is_obscured THEN ST_Expand(o.public_location, 0.05) ELSE o.public_location END`;
+
 /**
  * Query each scope separately: PostgreSQL cannot use the partial indexes for one OR of them.
  * `ownPositions` chooses whether the viewer's own obscured records are at their exact position.

@@ -46,6 +46,7 @@ export async function createTestContext(options: TestContextOptions = {}) {
     MAIL_FROM: 'no-reply@example.org',
     SMTP_URL: 'smtp://smtp.invalid',
     OBIS_URL: 'http://obis.invalid',
+    EXPO_BASE_URL: 'http://push.invalid',
     ...options.environment,
   });
   const dependencies: Dependencies = {

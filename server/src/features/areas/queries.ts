@@ -7,7 +7,7 @@ import { FULL_DETAIL, getDetailLevel, type DetailLevel } from './detailLevels.js
 import { normalizeAreaName } from './normalizeAreaName.js';
 import type { Area, AreaKind, AreaSummary } from './schemas.js';
 
-const summaryColumns = sql`
+export const areaSummaryColumns = sql`
   id, kind, name, local_names AS "localNames", zone_type AS "zoneType", designation,
   state_name AS "stateName", color, round(area_km2::numeric, 2)::float8 AS "areaKm2",
   ${selectBounds(sql`geometry`)} AS bbox, is_sample AS "isSample"`;
@@ -15,7 +15,7 @@ const summaryColumns = sql`
 function selectAreas({ geometryColumn, decimalCount }: DetailLevel): Sql {
   // Simplification collapses an area that is narrower than its tolerance to NULL.
   return sql`
-    SELECT ${summaryColumns}, source, licence,
+    SELECT ${areaSummaryColumns}, source, licence,
       ST_AsGeoJSON(coalesce(${raw(geometryColumn)}, geometry), ${decimalCount})::json AS geometry
     FROM areas WHERE NOT is_deleted`;
 }
@@ -56,7 +56,7 @@ export async function searchAreas(
   return queryRows<AreaSummary>(
     database,
     sql`
-      SELECT ${summaryColumns} FROM areas
+      SELECT ${areaSummaryColumns} FROM areas
       WHERE NOT is_deleted AND search_text LIKE ALL (${wordPatterns})
         ${kind ? sql`AND kind = ${kind}` : empty}
       ORDER BY
@@ -74,7 +74,7 @@ export function listAreasAtPoint(
   return queryRows<AreaSummary>(
     database,
     sql`
-      SELECT ${summaryColumns} FROM areas
+      SELECT ${areaSummaryColumns} FROM areas
       WHERE NOT is_deleted AND ST_Intersects(geometry, ST_Point(${lng}, ${lat}, 4326))
       ORDER BY area_km2 NULLS FIRST, id`,
   );

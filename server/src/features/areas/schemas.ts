@@ -27,7 +27,7 @@ const summaryFields = {
   isSample: z.boolean(),
 };
 
-const areaSummarySchema = z.object(summaryFields).meta({ id: 'AreaSummary' });
+export const areaSummarySchema = z.object(summaryFields).meta({ id: 'AreaSummary' });
 export type AreaSummary = z.infer<typeof areaSummarySchema>;
 
 export const areaSchema = z

@@ -79,7 +79,7 @@ export const observationInputSchema = z
   });
 export type ObservationInput = z.infer<typeof observationInputSchema>;
 
-const observedSpeciesSchema = z
+export const observedSpeciesSchema = z
   .object({
     id: z.string(),
     scientificName: z.string(),
