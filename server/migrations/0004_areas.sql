@@ -5,7 +5,7 @@ CREATE TABLE areas (
   name text NOT NULL,
   -- Names by language code.
   local_names jsonb NOT NULL DEFAULT '{}',
-  -- Every name of the area in the form of normalizeAreaName, each enclosed in vertical bars.
+  -- Every name of the area in the form of normalizeSearchText, each enclosed in vertical bars.
   search_text text NOT NULL,
   zone_type text CHECK (zone_type IN ('protected_area', 'community_reserve', 'wetland', 'other')),
   -- A zone's legal designation or a habitat's biome.

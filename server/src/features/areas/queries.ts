@@ -3,8 +3,8 @@ import type { Queryable } from '../../db/pool.js';
 import { queryOptionalRow, queryRows } from '../../db/queries.js';
 import { makeEnvelope, selectBounds } from '../../geometry/fragments.js';
 import type { BoundingBox } from '../../lib/coordinates.js';
+import { listWordPatterns, normalizeSearchText } from '../../lib/searchText.js';
 import { FULL_DETAIL, getDetailLevel, type DetailLevel } from './detailLevels.js';
-import { normalizeAreaName } from './normalizeAreaName.js';
 import type { Area, AreaKind, AreaSummary } from './schemas.js';
 
 export const areaSummaryColumns = sql`
@@ -49,10 +49,9 @@ export async function searchAreas(
   database: Queryable,
   { q, kind, limit }: { q: string; kind?: AreaKind; limit: number },
 ): Promise<AreaSummary[]> {
-  // Normalisation leaves no LIKE wildcard.
-  const text = normalizeAreaName(q);
-  const wordPatterns = text.match(/ \S+/g)?.map((word) => `%${word}%`);
-  if (!wordPatterns) return [];
+  const text = normalizeSearchText(q);
+  const wordPatterns = listWordPatterns(q);
+  if (wordPatterns.length === 0) return [];
   return queryRows<AreaSummary>(
     database,
     sql`
