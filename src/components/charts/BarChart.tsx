@@ -2,14 +2,12 @@ import { View } from 'react-native';
 import { CartesianChart, StackedBar } from 'victory-native';
 
 import { useFormat } from '~/hooks/useFormat';
-import { FONT_SIZES } from '~/theme/typography';
 
 import { Icon, type IconName } from '../Icon';
-import { Text } from '../Text';
+import { AxisLabel } from './AxisLabel';
 import { getAxisMaximum } from './getAxisMaximum';
 
 const PLOT_HEIGHT = 132;
-const AXIS_LABEL_STYLE = { fontSize: FONT_SIZES.caption, lineHeight: 18 };
 const BAR_CORNERS = { topLeft: 3, topRight: 3 };
 
 export interface ChartSeries {
@@ -108,20 +106,5 @@ export function BarChart({ columnLabels, series, bands = [], accessibilityLabel 
         </View>
       </View>
     </View>
-  );
-}
-
-/** The columns do not widen with the text size, so their labels keep theirs. */
-function AxisLabel({ text, className }: { text: string; className?: string }) {
-  return (
-    <Text
-      variant="caption"
-      tone="muted"
-      allowFontScaling={false}
-      className={className}
-      style={AXIS_LABEL_STYLE}
-    >
-      {text}
-    </Text>
   );
 }
