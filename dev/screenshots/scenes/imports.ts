@@ -60,14 +60,32 @@ export const scenes: Scene[] = [
     await app.tap('imports.names.unmatched');
     await app.tapText('Neerkoli (pond)');
   }),
+  createScene('change-species', async (app) => {
+    await openPreview(app);
+    await app.tap('imports.names.unmatched');
+    await app.tapText('Neerkoli (pond)');
+    await app.fill('species.searchPlaceholder', 'Pavo');
+    await app.tapText('Pavo cristatus');
+    await app.tapText('Neerkoli (pond)');
+  }),
   createScene('summary', importFile, { user: 'importer' }),
+  createScene(
+    'duplicate',
+    async (app) => {
+      await importFile(app);
+      await app.tap('common.done');
+      await app.navigate('Import');
+      await pickFile(app);
+    },
+    { isOffline: true },
+  ),
   createScene('summary-offline', importFile, { isOffline: true }),
   createScene('summary-failing', importFile, { apiFault: { mode: 'failing', path: '/imports' } }),
   createScene(
     'records',
     async (app) => {
       await importFile(app);
-      await app.navigate('Tabs', { screen: 'Records' });
+      await app.navigate('Records');
     },
     { isOffline: true },
   ),

@@ -1,0 +1,14 @@
+import { pressButton } from './observationForm';
+import type { RenderedApp } from './renderApp';
+
+export async function pickImportFile(app: RenderedApp, contents: string): Promise<void> {
+  await app.adapters.documentPicker.queueDocument('survey.csv', contents);
+  await pressButton(app, 'Choose a file');
+}
+
+/** Accepts the suggested columns. */
+export async function openImportPreview(app: RenderedApp, contents: string): Promise<void> {
+  await pickImportFile(app, contents);
+  await pressButton(app, 'Continue');
+  await app.findByText('First rows');
+}
