@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -20,6 +21,8 @@ export function AreaDetails({ area, onClose }: { area: Schemas['Area']; onClose:
   const { t } = useTranslation();
   const { getAreaName, describeArea } = useAreaText();
   const openMap = useOpenMap();
+  const navigation = useNavigation();
+  const hasOutline = area.geometry.type !== 'Point';
 
   return (
     <>
@@ -47,7 +50,18 @@ export function AreaDetails({ area, onClose }: { area: Schemas['Area']; onClose:
           </Text>
         </View>
       )}
+      {hasOutline && (
+        <Button
+          icon="stats-chart-outline"
+          label={t('insights.title')}
+          onPress={() => {
+            onClose();
+            navigation.navigate('Insights', { areaId: area.id });
+          }}
+        />
+      )}
       <Button
+        variant={hasOutline ? 'tonal' : 'primary'}
         icon="scan-outline"
         label={t('map.zoomIn')}
         onPress={() => {

@@ -1,0 +1,52 @@
+import { useMutation } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+
+import { getErrorMessage } from '~/api/getErrorMessage';
+import { Icon } from '~/components/Icon';
+import { IconTile } from '~/components/IconTile';
+import { Row } from '~/components/lists/Row';
+import { useToast } from '~/components/overlays/ToastProvider';
+import { Spinner } from '~/components/Spinner';
+import { useUserPosition } from '~/features/map/controls/useUserPosition';
+import type { Coordinates } from '~/features/map/geoJson';
+import { useServices } from '~/services/useServices';
+
+/** Finds the district at the user's position. A second tap cancels the search. */
+export function CurrentAreaRow({ onFound }: { onFound: (areaId: string) => void }) {
+  const { t } = useTranslation();
+  const { api } = useServices();
+  const showToast = useToast();
+  const lookup = useMutation({
+    mutationFn: ({ lat, lng }: Coordinates) =>
+      api.request((client) => client.GET('/areas/at-point', { params: { query: { lat, lng } } })),
+  });
+
+  const { tracking } = useUserPosition((position) => {
+    tracking.stop();
+    lookup.mutate(position, {
+      onSuccess: ({ items }) => {
+        const district = items.find(({ kind }) => kind === 'district');
+        if (district) onFound(district.id);
+        else showToast({ message: t('insights.noAreaHere') });
+      },
+      onError: (error) => showToast({ message: getErrorMessage(error, t) }),
+    });
+  });
+  const isSearching = tracking.status === 'searching';
+
+  return (
+    <Row
+      label={t('insights.whereIAm')}
+      aria-busy={isSearching || lookup.isPending}
+      leading={<IconTile icon="locate-outline" size={40} />}
+      trailing={
+        isSearching || lookup.isPending ? (
+          <Spinner />
+        ) : (
+          <Icon name="chevron-forward" size={18} tone="muted" />
+        )
+      }
+      onPress={isSearching ? tracking.stop : tracking.start}
+    />
+  );
+}

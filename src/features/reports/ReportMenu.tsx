@@ -1,0 +1,80 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { getErrorMessage } from '~/api/getErrorMessage';
+import type { Schemas } from '~/api/schemas';
+import { IconButton } from '~/components/IconButton';
+import { ActionSheet, type Action } from '~/components/overlays/ActionSheet';
+import { useToast } from '~/components/overlays/ToastProvider';
+import { useAdapters } from '~/hooks/useAdapters';
+
+import { useChangeReport, useDeleteReport } from './reportQueries';
+
+/** The owner's actions. */
+export function ReportMenu({ report }: { report: Schemas['Report'] }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { dialogs } = useAdapters();
+  const showToast = useToast();
+  const change = useChangeReport(report.id);
+  const deletion = useDeleteReport(report.id);
+  const [isOpen, setIsOpen] = useState(false);
+  const onError = (error: Error) => showToast({ message: getErrorMessage(error, t) });
+
+  async function publishReport() {
+    const isConfirmed = await dialogs.confirm({
+      title: report.title,
+      message: t('reports.publishMessage'),
+      confirmLabel: t('reports.publish'),
+      cancelLabel: t('common.cancel'),
+    });
+    if (isConfirmed) change.mutate({ isPublished: true }, { onError });
+  }
+
+  async function deleteReport() {
+    const isConfirmed = await dialogs.confirm({
+      title: t('reports.deleteTitle'),
+      message: t('reports.deleteMessage'),
+      confirmLabel: t('common.delete'),
+      cancelLabel: t('common.cancel'),
+      isDestructive: true,
+    });
+    if (isConfirmed) deletion.mutate(undefined, { onError, onSuccess: () => navigation.goBack() });
+  }
+
+  const publication: Action = report.isPublished
+    ? {
+        label: t('reports.unpublish'),
+        icon: 'eye-off-outline',
+        onPress: () => change.mutate({ isPublished: false }, { onError }),
+      }
+    : { label: t('reports.publish'), icon: 'earth-outline', onPress: publishReport };
+  const actions: Action[] = [
+    {
+      label: t('reports.edit'),
+      icon: 'create-outline',
+      onPress: () => navigation.navigate('EditReport', { reportId: report.id }),
+    },
+    ...(report.isOpenData ? [publication] : []),
+    {
+      label: t('common.delete'),
+      icon: 'trash-outline',
+      isDestructive: true,
+      onPress: deleteReport,
+    },
+  ];
+
+  return (
+    <>
+      <IconButton
+        variant="filled"
+        icon="ellipsis-horizontal"
+        label={t('common.more')}
+        isDisabled={change.isPending || deletion.isPending}
+        onPress={() => setIsOpen(true)}
+      />
+      <ActionSheet isOpen={isOpen} onClose={() => setIsOpen(false)} actions={actions} />
+    </>
+  );
+}
