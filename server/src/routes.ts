@@ -1,8 +1,12 @@
+import { accountDeletionRoutes } from './features/account-deletion/routes.js';
+import { alertsRoutes } from './features/alerts/routes.js';
 import { annotationsRoutes } from './features/annotations/routes.js';
 import { areasRoutes } from './features/areas/routes.js';
 import { authRoutes } from './features/auth/routes.js';
 import { changesRoutes } from './features/changes/routes.js';
 import { creditsRoutes } from './features/credits/routes.js';
+import { devicesRoutes } from './features/devices/routes.js';
+import { exportsRoutes } from './features/exports/routes.js';
 import { healthRoutes } from './features/health/routes.js';
 import { importsRoutes } from './features/imports/routes.js';
 import { insightsRoutes } from './features/insights/routes.js';
@@ -18,11 +22,15 @@ import { usersRoutes } from './features/users/routes.js';
 
 /** Every operation of the API. The router and openapi.json are both built from this list. */
 export const routes = [
+  ...accountDeletionRoutes,
+  ...alertsRoutes,
   ...annotationsRoutes,
   ...areasRoutes,
   ...authRoutes,
   ...changesRoutes,
   ...creditsRoutes,
+  ...devicesRoutes,
+  ...exportsRoutes,
   ...healthRoutes,
   ...importsRoutes,
   ...insightsRoutes,

@@ -4,6 +4,8 @@ import { DrawAreaScreen } from '~/features/annotations/DrawAreaScreen';
 import { SignInScreen } from '~/features/auth/SignInScreen';
 import { ImportDetailScreen } from '~/features/imports/ImportDetailScreen';
 import { ImportScreen } from '~/features/imports/ImportScreen';
+import { InsightsAreaSearchScreen } from '~/features/insights/InsightsAreaSearchScreen';
+import { InsightsScreen } from '~/features/insights/InsightsScreen';
 import { MapListScreen } from '~/features/map/MapListScreen';
 import { MapPlaceSearchScreen } from '~/features/map/MapPlaceSearchScreen';
 import { CameraScreen } from '~/features/observations/CameraScreen';
@@ -13,6 +15,11 @@ import { PhotoViewerScreen } from '~/features/observations/PhotoViewerScreen';
 import { PinPickerScreen } from '~/features/observations/PinPickerScreen';
 import { OfflineAreasScreen } from '~/features/offline-areas/OfflineAreasScreen';
 import { SyncQueueScreen } from '~/features/records/SyncQueueScreen';
+import { EditReportScreen } from '~/features/reports/EditReportScreen';
+import { NewReportScreen } from '~/features/reports/NewReportScreen';
+import { ReportScreen } from '~/features/reports/ReportScreen';
+import { ReportsScreen } from '~/features/reports/ReportsScreen';
+import { SpeciesRegisterScreen } from '~/features/reports/SpeciesRegisterScreen';
 import { AboutScreen } from '~/features/settings/AboutScreen';
 import { DisplayNameScreen } from '~/features/settings/DisplayNameScreen';
 import { LanguageScreen } from '~/features/settings/LanguageScreen';
@@ -27,6 +34,8 @@ export const stackScreens = {
   SignIn: SignInScreen,
   ImportDetail: ImportDetailScreen,
   Import: ImportScreen,
+  InsightsAreaSearch: InsightsAreaSearchScreen,
+  Insights: InsightsScreen,
   MapList: MapListScreen,
   MapPlaceSearch: MapPlaceSearchScreen,
   Camera: CameraScreen,
@@ -36,6 +45,11 @@ export const stackScreens = {
   PinPicker: PinPickerScreen,
   OfflineAreas: OfflineAreasScreen,
   SyncQueue: SyncQueueScreen,
+  EditReport: EditReportScreen,
+  NewReport: NewReportScreen,
+  Report: ReportScreen,
+  Reports: ReportsScreen,
+  SpeciesRegister: SpeciesRegisterScreen,
   About: AboutScreen,
   DisplayName: DisplayNameScreen,
   Language: LanguageScreen,
