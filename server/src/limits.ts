@@ -17,4 +17,7 @@ export const limits = {
   invitationsPerLeadPerHour: 100,
   invitationsPerRecipientPerHour: 5,
   exportsPerHour: 120,
+  alertRulesPerUser: 100,
+  pushesPerDay: 10,
+  devicesPerUser: 5,
 } as const;

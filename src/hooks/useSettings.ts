@@ -5,7 +5,7 @@ import type { Settings, SettingsStore } from '~/stores/settingsStore';
 
 export const SettingsContext = createContext<SettingsStore | null>(null);
 
-function useSettingsStore(): SettingsStore {
+export function useSettingsStore(): SettingsStore {
   const store = useContext(SettingsContext);
   if (!store) throw new Error('useSettings must be called within a SettingsContext provider');
   return store;

@@ -16,6 +16,7 @@ export type Settings = {
   textScale: number;
   photoSize: 'standard' | 'small';
   uploadPhotosOnWifiOnly: boolean;
+  arePushesEnabled: boolean;
 };
 
 export type SettingsStore = StoreApi<Settings>;
@@ -32,6 +33,7 @@ export async function loadSettingsStore({
     textScale: 1,
     photoSize: 'standard',
     uploadPhotosOnWifiOnly: false,
+    arePushesEnabled: true,
   };
   const store = createStore<Settings>()(
     persist(() => defaults, {

@@ -24,6 +24,7 @@ export const problemCatalogue = {
   too_many_vertices: { status: 422, title: 'The geometry has too many vertices' },
   area_without_outline: { status: 422, title: 'The area has no outline' },
   report_not_open_data: { status: 422, title: 'Only a report of open data can be published' },
+  too_many_alert_rules: { status: 422, title: 'The account has too many alert rules' },
   rate_limited: { status: 429, title: 'Too many requests' },
   internal_error: { status: 500, title: 'The server failed' },
   obis_unavailable: { status: 502, title: 'OBIS refused the request' },

@@ -30,6 +30,11 @@ export function getIndiaDayStart(day: string): string {
   return `${day}T00:00:00+05:30`;
 }
 
+/** Returns the last millisecond of the day in India that holds `instant`. */
+export function getIndiaDayEnd(instant: Date): Date {
+  return new Date(Date.parse(getIndiaDayStart(getIndiaDay(instant))) + DAY_MS - 1);
+}
+
 /** `day` is YYYY-MM-DD. */
 export function getSeason(day: string): Season {
   const month = Number(day.slice(5, 7));

@@ -1,9 +1,8 @@
-import { useQuery } from '@tanstack/react-query';
 import { useEffect, useEffectEvent, useState } from 'react';
 
 import type { Bounds } from '~/lib/mercator';
-import { useServices } from '~/services/useServices';
 
+import { useArea } from './areas/useArea';
 import type { MapFilters } from './filters/mapFilters';
 import { toBounds } from './geoJson';
 import type { MapViewport } from './useMapViewport';
@@ -24,7 +23,6 @@ export function useMapFocus(
   viewport: MapViewport,
   closeZoom: number,
 ) {
-  const { api } = useServices();
   const [focus, setFocus] = useState<FocusState>({ filters: {} });
   const updateFocus = (changes: Partial<FocusState>) =>
     setFocus((current) => ({ ...current, ...changes }));
@@ -36,15 +34,7 @@ export function useMapFocus(
     updateFocus({ areaId, isChoosingOfflineArea, ...(speciesId && { filters: { speciesId } }) });
   }
 
-  const { areaId = '' } = focus;
-  const { data: area } = useQuery({
-    queryKey: ['area', areaId],
-    queryFn: ({ signal }) =>
-      api.request((client) => client.GET('/areas/{id}', { params: { path: { id: areaId } } }), {
-        signal,
-      }),
-    enabled: areaId !== '',
-  });
+  const { data: area } = useArea(focus.areaId);
 
   const moveCamera = useEffectEvent(({ speciesId, lat, lng, bounds }: MapFocus) => {
     if (bounds) viewport.fitBounds(bounds);

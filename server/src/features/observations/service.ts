@@ -1,4 +1,3 @@
-import type { Queryable } from '../../db/pool.js';
 import { withTransaction } from '../../db/transaction.js';
 import type { Dependencies } from '../../dependencies.js';
 import { ApiError } from '../../http/problems.js';
@@ -10,11 +9,17 @@ import { findOwnEditState } from '../../records/ownership.js';
 import { resolveSharing } from '../../records/sharing.js';
 import { assertNotDeleted, insertTombstone } from '../../records/tombstones.js';
 import type { Account } from '../../visibility/viewer.js';
+import { enqueueObservationAlerts } from '../alerts/triggers.js';
 import { deleteUnattachedMedia } from '../media/removal.js';
 import { attachPhotos, detachPhotos } from './photos.js';
 import { getOwnObservation } from './queries.js';
 import type { ObservationInput, OwnObservation } from './schemas.js';
-import { deleteObservationRow, findSpeciesKey, upsertObservation } from './writeQueries.js';
+import {
+  deleteObservationRow,
+  hasOpenSharing,
+  resolveSpeciesKey,
+  upsertObservation,
+} from './writeQueries.js';
 
 type WriteDependencies = Pick<Dependencies, 'database' | 'clock'>;
 
@@ -33,6 +38,7 @@ export async function saveObservation(
 
     const editState = resolveEdit(input, stored, clock.now());
     if (editState) {
+      const wasOpen = stored !== undefined && (await hasOpenSharing(transaction, id));
       await upsertObservation(transaction, {
         ...input,
         ...editState,
@@ -45,6 +51,7 @@ export async function saveObservation(
       const previousKeys = stored ? await detachPhotos(transaction, id) : [];
       await attachPhotos(transaction, owner.id, id, input.photoKeys);
       await deleteUnattachedMedia(transaction, previousKeys);
+      if (input.sharing === 'open' && !wasOpen) await enqueueObservationAlerts(transaction, id);
     }
     return getOwnObservation(transaction, owner.id, id);
   });
@@ -61,15 +68,6 @@ export function deleteObservation({ database }: WriteDependencies, owner: Accoun
     }
     await insertTombstone(transaction, owner.id, { kind: 'observation', id, changeVersion });
   });
-}
-
-async function resolveSpeciesKey(database: Queryable, speciesId: string | null) {
-  if (speciesId === null) return null;
-  const speciesKey = await findSpeciesKey(database, speciesId);
-  if (speciesKey === undefined) {
-    throw new ApiError('unknown_species', `speciesId ${speciesId} is not in the catalogue`);
-  }
-  return speciesKey;
 }
 
 function assertNotInFuture({ observedAt, isDateOnly }: ObservationInput, now: Date): void {

@@ -1,6 +1,7 @@
 import sql, { join, raw } from 'sql-template-tag';
 import type { Queryable } from '../../db/pool.js';
 import { queryOptionalRow } from '../../db/queries.js';
+import { ApiError } from '../../http/problems.js';
 import type { EditState } from '../../records/edits.js';
 import type { ObservationInput } from './schemas.js';
 
@@ -13,6 +14,22 @@ export async function findSpeciesKey(database: Queryable, speciesId: string) {
     sql`SELECT species_key AS "speciesKey" FROM species WHERE id = ${speciesId}`,
   );
   return species?.speciesKey;
+}
+
+export async function resolveSpeciesKey(database: Queryable, speciesId: string | null) {
+  if (speciesId === null) return null;
+  const speciesKey = await findSpeciesKey(database, speciesId);
+  if (speciesKey === undefined) {
+    throw new ApiError('unknown_species', `speciesId ${speciesId} is not in the catalogue`);
+  }
+  return speciesKey;
+}
+
+export async function hasOpenSharing(database: Queryable, id: string): Promise<boolean> {
+  const { rowCount } = await database.query(
+    sql`SELECT FROM observations WHERE id = ${id} AND sharing = 'open'`,
+  );
+  return rowCount === 1;
 }
 
 /** Leaves the moderation state and the source columns alone, so an edit cannot undo a hide. */
