@@ -8,6 +8,8 @@ export const limits = {
   photoLongEdgePx: 2048,
   thumbnailLongEdgePx: 400,
   drawnGeometryVertices: 2000,
+  zoneFileBytes: 10 * MEGABYTE,
+  zoneVertices: 100_000,
   pageSize: 200,
   clockSkewMs: 5 * 60_000,
   earliestObservationDay: '1900-01-01',
