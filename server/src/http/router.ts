@@ -3,7 +3,7 @@ import express, { type Request, type Router } from 'express';
 import type { Dependencies } from '../dependencies.js';
 import { findSessionAccount } from '../features/auth/sessions.js';
 import { limits } from '../limits.js';
-import type { Viewer } from '../visibility/viewer.js';
+import { isCurator, type Viewer } from '../visibility/viewer.js';
 import type { AccessLevel, Route } from './defineRoute.js';
 import { ApiError } from './problems.js';
 import { getBearerToken } from './bearerToken.js';
@@ -52,7 +52,7 @@ function authorize(viewer: Viewer, level: AccessLevel): void {
   if (!viewer) {
     throw new ApiError('unauthenticated', 'Authorization must hold a valid Bearer token');
   }
-  if (level === 'curator' && !viewer.roles.includes('curator')) {
+  if (level === 'curator' && !isCurator(viewer)) {
     throw new ApiError('forbidden', 'The operation requires the role curator');
   }
 }

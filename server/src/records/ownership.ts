@@ -7,7 +7,7 @@ import type { Account } from '../visibility/viewer.js';
 import type { EditState } from './edits.js';
 import type { RecordKind } from './tombstones.js';
 
-const tablesByKind = { observation: raw('observations'), annotation: raw('annotations') };
+export const tablesByKind = { observation: raw('observations'), annotation: raw('annotations') };
 
 /** Returns undefined for an unused id, and throws when the record is another account's. */
 export async function findOwnEditState(

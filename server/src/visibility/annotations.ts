@@ -4,6 +4,7 @@ import sql, { type Sql } from 'sql-template-tag';
 import type { Annotation, OwnAnnotation } from '../features/annotations/schemas.js';
 import { makeEnvelope } from '../geometry/fragments.js';
 import type { BoundingBox } from '../lib/coordinates.js';
+import { selectReviewOutcome } from '../records/reviewOutcome.js';
 import type { Viewer } from './viewer.js';
 
 /** Holds exact values. Pass it through `toAnnotation` or `toOwnAnnotation` before it is sent. */
@@ -20,6 +21,7 @@ export const selectAnnotationRows = sql`
     ST_AsGeoJSON(o.geometry, 15)::json AS geometry,
     CASE WHEN o.blur_location THEN ST_AsGeoJSON(o.public_geometry)::json END AS "roundedCentre",
     CASE o.moderation_state WHEN 'visible' THEN 'synced' ELSE o.moderation_state::text END AS status,
+    ${selectReviewOutcome('annotation')} AS review,
     (SELECT display_name FROM users WHERE id = o.user_id) AS "authorName"
   FROM annotations AS o`;
 
@@ -49,7 +51,8 @@ export function toAnnotation(row: AnnotationRow, viewer: Viewer): Annotation {
 }
 
 export function toOwnAnnotation(row: AnnotationRow): OwnAnnotation {
-  return { ...getCompleteView(row), isOwner: true, changeVersion: row.changeVersion };
+  const { changeVersion, review } = row;
+  return { ...getCompleteView(row), isOwner: true, changeVersion, review };
 }
 
 function getPublicFields({ id, blurLocation, isSample, category, sharing, status }: AnnotationRow) {

@@ -6,6 +6,8 @@ import { getIndiaDayStart, getSeason } from '../lib/dates.js';
 import type { ObservationRow } from './observationRows.js';
 import type { Viewer } from './viewer.js';
 
+type OwnerOnlyField = 'changeVersion' | 'review' | 'identificationCount';
+
 export const OPEN_LICENCE = 'CC-BY-4.0';
 
 export function toObservation(row: ObservationRow, viewer: Viewer): Observation {
@@ -24,7 +26,8 @@ export function toObservation(row: ObservationRow, viewer: Viewer): Observation 
 }
 
 export function toOwnObservation(row: ObservationRow): OwnObservation {
-  return { ...getCompleteView(row), changeVersion: row.changeVersion };
+  const { changeVersion, review, identificationCount } = row;
+  return { ...getCompleteView(row), changeVersion, review, identificationCount };
 }
 
 function getPublicFields(row: ObservationRow) {
@@ -47,7 +50,7 @@ function getPublicFields(row: ObservationRow) {
   };
 }
 
-function getCompleteView(row: ObservationRow): Omit<OwnObservation, 'changeVersion'> {
+function getCompleteView(row: ObservationRow): Omit<OwnObservation, OwnerOnlyField> {
   return {
     ...getPublicFields(row),
     isOwner: true,

@@ -1,5 +1,6 @@
 import sql, { type Sql } from 'sql-template-tag';
 import type { OwnObservation } from '../features/observations/schemas.js';
+import { selectReviewOutcome } from '../records/reviewOutcome.js';
 
 /** Holds exact values. Pass it through `toObservation` or `toOwnObservation` before it is sent. */
 export interface ObservationRow extends Omit<
@@ -36,6 +37,8 @@ export function selectObservationRows(source: Sql): Sql {
       o.source_licence AS "sourceLicence", o.project_id AS "projectId",
       CASE o.moderation_state WHEN 'visible' THEN 'synced' ELSE o.moderation_state::text END
         AS status,
+      ${selectReviewOutcome('observation')} AS review,
+      (SELECT count(*) FROM identifications WHERE observation_id = o.id) AS "identificationCount",
       CASE WHEN coalesce(o.source_dataset_name, o.source_url, o.source_credit) IS NOT NULL THEN
         json_build_object('name', o.source_dataset_name, 'url', o.source_url,
                           'credit', o.source_credit)

@@ -7,3 +7,7 @@ export interface Account {
 
 /** Whoever reads data: an account, or `null` for a visitor. */
 export type Viewer = Account | null;
+
+export function isCurator(viewer: Viewer): boolean {
+  return viewer?.roles.includes('curator') === true;
+}

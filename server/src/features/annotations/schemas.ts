@@ -9,6 +9,7 @@ import {
   uuidSchema,
 } from '../../http/schemas.js';
 import { editFields } from '../../records/edits.js';
+import { ownReviewSchema } from '../../records/reviewOutcome.js';
 import { observationSchema } from '../observations/schemas.js';
 
 const categorySchema = z
@@ -70,6 +71,7 @@ export const ownAnnotationSchema = z
     blurLocation: z.boolean(),
     updatedAt: timestampSchema,
     changeVersion: z.int(),
+    review: ownReviewSchema,
   })
   .meta({ id: 'OwnAnnotation', description: "The owner's complete copy." });
 export type OwnAnnotation = z.infer<typeof ownAnnotationSchema>;

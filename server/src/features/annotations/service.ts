@@ -5,6 +5,7 @@ import { limits } from '../../limits.js';
 import { reserveChangeVersions } from '../../records/changeVersions.js';
 import { resolveEdit } from '../../records/edits.js';
 import { findOwnEditState } from '../../records/ownership.js';
+import { markReviewAsEdited } from '../../records/reviewOutcome.js';
 import { resolveSharing } from '../../records/sharing.js';
 import { assertNotDeleted, insertTombstone } from '../../records/tombstones.js';
 import type { Account } from '../../visibility/viewer.js';
@@ -39,6 +40,7 @@ export async function saveAnnotation(
         blurLocation: input.blurLocation ?? isBlurredByDefault(input),
         changeVersion,
       });
+      if (stored) await markReviewAsEdited(transaction, 'annotation', id);
     }
     return getOwnAnnotation(transaction, owner.id, id);
   });

@@ -1,4 +1,4 @@
-import sql, { empty, join } from 'sql-template-tag';
+import sql, { empty, join, type Sql } from 'sql-template-tag';
 import type { Queryable } from '../../db/pool.js';
 import { queryOptionalRow, queryRow, queryRows } from '../../db/queries.js';
 import { createPage } from '../../http/paging.js';
@@ -33,6 +33,7 @@ export async function listVisibleObservations(
   database: Queryable,
   viewer: Viewer,
   { limit, cursor, ...filter }: ObservationListQuery,
+  extraCondition: Sql = sql`true`,
 ) {
   const newestFirst = sql`ORDER BY o.observed_on DESC, o.id DESC LIMIT ${limit + 1}`;
   const afterCursor = cursor
@@ -41,7 +42,7 @@ export async function listVisibleObservations(
   const scopeQueries = listScopes(viewer, 'exact').map(
     (scope) => sql`(
       SELECT * FROM observations AS o
-      WHERE ${buildFilterCondition(viewer, scope, filter)}
+      WHERE ${buildFilterCondition(viewer, scope, filter)} AND ${extraCondition}
         AND ${buildLocationIndexCondition(scope, filter.bbox)} ${afterCursor}
       ${newestFirst})`,
   );

@@ -14,6 +14,7 @@ import {
 import { getIndiaDayStart } from '../../lib/dates.js';
 import { limits } from '../../limits.js';
 import { editFields } from '../../records/edits.js';
+import { ownReviewSchema } from '../../records/reviewOutcome.js';
 import { redListStatusSchema, kingdomSchema, taxonGroupSchema } from '../species/schemas.js';
 
 const MAX_REVALIDATED_ID_COUNT = 5000;
@@ -63,6 +64,10 @@ export const observationInputSchema = z
     projectId: uuidSchema.nullable().default(null),
     sharing: sharingSchema,
     blurLocation: z.boolean().default(false),
+    identificationCount: z.int32().min(0).optional().meta({
+      description:
+        'The value in the copy that was edited; 0 if omitted. A species that a later identification replaced is not restored.',
+    }),
     deleted: z.literal(false, 'must be false; use DELETE to delete a record').optional(),
   })
   .refine((input) => input.speciesId !== null || input.freeTextName !== null, {
@@ -157,6 +162,8 @@ export const ownObservationSchema = z
     source: z.enum(['field', 'import']),
     updatedAt: timestampSchema,
     changeVersion: z.int(),
+    review: ownReviewSchema,
+    identificationCount: z.int().meta({ description: 'How many suggestions were accepted.' }),
   })
   .meta({ id: 'OwnObservation', description: "The owner's complete copy." });
 export type OwnObservation = z.infer<typeof ownObservationSchema>;
