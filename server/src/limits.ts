@@ -22,4 +22,6 @@ export const limits = {
   alertRulesPerUser: 100,
   pushesPerDay: 10,
   devicesPerUser: 5,
+  flagsPerHour: 60,
+  suggestionsPerHour: 300,
 } as const;

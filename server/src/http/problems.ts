@@ -13,6 +13,7 @@ export const problemCatalogue = {
   edit_conflict: { status: 409, title: 'The record has a newer edit' },
   project_needs_lead: { status: 409, title: 'The project must be handed over or deleted first' },
   duplicate_species: { status: 409, title: 'The scientific name is in the catalogue' },
+  review_conflict: { status: 409, title: 'The review is in another state' },
   record_deleted: { status: 410, title: 'The record has been deleted' },
   body_too_large: { status: 413, title: 'The request body is too large' },
   photo_too_large: { status: 413, title: 'The photo is too large' },

@@ -6,10 +6,12 @@ import { limits } from '../../limits.js';
 import { reserveChangeVersions } from '../../records/changeVersions.js';
 import { resolveEdit } from '../../records/edits.js';
 import { findOwnEditState } from '../../records/ownership.js';
+import { markReviewAsEdited } from '../../records/reviewOutcome.js';
 import { resolveSharing } from '../../records/sharing.js';
 import { assertNotDeleted, insertTombstone } from '../../records/tombstones.js';
 import type { Account } from '../../visibility/viewer.js';
 import { enqueueObservationAlerts } from '../alerts/triggers.js';
+import { keepIdentification } from '../identification/keepIdentification.js';
 import { deleteUnattachedMedia } from '../media/removal.js';
 import { attachPhotos, detachPhotos } from './photos.js';
 import { getOwnObservation } from './queries.js';
@@ -39,18 +41,20 @@ export async function saveObservation(
     const editState = resolveEdit(input, stored, clock.now());
     if (editState) {
       const wasOpen = stored !== undefined && (await hasOpenSharing(transaction, id));
+      const edit = stored ? await keepIdentification(transaction, id, input) : input;
       await upsertObservation(transaction, {
-        ...input,
+        ...edit,
         ...editState,
         ...(await resolveSharing(transaction, input, owner)),
         id,
         userId: owner.id,
-        speciesKey: await resolveSpeciesKey(transaction, input.speciesId),
+        speciesKey: await resolveSpeciesKey(transaction, edit.speciesId),
         changeVersion,
       });
       const previousKeys = stored ? await detachPhotos(transaction, id) : [];
       await attachPhotos(transaction, owner.id, id, input.photoKeys);
       await deleteUnattachedMedia(transaction, previousKeys);
+      if (stored) await markReviewAsEdited(transaction, 'observation', id);
       if (input.sharing === 'open' && !wasOpen) await enqueueObservationAlerts(transaction, id);
     }
     return getOwnObservation(transaction, owner.id, id);
