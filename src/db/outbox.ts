@@ -2,7 +2,7 @@ import type { SqlExecutor } from './connection';
 import type { RecordKind } from './recordTypes';
 
 /** Each kind has one handler in `src/sync/handlers`. A record's edit has the record's kind. */
-export type OutboxKind = RecordKind | 'deletion' | 'import' | 'importUndo';
+export type OutboxKind = RecordKind | 'deletion' | 'flag' | 'import' | 'importUndo';
 
 export interface NewOutboxItem {
   id: string;

@@ -13,7 +13,11 @@ export interface RecordPhoto {
 /** The sync layer adds these members to a request body. */
 type SyncMember = 'updatedAt' | 'editId' | 'photoKeys' | 'deleted';
 
-export type ObservationFields = Required<Omit<Schemas['ObservationInput'], SyncMember>>;
+/** `identificationCount` comes from the copy that is edited, so a new record has none. */
+export type ObservationFields = Required<
+  Omit<Schemas['ObservationInput'], SyncMember | 'identificationCount'>
+> &
+  Pick<Schemas['ObservationInput'], 'identificationCount'>;
 export type AnnotationFields = Required<Omit<Schemas['AnnotationInput'], SyncMember>>;
 
 export type ModerationStatus = Schemas['RecordStatus'];

@@ -18,6 +18,8 @@ export interface QueueCounts {
   uploadCount: number;
   /** Items that wait for an automatic retry. */
   retryCount: number;
+  /** Flags, which are sent without an account. */
+  flagCount: number;
 }
 
 export const EMPTY_QUEUE_COUNTS: QueueCounts = {
@@ -25,6 +27,7 @@ export const EMPTY_QUEUE_COUNTS: QueueCounts = {
   failedCount: 0,
   uploadCount: 0,
   retryCount: 0,
+  flagCount: 0,
 };
 
 export async function countQueueItems(db: SqlExecutor, accountId: string): Promise<QueueCounts> {
@@ -32,7 +35,8 @@ export async function countQueueItems(db: SqlExecutor, accountId: string): Promi
     `SELECT count(*) AS totalCount,
        count(*) FILTER (WHERE due_at IS NULL) AS failedCount,
        count(*) FILTER (WHERE due_at IS NOT NULL AND has_uploads) AS uploadCount,
-       count(*) FILTER (WHERE due_at IS NOT NULL AND failure_count > 0) AS retryCount
+       count(*) FILTER (WHERE due_at IS NOT NULL AND failure_count > 0) AS retryCount,
+       count(*) FILTER (WHERE kind = 'flag') AS flagCount
      FROM outbox_items items WHERE ${IS_LISTED_SQL}`,
     [accountId],
   );

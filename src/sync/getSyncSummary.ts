@@ -17,9 +17,12 @@ export type SyncSummary =
 export function getSyncSummary(conditions: SyncConditions): SyncSummary | null {
   const { totalCount, failedCount, retryCount, uploadCount, sessionStatus, pauseCode } = conditions;
   const pendingCount = totalCount - failedCount;
+  const signInCount = totalCount - conditions.flagCount;
 
   if (!conditions.isOnline) return { kind: 'offline', count: totalCount };
-  if (sessionStatus !== 'signedIn' && totalCount > 0) return { kind: 'signIn', count: totalCount };
+  if (sessionStatus !== 'signedIn' && signInCount > 0) {
+    return { kind: 'signIn', count: signInCount };
+  }
   if (sessionStatus === 'expired') return { kind: 'expired' };
   if (pendingCount > 0 && pauseCode) return { kind: 'paused', code: pauseCode };
   if (pendingCount > 0 && conditions.isSending) return { kind: 'sending', count: pendingCount };

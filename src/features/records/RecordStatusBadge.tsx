@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import type { Schemas } from '~/api/schemas';
 import { Badge } from '~/components/Badge';
 import type { IconName } from '~/components/Icon';
 import type { StatusTone } from '~/components/tones';
@@ -18,10 +19,15 @@ const APPEARANCES: Record<BadgeStatus, { icon: IconName; tone: StatusTone }> = {
   hidden: { icon: 'eye-off-outline', tone: 'neutral' },
 };
 
+type Props = { status: RecordStatus | 'draft'; review?: Schemas['ReviewOutcome'] | null };
+
 /** A queued record says "Sign in to send" while there is no session to send it with. */
-export function RecordStatusBadge({ status }: { status: RecordStatus | 'draft' }) {
+export function RecordStatusBadge({ status, review }: Props) {
   const { t } = useTranslation();
   const isSignedIn = useSession().status === 'signedIn';
+  if (status === 'flagged' && review?.state === 'edit_requested') {
+    return <Badge icon="create-outline" tone="warning" label={t('moderation.done.request_edit')} />;
+  }
   const badgeStatus = status === 'queued' && !isSignedIn ? 'signIn' : status;
   return <Badge label={t(`records.status.${badgeStatus}`)} {...APPEARANCES[badgeStatus]} />;
 }

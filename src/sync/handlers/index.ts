@@ -3,6 +3,7 @@ import type { OutboxKind } from '~/db/outbox';
 import type { OutboxHandler } from '../types';
 import { annotationHandler } from './annotationHandler';
 import { deletionHandler } from './deletionHandler';
+import { flagHandler } from './flagHandler';
 import { importHandler, importUndoHandler } from './importHandlers';
 import { observationHandler } from './observationHandler';
 
@@ -10,6 +11,7 @@ export const outboxHandlers: Record<OutboxKind, OutboxHandler> = {
   observation: observationHandler,
   annotation: annotationHandler,
   deletion: deletionHandler,
+  flag: flagHandler,
   import: importHandler,
   importUndo: importUndoHandler,
 };

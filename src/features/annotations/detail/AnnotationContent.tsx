@@ -10,6 +10,8 @@ import { FactRow } from '~/components/lists/FactRow';
 import { Notice } from '~/components/Notice';
 import { Text } from '~/components/Text';
 import type { OwnAnnotation } from '~/db/recordTypes';
+import { FlagButton } from '~/features/moderation/FlagButton';
+import { ReviewOutcomeNotice } from '~/features/moderation/ReviewOutcomeNotice';
 import { SharingFacts } from '~/features/observations/detail/SharingFacts';
 import { SyncFailureNotice } from '~/features/observations/detail/SyncFailureNotice';
 import { RecordStatusBadge } from '~/features/records/RecordStatusBadge';
@@ -59,6 +61,7 @@ export function AnnotationContent({ annotation }: Props) {
           </View>
         )}
         {isOwnRecord && <SyncFailureNotice record={annotation} />}
+        {isOwnRecord && <ReviewOutcomeNotice record={annotation} />}
         {note ? (
           <Text selectable tone="secondary">
             {note}
@@ -81,6 +84,16 @@ export function AnnotationContent({ annotation }: Props) {
           <FactRow label={t('annotations.updated')} value={formatDate(updatedAt)} />
         ) : null}
       </Section>
+      {!isOwnRecord && !annotation.isOwner && sharing === 'open' && (
+        <FlagButton
+          target={{
+            kind: 'annotation',
+            id: annotation.id,
+            title: title ?? categoryName,
+            isProjectOnly: false,
+          }}
+        />
+      )}
     </ScrollContent>
   );
 }

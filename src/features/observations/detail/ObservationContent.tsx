@@ -7,8 +7,12 @@ import { Section } from '~/components/layout/Section';
 import { LocalKnowledgeQuote } from '~/components/LocalKnowledgeQuote';
 import { Text } from '~/components/Text';
 import type { OwnObservation } from '~/db/recordTypes';
+import { IdentificationSection } from '~/features/identification/IdentificationSection';
+import { FlagButton } from '~/features/moderation/FlagButton';
+import { ReviewOutcomeNotice } from '~/features/moderation/ReviewOutcomeNotice';
 import { RecordStatusBadge } from '~/features/records/RecordStatusBadge';
 import { useSpecies } from '~/features/species/useSpecies';
+import { useSpeciesName } from '~/features/species/useSpeciesName';
 
 import { getObscuringReason } from '../sharing/obscuringReason';
 import { useLocalKnowledgeAudience } from '../sharing/useLocalKnowledgeAudience';
@@ -26,6 +30,8 @@ export function ObservationContent({ observation, ownRecord }: Props) {
   const { t } = useTranslation();
   const { notes, localKnowledge } = observation;
   const species = useSpecies(observation.speciesId) ?? observation.species;
+  const name = useSpeciesName(species) ?? observation.freeTextName ?? '';
+  const isOnServer = !ownRecord || ownRecord.serverCopy !== null;
   const audience = useLocalKnowledgeAudience(observation);
   const status = ownRecord?.status ?? (observation.isFlagged ? 'flagged' : null);
 
@@ -45,8 +51,10 @@ export function ObservationContent({ observation, ownRecord }: Props) {
       <View className="gap-4 border-b border-divider bg-surface p-4">
         <NameHeading species={species} freeTextName={observation.freeTextName} badges={badges} />
         {ownRecord && <SyncFailureNotice record={ownRecord} />}
+        {ownRecord && <ReviewOutcomeNotice record={ownRecord} />}
         <KeyFacts observation={observation} />
       </View>
+      {isOnServer && <IdentificationSection observation={observation} />}
       <PlaceSection
         observation={observation}
         obscuringReason={getObscuringReason(observation, species)}
@@ -73,6 +81,16 @@ export function ObservationContent({ observation, ownRecord }: Props) {
         </Section>
       ) : null}
       <ProvenanceSection observation={observation} />
+      {!observation.isOwner && (
+        <FlagButton
+          target={{
+            kind: 'observation',
+            id: observation.id,
+            title: name,
+            isProjectOnly: observation.sharing === 'project',
+          }}
+        />
+      )}
     </ScrollContent>
   );
 }

@@ -34,6 +34,8 @@ export const observationValuesSchema = z.object({
   notes: z.string(),
   localKnowledge: z.string(),
   sharingSettings: sharingSettingsSchema,
+  /** Tells the server which accepted suggestions the edited copy already had. */
+  identificationCount: z.number().optional(),
 });
 
 export type ObservationValues = z.infer<typeof observationValuesSchema>;
@@ -74,6 +76,7 @@ export function toObservationValues(record: OwnObservation): ObservationValues {
     lifeStage: record.lifeStage,
     notes: record.notes,
     localKnowledge: record.localKnowledge ?? '',
+    identificationCount: record.identificationCount ?? 0,
   };
 }
 

@@ -50,7 +50,7 @@ export const RecordRow = memo(function RecordRow({ record }: { record: OwnRecord
             <Text variant="caption" tone="muted">
               {facts}
             </Text>
-            <RecordStatusBadge status={record.status} />
+            <RecordStatusBadge status={record.status} review={record.serverCopy?.review} />
           </View>
         </View>
       </Card>

@@ -27,7 +27,7 @@ const RecordTile = memo(function RecordTile({ record }: { record: OwnRecord }) {
         </Text>
       </View>
       <View className="absolute inset-x-2 top-2">
-        <RecordStatusBadge status={record.status} />
+        <RecordStatusBadge status={record.status} review={record.serverCopy?.review} />
       </View>
     </Card>
   );

@@ -19,6 +19,8 @@ export function DiscardButton({ entry }: { entry: QueueEntry }) {
   function getQuestion() {
     if (entry.kind === 'import')
       return { title: t('imports.undo.title'), message: t('imports.undo.unsentMessage') };
+    if (entry.kind === 'flag')
+      return { title: t('moderation.flag.discardTitle'), message: t('common.unsavedMessage') };
     return isEdit
       ? { title: t('sync.discardEditTitle'), message: t('sync.discardEditMessage') }
       : { title: t('sync.discardNewTitle'), message: t('sync.discardNewMessage') };

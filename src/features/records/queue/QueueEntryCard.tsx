@@ -10,6 +10,7 @@ import { Text } from '~/components/Text';
 import type { OwnRecord } from '~/db/recordTypes';
 import type { QueueEntry } from '~/db/syncQueue';
 import { ImportQueueSummary } from '~/features/imports/ImportQueueSummary';
+import { FlagQueueSummary } from '~/features/moderation/FlagQueueSummary';
 import { useFormat } from '~/hooks/useFormat';
 import { useServices } from '~/services/useServices';
 
@@ -74,6 +75,7 @@ export const QueueEntryCard = memo(function QueueEntryCard({ entry }: { entry: Q
         {(entry.kind === 'import' || entry.kind === 'importUndo') && (
           <ImportQueueSummary item={entry} />
         )}
+        {entry.kind === 'flag' && <FlagQueueSummary item={entry} />}
         {isSending && (
           <View accessible aria-label={t('sync.sending')} className="w-11 items-center">
             <Spinner tone="link" />

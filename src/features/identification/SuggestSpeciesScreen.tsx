@@ -1,0 +1,110 @@
+import type { StaticScreenProps } from '@react-navigation/native';
+import { useMutation } from '@tanstack/react-query';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { fieldLimits } from '~/api/generated/limits';
+import { getErrorMessage } from '~/api/getErrorMessage';
+import { Button } from '~/components/Button';
+import { TextField } from '~/components/forms/TextField';
+import { BottomBar } from '~/components/layout/BottomBar';
+import { Card } from '~/components/layout/Card';
+import { Screen } from '~/components/layout/Screen';
+import { ScrollContent } from '~/components/layout/ScrollContent';
+import { Notice } from '~/components/Notice';
+import { useToast } from '~/components/overlays/ToastProvider';
+import { SignedOutState } from '~/components/states/SignedOutState';
+import { Text } from '~/components/Text';
+import { useFormExit } from '~/features/moderation/useFormExit';
+import { SpeciesRow } from '~/features/species/SpeciesRow';
+import { SpeciesSearchBar } from '~/features/species/SpeciesSearchBar';
+import type { Species } from '~/lib/species';
+import { useServices } from '~/services/useServices';
+import { useSession } from '~/services/useSession';
+
+export function SuggestSpeciesScreen({ route }: StaticScreenProps<{ observationId: string }>) {
+  const { t } = useTranslation();
+  const { status } = useSession();
+  return (
+    <Screen title={t('identification.suggest')}>
+      {status === 'signedOut' ? (
+        <SignedOutState icon="bulb-outline" message={t('identification.signIn')} />
+      ) : (
+        <SuggestionForm id={route.params.observationId} />
+      )}
+    </Screen>
+  );
+}
+
+function SuggestionForm({ id }: { id: string }) {
+  const { t } = useTranslation();
+  const { api, queryClient } = useServices();
+  const showToast = useToast();
+  const [species, setSpecies] = useState<Species | null>(null);
+  const [note, setNote] = useState('');
+  const suggestion = useMutation({
+    mutationFn: (speciesId: string) =>
+      api.request((client) =>
+        client.POST('/observations/{id}/suggestions', {
+          params: { path: { id } },
+          body: { speciesId, note },
+        }),
+      ),
+    onSuccess() {
+      showToast({ message: t('identification.sent') });
+      void queryClient.invalidateQueries({ queryKey: ['suggestions', id] });
+      void queryClient.invalidateQueries({ queryKey: ['unidentified'] });
+    },
+  });
+  useFormExit({ hasText: note !== '', isSent: suggestion.isSuccess });
+
+  return (
+    <>
+      <ScrollContent className="gap-4 p-4">
+        <View>
+          <Text role="heading" variant="title">
+            {t('identification.question')}
+          </Text>
+          <Text tone="secondary">{t('identification.explanation')}</Text>
+        </View>
+        {species && (
+          <>
+            <Card>
+              <SpeciesRow species={species} />
+              <Button
+                isCompact
+                variant="link"
+                icon="search"
+                label={t('identification.change')}
+                onPress={() => setSpecies(null)}
+              />
+            </Card>
+            <TextField
+              multiline
+              label={t('identification.note')}
+              hint={t('identification.noteHint')}
+              maxLength={fieldLimits.SuggestionInput.note.maxLength}
+              value={note}
+              onChangeText={setNote}
+            />
+          </>
+        )}
+      </ScrollContent>
+      {species ? (
+        <BottomBar>
+          {suggestion.isError && (
+            <Notice tone="danger" message={getErrorMessage(suggestion.error, t)} />
+          )}
+          <Button
+            label={t('identification.send')}
+            isLoading={suggestion.isPending}
+            onPress={() => suggestion.mutate(species.id)}
+          />
+        </BottomBar>
+      ) : (
+        <SpeciesSearchBar onSelect={setSpecies} />
+      )}
+    </>
+  );
+}

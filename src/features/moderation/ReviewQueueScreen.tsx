@@ -1,0 +1,80 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { enumValues } from '~/api/generated/limits';
+import type { Schemas } from '~/api/schemas';
+import { Chip } from '~/components/forms/Chip';
+import { ChipRow } from '~/components/forms/ChipRow';
+import { Screen } from '~/components/layout/Screen';
+import { List } from '~/components/lists/List';
+import { EmptyState } from '~/components/states/EmptyState';
+import { QueryContent } from '~/components/states/QueryContent';
+import { SignedOutState } from '~/components/states/SignedOutState';
+import { usePagedList } from '~/services/usePagedList';
+import { useServices } from '~/services/useServices';
+import { useSession } from '~/services/useSession';
+
+import { ReviewCard } from './queue/ReviewCard';
+
+export function ReviewQueueScreen() {
+  const { t } = useTranslation();
+  const { user, status } = useSession();
+  const message = t('moderation.queue.curatorsOnly');
+
+  function renderBody() {
+    if (status !== 'signedIn') return <SignedOutState icon="flag-outline" message={message} />;
+    if (user?.roles.includes('curator')) return <ReviewList />;
+    return <EmptyState icon="lock-closed-outline" tone="neutral" title={message} />;
+  }
+
+  return <Screen title={t('moderation.queue.title')}>{renderBody()}</Screen>;
+}
+
+function ReviewList() {
+  const { t } = useTranslation();
+  const { api } = useServices();
+  const [queue, setQueue] = useState<Schemas['ReviewQueue']>('pending');
+  const { query, listProps } = usePagedList(['reviews', queue], (cursor, signal) =>
+    api.request((client) => client.GET('/reviews', { params: { query: { queue, cursor } } }), {
+      signal,
+    }),
+  );
+
+  return (
+    <>
+      <View className="border-b border-divider bg-surface">
+        <ChipRow>
+          {enumValues.ReviewQueue.map((name) => (
+            <Chip
+              key={name}
+              label={t(`moderation.queue.tabs.${name}`)}
+              count={query.data?.pages[0]?.counts[name]}
+              isSelected={name === queue}
+              onPress={() => setQueue(name)}
+            />
+          ))}
+        </ChipRow>
+      </View>
+      <QueryContent query={query}>
+        {({ pages }) => (
+          <List
+            {...listProps}
+            key={queue}
+            hasCards
+            data={pages.flatMap(({ items }) => items)}
+            keyExtractor={(review) => review.id}
+            renderItem={({ item }) => <ReviewCard review={item} />}
+            ListEmptyComponent={
+              <EmptyState
+                icon="shield-checkmark-outline"
+                title={t('moderation.queue.emptyTitle')}
+                message={t(`moderation.queue.empty.${queue}`)}
+              />
+            }
+          />
+        )}
+      </QueryContent>
+    </>
+  );
+}
