@@ -8,10 +8,12 @@ import { creditsRoutes } from './features/credits/routes.js';
 import { devicesRoutes } from './features/devices/routes.js';
 import { exportsRoutes } from './features/exports/routes.js';
 import { healthRoutes } from './features/health/routes.js';
+import { identificationRoutes } from './features/identification/routes.js';
 import { importsRoutes } from './features/imports/routes.js';
 import { insightsRoutes } from './features/insights/routes.js';
 import { mapRoutes } from './features/map/routes.js';
 import { mediaRoutes } from './features/media/routes.js';
+import { moderationRoutes } from './features/moderation/routes.js';
 import { obisRoutes } from './features/obis/routes.js';
 import { observationsRoutes } from './features/observations/routes.js';
 import { projectsRoutes } from './features/projects/routes.js';
@@ -32,10 +34,12 @@ export const routes = [
   ...devicesRoutes,
   ...exportsRoutes,
   ...healthRoutes,
+  ...identificationRoutes,
   ...importsRoutes,
   ...insightsRoutes,
   ...mapRoutes,
   ...mediaRoutes,
+  ...moderationRoutes,
   ...obisRoutes,
   ...observationsRoutes,
   ...projectsRoutes,

@@ -2,12 +2,17 @@ import { AnnotateScreen } from '~/features/annotations/AnnotateScreen';
 import { AnnotationDetailScreen } from '~/features/annotations/AnnotationDetailScreen';
 import { DrawAreaScreen } from '~/features/annotations/DrawAreaScreen';
 import { SignInScreen } from '~/features/auth/SignInScreen';
+import { NeedsIdentificationScreen } from '~/features/identification/NeedsIdentificationScreen';
+import { SuggestSpeciesScreen } from '~/features/identification/SuggestSpeciesScreen';
 import { ImportDetailScreen } from '~/features/imports/ImportDetailScreen';
 import { ImportScreen } from '~/features/imports/ImportScreen';
 import { InsightsAreaSearchScreen } from '~/features/insights/InsightsAreaSearchScreen';
 import { InsightsScreen } from '~/features/insights/InsightsScreen';
 import { MapListScreen } from '~/features/map/MapListScreen';
 import { MapPlaceSearchScreen } from '~/features/map/MapPlaceSearchScreen';
+import { FlagRecordScreen } from '~/features/moderation/FlagRecordScreen';
+import { ReviewMessageScreen } from '~/features/moderation/ReviewMessageScreen';
+import { ReviewQueueScreen } from '~/features/moderation/ReviewQueueScreen';
 import { CameraScreen } from '~/features/observations/CameraScreen';
 import { ObservationDetailScreen } from '~/features/observations/ObservationDetailScreen';
 import { ObservationFormScreen } from '~/features/observations/ObservationFormScreen';
@@ -32,12 +37,17 @@ export const stackScreens = {
   AnnotationDetail: AnnotationDetailScreen,
   DrawArea: DrawAreaScreen,
   SignIn: SignInScreen,
+  NeedsIdentification: NeedsIdentificationScreen,
+  SuggestSpecies: SuggestSpeciesScreen,
   ImportDetail: ImportDetailScreen,
   Import: ImportScreen,
   InsightsAreaSearch: InsightsAreaSearchScreen,
   Insights: InsightsScreen,
   MapList: MapListScreen,
   MapPlaceSearch: MapPlaceSearchScreen,
+  FlagRecord: FlagRecordScreen,
+  ReviewMessage: ReviewMessageScreen,
+  ReviewQueue: ReviewQueueScreen,
   Camera: CameraScreen,
   ObservationDetail: ObservationDetailScreen,
   ObservationForm: ObservationFormScreen,
