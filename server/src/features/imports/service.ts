@@ -6,6 +6,7 @@ import { getIndiaDayStart } from '../../lib/dates.js';
 import { limits } from '../../limits.js';
 import { reserveChangeVersions } from '../../records/changeVersions.js';
 import type { Account } from '../../visibility/viewer.js';
+import { enqueueImportAlerts } from '../alerts/triggers.js';
 import { deleteUnattachedMedia } from '../media/removal.js';
 import { insertObservations } from '../observations/bulkInsert.js';
 import { listOwnProjects } from '../projects/queries.js';
@@ -49,6 +50,7 @@ export function commitImport(
     const observationIds = observations.map(({ id }) => id);
     await insertImport(transaction, owner.id, { ...input, ...summary }, observationIds);
     await insertObservations(transaction, owner.id, observations, now);
+    await enqueueImportAlerts(transaction, input.id, observationIds);
     return summary;
   });
 }

@@ -83,6 +83,14 @@ describe('suggested columns', () => {
     );
   });
 
+  test.each([
+    'scientificName,eventDate,decimalLatitude,decimalLongitude',
+    'scientificName,fromDate,locationLat,locationLon',
+    'scientific_name,observed_on,latitude,longitude',
+  ])('%s is recognised in upper case too', (header) => {
+    expect(parseLines(header.toUpperCase(), ROW).rows).toMatchObject([EXPECTED_ROW]);
+  });
+
   test('the date of identification is passed over', () => {
     const { columnMap } = parseLines(
       'dateIdentified,name,Survey date,lat,lng',

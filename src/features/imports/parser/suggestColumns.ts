@@ -11,11 +11,14 @@ const HEADER_PATTERNS: [ImportField | 'coordinates', RegExp[]][] = [
       /\b(location|position|geometry|wkt)$/,
     ],
   ],
-  ['lat', [/^decimal ?latitude$/, /^(lat|latitude|अक्षांश)$/, /\blat(itude)?\b/, /^y$/]],
+  [
+    'lat',
+    [/^(decimal ?latitude|location ?lat)$/, /^(lat|latitude|अक्षांश)$/, /\blat(itude)?\b/, /^y$/],
+  ],
   [
     'lng',
     [
-      /^decimal ?longitude$/,
+      /^(decimal ?longitude|location ?lon)$/,
       /^(lon|long|lng|longitude|देशांतर)$/,
       /\b(long?|lng|longitude)\b/,
       /^x$/,
