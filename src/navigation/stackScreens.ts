@@ -1,3 +1,6 @@
+import { AlertAreaSearchScreen } from '~/features/alerts/AlertAreaSearchScreen';
+import { AlertRuleFormScreen } from '~/features/alerts/AlertRuleFormScreen';
+import { AlertsScreen } from '~/features/alerts/AlertsScreen';
 import { AnnotateScreen } from '~/features/annotations/AnnotateScreen';
 import { AnnotationDetailScreen } from '~/features/annotations/AnnotationDetailScreen';
 import { DrawAreaScreen } from '~/features/annotations/DrawAreaScreen';
@@ -33,6 +36,9 @@ import { SpeciesDetailScreen } from '~/features/species/SpeciesDetailScreen';
 
 /** The screens that open above the tabs, by route name. Each declares its own route parameters. */
 export const stackScreens = {
+  AlertAreaSearch: AlertAreaSearchScreen,
+  AlertRuleForm: AlertRuleFormScreen,
+  Alerts: AlertsScreen,
   Annotate: AnnotateScreen,
   AnnotationDetail: AnnotationDetailScreen,
   DrawArea: DrawAreaScreen,
