@@ -8,6 +8,7 @@ import {
   loadSampleObservations,
   removeSampleObservations,
 } from './samples/loadSampleObservations.js';
+import { loadSampleReports } from './samples/loadSampleReports.js';
 import { loadSampleProjects } from './samples/loadSampleProjects.js';
 
 const sampleAreas: DataSet = { name: 'sample outlines', load: loadSampleAreas };
@@ -17,6 +18,7 @@ const sampleObservations: DataSet = { name: 'sample observations', load: loadSam
 const testLoginDataSets: DataSet[] = [
   { name: 'sample records of the test logins', load: loadContributorRecords },
   { name: 'sample annotations', load: loadSampleAnnotations },
+  { name: 'sample reports', load: loadSampleReports },
   { name: 'sample projects', load: loadSampleProjects },
 ];
 

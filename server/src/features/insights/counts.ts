@@ -1,8 +1,11 @@
-import sql, { type Sql } from 'sql-template-tag';
+import sql from 'sql-template-tag';
 import type { Queryable } from '../../db/pool.js';
-import { queryRow, queryRows } from '../../db/queries.js';
+import { queryRows } from '../../db/queries.js';
+import { getSeason } from '../../lib/dates.js';
 import { speciesColumns } from '../species/queries.js';
 import type { Species } from '../species/schemas.js';
+import { sum } from './diversity.js';
+import { listMonths } from './periods.js';
 import type { SpeciesCount } from './schemas.js';
 import { selectRecords, type Selection } from './selection.js';
 
@@ -11,37 +14,24 @@ export interface SpeciesTotal {
   recordCount: number;
 }
 
-export interface RecordCounts {
-  /** By month, as YYYY-MM. Months without records are absent. */
-  months: Record<string, number>;
-  species: (SpeciesTotal & { monthMask: number; isThreatened: boolean })[];
-}
-
 export const isThreatened = sql`species.status IN ('VU', 'EN', 'CR')`;
 
-/** Sets bit n for every month n with a record. */
-export const monthMask = sql`bit_or(1 << observed_month % 100)`;
+const MONTH_SEASONS = listMonths({ from: '2000-01-01', to: '2000-12-31' }).map(getSeason);
 
-/** Counts by month and by species in one pass. `records` has species_key and observed_month. */
-export function aggregateRecords(database: Queryable, records: Sql) {
-  return queryRow<RecordCounts>(
+/** The season of `observed_month`. */
+export const observedSeason = sql`(${MONTH_SEASONS}::text[])[observed_month % 100]`;
+
+/** `recordCount` includes the unidentified records, which `species` leaves out. */
+export async function countBySpecies(database: Queryable, selection: Selection) {
+  const rows = await queryRows<{ speciesKey: number | null; recordCount: number }>(
     database,
-    sql`WITH totals AS (
-          SELECT species_key, observed_month, count(*) AS record_count, ${monthMask} AS month_mask
-          FROM (${records}) AS records
-          GROUP BY GROUPING SETS ((species_key), (observed_month)))
-        SELECT
-          (SELECT coalesce(json_object_agg(to_char(observed_month, 'FM0000-00'), record_count), '{}')
-           FROM totals WHERE observed_month IS NOT NULL) AS months,
-          (SELECT coalesce(json_agg(entry), '[]')
-           FROM (SELECT species_key AS "speciesKey", record_count AS "recordCount",
-                        month_mask AS "monthMask", ${isThreatened} AS "isThreatened"
-                 FROM totals JOIN species USING (species_key)) AS entry) AS species`,
+    sql`SELECT species_key AS "speciesKey", count(*) AS "recordCount"
+        FROM (${selectRecords(selection, sql`o.species_key`)}) AS records GROUP BY species_key`,
   );
-}
-
-export function countRecords(database: Queryable, selection: Selection) {
-  return aggregateRecords(database, selectRecords(selection, sql`o.species_key, o.observed_month`));
+  return {
+    recordCount: sum(rows.map((row) => row.recordCount)),
+    species: rows.filter((row): row is SpeciesTotal => row.speciesKey !== null),
+  };
 }
 
 /** Adds each species' names and category. The most recorded come first. */

@@ -6,7 +6,7 @@ import { publicScope } from '../../visibility/scopes.js';
 import { listCountedScopes, publicObserverId } from '../../visibility/statistics.js';
 import type { LifeStage } from '../observations/schemas.js';
 import { OPEN_LICENCE } from '../../visibility/observationFields.js';
-import { isThreatened, monthMask, type SpeciesTotal } from './counts.js';
+import { isThreatened, observedSeason, type SpeciesTotal } from './counts.js';
 import type { InsightDetails } from './schemas.js';
 import { publicPoint, selectRecords, type Selection } from './selection.js';
 
@@ -50,23 +50,17 @@ export function countNearbyThreatened(database: Queryable, selection: Selection)
   );
 }
 
-export interface SeasonYearRow {
-  year: number;
-  /** The months of the year in which each species of this row has records. */
-  monthMask: number;
-  speciesCount: number;
-}
-
-/** December counts towards the next year. */
-export function countSpeciesBySeasonYear(database: Queryable, selection: Selection) {
-  return queryRows<SeasonYearRow>(
+/** December counts towards the next year. Seasons without records are absent. */
+export function countBySeasonYear(database: Queryable, selection: Selection) {
+  return queryRows<Omit<InsightDetails['seasonYears'][number], 'isPartial'>>(
     database,
-    sql`SELECT year, month_mask AS "monthMask", count(species_key) AS "speciesCount"
+    sql`SELECT year, season, sum(record_count)::integer AS "recordCount",
+               count(species_key) AS richness
         FROM (SELECT observed_month / 100 + (observed_month % 100 = 12)::integer AS year,
-                     species_key, ${monthMask} AS month_mask
+                     ${observedSeason} AS season, species_key, count(*) AS record_count
               FROM (${selectRecords(selection, sql`o.species_key, o.observed_month`)}) AS records
-              GROUP BY year, species_key) AS species_years
-        GROUP BY year, month_mask`,
+              GROUP BY year, season, species_key) AS totals
+        GROUP BY year, season`,
   );
 }
 

@@ -1,11 +1,10 @@
 import type { Queryable } from '../../db/pool.js';
-import { getSeason } from '../../lib/dates.js';
 import { lifeStageSchema } from '../observations/schemas.js';
-import { countRecords, describeSpeciesTotals, type SpeciesTotal } from './counts.js';
+import { countBySpecies, describeSpeciesTotals, type SpeciesTotal } from './counts.js';
 import {
   countAttributes,
   countNearbyThreatened,
-  countSpeciesBySeasonYear,
+  countBySeasonYear,
   countThreatAnnotations,
   measureEffort,
 } from './detailQueries.js';
@@ -16,13 +15,7 @@ import {
   computeSimpsonIndex,
   sum,
 } from './diversity.js';
-import {
-  getPreviousPeriod,
-  getSeasonYear,
-  getSeasonYearsPeriod,
-  listSeasonsOfMask,
-  listSeasonYears,
-} from './periods.js';
+import { getPreviousPeriod, getSeasonYearsPeriod, listSeasonYears } from './periods.js';
 import type { InsightDetails } from './schemas.js';
 import type { Selection } from './selection.js';
 import { MIN_RECORD_COUNT } from './summary.js';
@@ -61,10 +54,10 @@ async function comparePreviousPeriod(
   species: SpeciesTotal[],
 ) {
   const period = getPreviousPeriod(selection);
-  const previous = await countRecords(database, { ...selection, ...period });
+  const previous = await countBySpecies(database, { ...selection, ...period });
   return {
     ...period,
-    recordCount: sum(Object.values(previous.months)),
+    recordCount: previous.recordCount,
     richness: previous.species.length,
     newlyRecorded: await describeDifference(database, species, previous.species),
     notRecordedAgain: await describeDifference(database, previous.species, species),
@@ -74,23 +67,16 @@ async function comparePreviousPeriod(
 /** Starts with the first year that has a record. */
 async function compareSeasonYears(database: Queryable, selection: Selection) {
   const extended = { ...selection, ...getSeasonYearsPeriod(selection) };
-  const months = Object.entries((await countRecords(database, extended)).months);
-  const speciesRows = await countSpeciesBySeasonYear(database, extended);
-  const firstYear = Math.min(...months.map(([month]) => getSeasonYear(month)));
-
+  const rows = await countBySeasonYear(database, extended);
+  const firstYear = Math.min(...rows.map((row) => row.year));
   return listSeasonYears(extended)
     .filter(({ year }) => year >= firstYear)
-    .map(({ year, season, isPartial }) => {
-      const seasonMonths = months.filter(
-        ([month]) => getSeasonYear(month) === year && getSeason(month) === season,
-      );
-      const seasonRows = speciesRows.filter(
-        (row) => row.year === year && listSeasonsOfMask(row.monthMask).includes(season),
-      );
-      const recordCount = sum(seasonMonths.map(([, count]) => count));
-      const richness = sum(seasonRows.map((row) => row.speciesCount));
-      return { year, season, recordCount, richness, isPartial };
-    });
+    .map((entry) => ({
+      ...entry,
+      recordCount: 0,
+      richness: 0,
+      ...rows.find((row) => row.year === entry.year && row.season === entry.season),
+    }));
 }
 
 async function summarizeAttributes(database: Queryable, selection: Selection) {
@@ -111,7 +97,7 @@ export async function computeInsightDetails(
   database: Queryable,
   selection: Selection,
 ): Promise<InsightDetails> {
-  const { species } = await countRecords(database, selection);
+  const { species } = await countBySpecies(database, selection);
   const nearbyTotals = await countNearbyThreatened(database, selection);
   return {
     effort: await measureEffort(database, selection),

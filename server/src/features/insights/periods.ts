@@ -1,4 +1,4 @@
-import { DAY_MS, getSeason, SEASON_MONTHS, SEASONS, type Season } from '../../lib/dates.js';
+import { DAY_MS, getSeason, type Season } from '../../lib/dates.js';
 
 /** Days as YYYY-MM-DD, both included. */
 export interface Period {
@@ -36,7 +36,7 @@ export function getPreviousPeriod(period: Period): Period {
 }
 
 /** December belongs to the next year's winter. */
-export function getSeasonYear(day: string): number {
+function getSeasonYear(day: string): number {
   return Math.floor((getMonthIndex(day) + 1) / 12);
 }
 
@@ -57,11 +57,4 @@ export function listSeasonYears(period: Period) {
     seasonYears.set(`${year} ${season}`, { year, season, isPartial });
   }
   return [...seasonYears.values()];
-}
-
-/** `monthMask` has bit n set for month n, where January is 1. */
-export function listSeasonsOfMask(monthMask: number): Season[] {
-  return SEASONS.filter((season) =>
-    SEASON_MONTHS[season].some((month) => monthMask & (1 << month)),
-  );
 }

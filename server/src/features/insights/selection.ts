@@ -62,16 +62,18 @@ export async function createSelection(
  */
 export function selectRecords(selection: Selection, columns: Sql): Sql {
   const { viewer, area, cells, from, to, taxon } = selection;
-  const isInside = sql`ST_Intersects(${area.geometry}, ${publicPoint})`;
-  const publicConditions = [
-    sql`o.cell_id = ANY (${cells.interiorIds})`,
-    sql`o.cell_id = ANY (${cells.boundaryIds}) AND ${isInside}`,
-  ];
-  const branches = listCountedScopes(viewer).flatMap((scope) => {
+  const branches = listCountedScopes(viewer).map((scope) => {
     const filter = buildFilterCondition(viewer, scope, { from, to, taxon });
-    return (scope.name === 'public' ? publicConditions : [isInside]).map(
-      (condition) => sql`SELECT ${columns} FROM observations AS o WHERE ${filter} AND ${condition}`,
-    );
+    // Without OFFSET 0, the planner pays for the geometry test by starting workers on the table.
+    const selectInside = (condition: Sql) => sql`
+      SELECT ${columns}
+      FROM (SELECT * FROM observations AS o WHERE ${condition} OFFSET 0) AS o
+      WHERE ST_Intersects(${area.geometry}, ${publicPoint})`;
+    if (scope.name !== 'public') return selectInside(filter);
+    return sql`
+      SELECT ${columns} FROM observations AS o
+      WHERE ${filter} AND o.cell_id = ANY (${cells.interiorIds})
+      UNION ALL ${selectInside(sql`${filter} AND o.cell_id = ANY (${cells.boundaryIds})`)}`;
   });
   return join(branches, ' UNION ALL ');
 }

@@ -1,44 +1,76 @@
+import sql from 'sql-template-tag';
 import type { Queryable } from '../../db/pool.js';
-import { getSeason, SEASONS } from '../../lib/dates.js';
-import { countRecords, describeSpeciesTotals, type RecordCounts } from './counts.js';
+import { queryRow } from '../../db/queries.js';
+import { getSeason, SEASON_MONTHS, SEASONS, type Season } from '../../lib/dates.js';
+import { describeSpeciesTotals, isThreatened, type SpeciesTotal } from './counts.js';
 import { sum } from './diversity.js';
-import { listMonths, listSeasonsOfMask, type Period } from './periods.js';
+import { listMonths, type Period } from './periods.js';
 import type { Insights } from './schemas.js';
-import type { Selection } from './selection.js';
+import { selectRecords, type Selection } from './selection.js';
 
 /** Below this number of records, trends and diversity indices are not shown. */
 export const MIN_RECORD_COUNT = 10;
 
-/** Richness, the seasonal comparison, threatened species and the monthly trend. */
-export async function summarizeCounts(database: Queryable, counts: RecordCounts, period: Period) {
+/** Bit n stands for month n. A mask of a species' months replaces a count(DISTINCT) per season. */
+const SEASON_MASKS = SEASONS.map((season) => sum(SEASON_MONTHS[season].map((month) => 1 << month)));
+
+export interface RecordCounts {
+  richness: number;
+  /** `month` is YYYY-MM. Months and seasons without records are absent. */
+  months: { month: string; recordCount: number }[];
+  seasons: { season: Season; richness: number; threatenedRichness: number }[];
+  threatened: SpeciesTotal[];
+}
+
+/** Reads the records once. */
+export function countRecords(database: Queryable, selection: Selection) {
+  return queryRow<RecordCounts>(
+    database,
+    sql`WITH totals AS (
+          SELECT species_key, observed_month, count(*) AS record_count,
+                 bit_or(1 << observed_month % 100) AS month_mask
+          FROM (${selectRecords(selection, sql`o.species_key, o.observed_month`)}) AS records
+          GROUP BY GROUPING SETS ((species_key), (observed_month))),
+        species_totals AS (
+          SELECT species_key, record_count, month_mask,
+                 species_key IN (SELECT species_key FROM species WHERE ${isThreatened}) AS is_threatened
+          FROM totals WHERE species_key IS NOT NULL)
+        SELECT (SELECT count(*) FROM species_totals) AS richness,
+          ARRAY(SELECT json_build_object('month', to_char(observed_month, 'FM0000-00'),
+                                         'recordCount', record_count)
+                FROM totals WHERE observed_month IS NOT NULL) AS months,
+          ARRAY(SELECT json_build_object('season', season, 'richness', count(*),
+                         'threatenedRichness', count(*) FILTER (WHERE is_threatened))
+                FROM unnest(${SEASONS}::text[], ${SEASON_MASKS}::integer[]) AS seasons (season, mask)
+                JOIN species_totals ON month_mask & mask <> 0 GROUP BY season) AS seasons,
+          ARRAY(SELECT json_build_object('speciesKey', species_key, 'recordCount', record_count)
+                FROM species_totals WHERE is_threatened) AS threatened`,
+  );
+}
+
+/** Fills the months and seasons without records with zeros. */
+export function summarizeCounts(counts: RecordCounts, period: Period) {
+  const monthCounts = new Map(counts.months.map(({ month, recordCount }) => [month, recordCount]));
   const trend = listMonths(period).map((month) => ({
     month,
-    recordCount: counts.months[month] ?? 0,
+    recordCount: monthCounts.get(month) ?? 0,
   }));
-  const recordCount = sum(Object.values(counts.months));
-  const speciesSeasons = counts.species.map(({ isThreatened, monthMask }) => ({
-    isThreatened,
-    seasons: listSeasonsOfMask(monthMask),
-  }));
-
   const seasons = SEASONS.map((season) => {
     const months = trend.filter(({ month }) => getSeason(month) === season);
-    const species = speciesSeasons.filter((entry) => entry.seasons.includes(season));
     return {
       season,
       recordCount: sum(months.map((month) => month.recordCount)),
-      richness: species.length,
-      threatenedRichness: species.filter((entry) => entry.isThreatened).length,
+      richness: 0,
+      threatenedRichness: 0,
+      ...counts.seasons.find((row) => row.season === season),
     };
   });
-
-  const threatenedTotals = counts.species.filter((entry) => entry.isThreatened);
+  const recordCount = sum([...monthCounts.values()]);
   return {
     recordCount,
-    richness: counts.species.length,
+    richness: counts.richness,
     hasEnoughData: recordCount >= MIN_RECORD_COUNT,
     seasons,
-    threatened: await describeSpeciesTotals(database, threatenedTotals),
     trend,
   };
 }
@@ -49,10 +81,14 @@ export async function computeInsights(
   now: Date,
 ): Promise<Insights> {
   const { area, from, to, taxon = null } = selection;
-  const figures = await summarizeCounts(
-    database,
-    await countRecords(database, selection),
-    selection,
-  );
-  return { area: area.description, from, to, taxon, computedAt: now.toISOString(), ...figures };
+  const counts = await countRecords(database, selection);
+  return {
+    area: area.description,
+    from,
+    to,
+    taxon,
+    computedAt: now.toISOString(),
+    ...summarizeCounts(counts, selection),
+    threatened: await describeSpeciesTotals(database, counts.threatened),
+  };
 }
