@@ -3,7 +3,7 @@ import { defineConfig } from 'eslint/config';
 import typescriptEslint from 'typescript-eslint';
 
 export default defineConfig(
-  { ignores: ['dist', 'eslint.config.js'] },
+  { ignores: ['dist'] },
   eslint.configs.recommended,
   typescriptEslint.configs.recommendedTypeChecked,
   {
@@ -16,6 +16,7 @@ export default defineConfig(
       '@typescript-eslint/no-non-null-assertion': 'error',
     },
   },
+  { files: ['**/*.js'], extends: [typescriptEslint.configs.disableTypeChecked] },
   {
     files: ['src/**'],
     rules: {

@@ -28,6 +28,8 @@ export async function migrateDatabase(databaseUrl: string): Promise<string[]> {
       direction: 'up',
       migrationsTable: 'schema_migrations',
       singleTransaction: false,
+      // A branch can be merged after a migration with a higher number has been applied.
+      checkOrder: false,
       advisoryLockMode: 'wait',
       log: () => undefined,
     });

@@ -7,8 +7,14 @@ const CONNECTION_ERROR_CODE = /^(ECONNREFUSED|ECONNRESET|ETIMEDOUT|EPIPE|08...|5
 // pg gives these failures no code.
 const CONNECTION_ERROR_MESSAGE = /^(Connection terminated|timeout exceeded when trying to connect)/;
 
-export const handleError: ErrorRequestHandler = (error: unknown, request, response, next) => {
-  if (response.headersSent) return next(error);
+// eslint-disable-next-line @typescript-eslint/no-unused-vars -- Express requires four parameters
+export const handleError: ErrorRequestHandler = (error: unknown, request, response, _next) => {
+  if (response.headersSent) {
+    // Express's own handler would do the same, but print the error without redaction.
+    request.log.error({ err: error }, 'The response was interrupted');
+    response.destroy();
+    return;
+  }
 
   const { problem } = toApiError(error);
   if (problem.status >= 500) request.log.error({ err: error }, problem.title);

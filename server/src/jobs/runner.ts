@@ -1,5 +1,6 @@
 import { Logger, run, type Runner, type RunnerOptions } from 'graphile-worker';
 import type { Dependencies } from '../dependencies.js';
+import { redactMessage } from '../logger.js';
 import { createTasks, CRONTAB } from './tasks.js';
 
 export function getJobRunnerOptions(dependencies: Dependencies): RunnerOptions {
@@ -9,11 +10,18 @@ export function getJobRunnerOptions(dependencies: Dependencies): RunnerOptions {
     taskList: createTasks(dependencies),
     noHandleSignals: true,
     logger: new Logger(() => (level, message) => {
-      if (['error', 'warning'].includes(level)) logger.warn(message);
+      if (['error', 'warning'].includes(level)) logger.warn(redactMessage(message));
     }),
   };
 }
 
 export function startJobRunner(dependencies: Dependencies): Promise<Runner> {
-  return run({ ...getJobRunnerOptions(dependencies), crontab: CRONTAB, concurrency: 2 });
+  return run({
+    ...getJobRunnerOptions(dependencies),
+    crontab: CRONTAB,
+    concurrency: 2,
+    // Only batched results are retried. Otherwise a job that ends while PostgreSQL restarts causes
+    // an unhandled rejection, which ends the process.
+    preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
+  });
 }

@@ -132,6 +132,16 @@ describe('sessions', () => {
     await user.get('/me').expect(401);
   });
 
+  it('deletes expired sessions in the periodic job', async () => {
+    await context.createUser();
+    clock.advance(SESSION_LIFETIME_MS);
+    const { id } = await context.createUser();
+    await enqueueJob(database, 'deleteExpiredCredentials', {});
+    await context.runJobs();
+
+    expect((await database.query('SELECT user_id AS id FROM sessions')).rows).toEqual([{ id }]);
+  });
+
   it('answers an expired token with 401 instead of the public copy (field case 15)', async () => {
     const user = await context.createUser();
     clock.advance(SESSION_LIFETIME_MS);

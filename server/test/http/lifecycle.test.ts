@@ -6,7 +6,9 @@ import { createPool } from '../../src/db/pool.js';
 import { startServer } from '../../src/startServer.js';
 import { createTestContext } from '../support/testContext.js';
 
-const { dependencies } = await createTestContext({ environment: { PORT: '0' } });
+const { dependencies } = await createTestContext({
+  environment: { PORT: '0', LISTEN_ADDRESS: '127.0.0.1' },
+});
 
 describe('configuration', () => {
   it('names a missing DATABASE_URL in one line', () => {
@@ -21,11 +23,10 @@ describe('configuration', () => {
 it('finishes a request that is in progress when the server stops', async () => {
   const database = createPool(dependencies.config.DATABASE_URL);
   const requests = new EventEmitter<{ request: [ServerResponse] }>();
-  const server = await startServer(
-    (_request, response) => requests.emit('request', response),
-    { ...dependencies, database },
-    '127.0.0.1',
-  );
+  const server = await startServer((_request, response) => requests.emit('request', response), {
+    ...dependencies,
+    database,
+  });
   const clientResponse = fetch(`http://127.0.0.1:${server.port}`);
   const [serverResponse] = (await once(requests, 'request')) as [ServerResponse];
 
