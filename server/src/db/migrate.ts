@@ -4,6 +4,7 @@ import { fileURLToPath } from 'node:url';
 import { runMigrations as installJobSchema } from 'graphile-worker';
 import { runner } from 'node-pg-migrate';
 import type pg from 'pg';
+import { loadSeedArticles } from '../features/library/loadSeedArticles.js';
 import { loadSeedSpecies } from '../features/species/loadSeedSpecies.js';
 import { getErrorCode } from '../lib/errorCodes.js';
 import { OperatorError } from '../lib/OperatorError.js';
@@ -16,7 +17,7 @@ const UNDEFINED_TABLE = '42P01';
 
 /**
  * Creates the database if necessary, applies the pending migrations, installs the job queue and
- * loads the seed species. Returns the names of the migrations that it applied.
+ * loads the seed species and articles. Returns the names of the migrations that it applied.
  */
 export async function migrateDatabase(databaseUrl: string): Promise<string[]> {
   await createDatabaseIfMissing(databaseUrl);
@@ -39,6 +40,7 @@ export async function migrateDatabase(databaseUrl: string): Promise<string[]> {
   try {
     await installJobSchema({ pgPool: pool });
     await loadSeedSpecies(pool);
+    await loadSeedArticles(pool);
   } finally {
     await pool.end();
   }
