@@ -7,7 +7,11 @@ export async function readBlob(uri: string): Promise<Blob> {
   return (await fetch(uri)).blob();
 }
 
-/** An object URL has no name, so `writeCacheFile` puts the file name in its fragment. */
+/** An object URL has no name, so the file name is put in its fragment. */
+export function createFileUri(blob: Blob, fileName: string): string {
+  return `${URL.createObjectURL(blob)}#${encodeURIComponent(fileName)}`;
+}
+
 export function getFileName(uri: string): string {
   return decodeURIComponent(new URL(uri).hash.slice(1));
 }
@@ -50,7 +54,9 @@ export async function createPreviewFiles(): Promise<Files> {
     readBytes: async (uri) => new Uint8Array(await (await readBlob(uri)).arrayBuffer()),
     async writeCacheFile(fileName, contents) {
       const blob = new Blob([typeof contents === 'string' ? contents : Uint8Array.from(contents)]);
-      return `${URL.createObjectURL(blob)}#${encodeURIComponent(fileName)}`;
+      return createFileUri(blob, fileName);
     },
+    // A cache file is an object URL, which ends with the page.
+    deleteCacheFiles: async () => undefined,
   };
 }

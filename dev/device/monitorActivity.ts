@@ -40,6 +40,7 @@ export function monitorActivity() {
         ...http,
         fetch: (request) => trackCall(http.fetch(request)),
         uploadPhoto: (request) => trackCall(http.uploadPhoto(request)),
+        downloadFile: (request) => trackCall(http.downloadFile(request)),
       },
       photos: {
         ...photos,

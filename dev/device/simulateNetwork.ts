@@ -49,6 +49,7 @@ export function simulateNetwork(adapters: Adapters): Adapters {
     apiBaseUrl: adapters.http.apiBaseUrl,
     fetch: (request) => applyFault(request, () => adapters.http.fetch(request)),
     uploadPhoto: (request) => applyFault(request, () => adapters.http.uploadPhoto(request)),
+    downloadFile: (request) => applyFault(request, () => adapters.http.downloadFile(request)),
   };
 
   window.deviceControls = {

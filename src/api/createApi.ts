@@ -1,9 +1,10 @@
 import createClient, { type Client } from 'openapi-fetch';
 import { z } from 'zod';
 
+import type { FileDownloadRequest } from '~/adapters/http/types';
 import type { Adapters } from '~/adapters/types';
 
-import { ApiError, createApiError, NetworkError } from './errors';
+import { ApiError, createApiError, getErrorCode, NetworkError } from './errors';
 import type { paths } from './schemas';
 
 export const DEFAULT_TIMEOUT_MS = 30_000;
@@ -28,7 +29,7 @@ interface ClientResult {
 
 type SuccessBody<Result> = Result extends { data: infer Body } ? Body : never;
 
-/** Both methods reject with `ApiError` or `NetworkError`. */
+/** All methods reject with `ApiError` or `NetworkError`, or with the error of a full disk. */
 export interface Api {
   /** Makes one typed call and resolves to the response body. The timeout includes reading it. */
   request<Result extends ClientResult>(
@@ -37,6 +38,11 @@ export interface Api {
   ): Promise<SuccessBody<Result>>;
   /** Resolves to the media key. The timeout grows with `sizeBytes`. */
   uploadPhoto(fileUri: string, sizeBytes: number): Promise<string>;
+  /** Resolves to the URI of a cache file. The timeout restarts whenever bytes arrive. */
+  downloadFile(
+    path: string,
+    options: Omit<FileDownloadRequest, 'url' | 'headers'>,
+  ): Promise<string>;
 }
 
 export interface Credentials {
@@ -56,24 +62,33 @@ export function createApi(
   credentials: Credentials,
 ): Api {
   async function send<Result extends ClientResult>(
-    start: (headers: Record<string, string>, signal: AbortSignal) => Promise<Result>,
+    start: (
+      headers: Record<string, string>,
+      signal: AbortSignal,
+      restartTimeout: () => void,
+    ) => Promise<Result>,
     { signal: callerSignal, timeoutMs = DEFAULT_TIMEOUT_MS }: RequestOptions,
   ): Promise<Result> {
     if (!connectivity.getState().isOnline) throw new NetworkError('offline');
     const token = credentials.getToken();
     const controller = new AbortController();
     const abortRequest = () => controller.abort();
-    const cancelTimeout = clock.startTimer(abortRequest, timeoutMs);
+    let cancelTimeout = clock.startTimer(abortRequest, timeoutMs);
+    const restartTimeout = () => {
+      cancelTimeout();
+      cancelTimeout = clock.startTimer(abortRequest, timeoutMs);
+    };
     if (callerSignal?.aborted) abortRequest();
     callerSignal?.addEventListener('abort', abortRequest);
 
     try {
-      const result = await start(getAuthorizationHeaders(token), controller.signal);
+      const result = await start(getAuthorizationHeaders(token), controller.signal, restartTimeout);
       if (result.response.ok) return result;
       if (result.response.status === 401 && token) credentials.onTokenRejected(token);
       throw createApiError(result.response.status, result.error);
     } catch (error) {
       if (error instanceof ApiError || callerSignal?.aborted) throw error;
+      if (getErrorCode(error) === 'phone_storage_full') throw error;
       const code = controller.signal.aborted ? 'timeout' : 'unreachable';
       throw new NetworkError(code, { cause: error });
     } finally {
@@ -109,6 +124,25 @@ export function createApi(
         { timeoutMs },
       );
       return data;
+    },
+
+    async downloadFile(path, { fileName, signal: callerSignal, onProgress }) {
+      const { response } = await send(
+        async (headers, signal, restartTimeout) => ({
+          response: await http.downloadFile({
+            url: `${http.apiBaseUrl}${path}`,
+            fileName,
+            headers,
+            signal,
+            onProgress(downloadedBytes) {
+              restartTimeout();
+              onProgress(downloadedBytes);
+            },
+          }),
+        }),
+        { signal: callerSignal },
+      );
+      return response.text();
     },
   };
 }

@@ -39,6 +39,12 @@ export function createFakeFiles(clock: Clock): FakeFiles {
       .map((uri) => uri.slice(DOCUMENT_ROOT.length));
   }
 
+  function purgeCache(): void {
+    for (const uri of filesByUri.keys()) {
+      if (uri.startsWith(CACHE_ROOT)) filesByUri.delete(uri);
+    }
+  }
+
   return {
     getUri,
     getStoredPaths,
@@ -63,11 +69,8 @@ export function createFakeFiles(clock: Clock): FakeFiles {
       writeFile(uri, typeof contents === 'string' ? Buffer.from(contents) : contents);
       return uri;
     },
-    purgeCache() {
-      for (const uri of filesByUri.keys()) {
-        if (uri.startsWith(CACHE_ROOT)) filesByUri.delete(uri);
-      }
-    },
+    purgeCache,
+    deleteCacheFiles: async () => purgeCache(),
     setDiskFull(value) {
       isDiskFull = value;
     },

@@ -109,6 +109,13 @@ export function createFakeHttp(options: FakeHttpOptions): FakeHttp {
       body.append('file', new Blob([bytes], { type: 'image/jpeg' }), 'photo.jpg');
       return fetchRequest(new Request(url, { method: 'POST', headers, body, signal }));
     },
+    async downloadFile({ url, fileName, headers, signal, onProgress }) {
+      const response = await fetchRequest(new Request(url, { headers, signal }));
+      if (!response.ok) return new Response(null, { status: response.status });
+      const bytes = new Uint8Array(await response.arrayBuffer());
+      onProgress(bytes.length);
+      return new Response(await files.writeCacheFile(fileName, bytes));
+    },
     dropResponse: (matcher, count) =>
       intercept(matcher, (request) => send(request).then(throwNetworkError), count),
     failRequest: (matcher, count) => intercept(matcher, async () => throwNetworkError(), count),

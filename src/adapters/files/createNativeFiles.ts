@@ -39,5 +39,10 @@ export function createNativeFiles(): Files {
       file.write(contents);
       return file.uri;
     },
+    async deleteCacheFiles() {
+      for (const entry of Paths.cache.list()) {
+        if (entry instanceof File) entry.delete();
+      }
+    },
   };
 }

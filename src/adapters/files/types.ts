@@ -20,4 +20,6 @@ export interface Files {
   readBytes(uri: string): Promise<Uint8Array>;
   /** Writes a file to the cache directory, text as UTF-8, and returns its URI. */
   writeCacheFile(fileName: string, contents: string | Uint8Array): Promise<string>;
+  /** Deletes the files directly inside the cache directory, such as shared exports and reports. */
+  deleteCacheFiles(): Promise<void>;
 }

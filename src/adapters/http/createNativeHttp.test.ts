@@ -40,3 +40,35 @@ test('a refused upload resolves with the status, headers and body of the refusal
   expect(response.headers.get('retry-after')).toBe('30');
   expect(await response.json()).toEqual({ code: 'rate_limited' });
 });
+
+describe('a download', () => {
+  const download = jest.spyOn(File, 'downloadFileAsync');
+  const request = { ...uploadRequest, fileName: 'records.csv', onProgress: jest.fn() };
+
+  test('reports its progress and resolves with the URI of the cache file', async () => {
+    download.mockImplementation(async (_url, destination, options) => {
+      options?.onProgress?.({ bytesWritten: 512, totalBytes: -1 });
+      return new File(destination.uri);
+    });
+
+    const response = await http.downloadFile(request);
+
+    expect(request.onProgress).toHaveBeenCalledWith(512);
+    expect(await response.text()).toMatch(/\/records\.csv$/);
+  });
+
+  test.each(['response has status 429', 'response has status: 429'])(
+    'resolves with the status of the refusal "%s"',
+    async (message) => {
+      download.mockRejectedValue(new Error(`Unable to download a file: ${message}`));
+
+      expect((await http.downloadFile(request)).status).toBe(429);
+    },
+  );
+
+  test('rejects when the connection breaks', async () => {
+    download.mockRejectedValue(new Error('unexpected end of stream'));
+
+    await expect(http.downloadFile(request)).rejects.toThrow('unexpected end of stream');
+  });
+});

@@ -1,6 +1,10 @@
 import { File, UploadType } from 'expo-file-system';
 
+import { getCacheFile } from '../files/getCacheFile';
 import type { Http } from './types';
+
+/** expo-file-system reports a refused download only in its error message. */
+const REFUSAL_PATTERN = /response has status:? ([45]\d\d)/;
 
 export function createNativeHttp(apiBaseUrl: string): Http {
   return {
@@ -19,6 +23,24 @@ export function createNativeHttp(apiBaseUrl: string): Http {
         sessionType: 'foreground',
       });
       return new Response(result.body, { status: result.status, headers: result.headers });
+    },
+    async downloadFile({ url, fileName, headers, signal, onProgress }) {
+      const file = getCacheFile(fileName);
+      try {
+        await File.downloadFileAsync(url, file, {
+          headers,
+          signal,
+          idempotent: true,
+          onProgress: ({ bytesWritten }) => onProgress(bytesWritten),
+        });
+        return new Response(file.uri);
+      } catch (error) {
+        // Android leaves the part that has arrived.
+        if (file.exists) file.delete();
+        const status = REFUSAL_PATTERN.exec(String(error))?.[1];
+        if (!status) throw error;
+        return new Response(null, { status: Number(status) });
+      }
     },
   };
 }

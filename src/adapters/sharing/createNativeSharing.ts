@@ -4,6 +4,7 @@ import type { SharedMimeType, Sharing } from './types';
 
 /** iOS identifies a file's type by its Uniform Type Identifier. */
 const TYPE_IDENTIFIERS: Record<SharedMimeType, string> = {
+  'application/geo+json': 'public.geojson',
   'application/pdf': 'com.adobe.pdf',
   'application/zip': 'public.zip-archive',
   'text/csv': 'public.comma-separated-values-text',

@@ -1,4 +1,5 @@
-export type SharedMimeType = 'application/pdf' | 'application/zip' | 'text/csv';
+export type SharedMimeType =
+  'application/geo+json' | 'application/pdf' | 'application/zip' | 'text/csv';
 
 export interface ShareFileOptions {
   uri: string;

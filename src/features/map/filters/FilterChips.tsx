@@ -4,12 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { Chip } from '~/components/forms/Chip';
 import { ChipRow } from '~/components/forms/ChipRow';
 import { ChoiceSheet } from '~/components/overlays/ChoiceSheet';
-import { useFormat } from '~/hooks/useFormat';
 import { SEASONS } from '~/lib/dates';
 
 import { DateRangeSheet } from './DateRangeSheet';
 import { hasFilters, type MapFilters } from './mapFilters';
 import { TaxonSheet } from './TaxonSheet';
+import { useDateRangeText } from './useDateRangeText';
 
 interface FilterChipsProps {
   filters: MapFilters;
@@ -21,16 +21,10 @@ interface FilterChipsProps {
 
 export function FilterChips({ filters, speciesName, onChange, onSearchSpecies }: FilterChipsProps) {
   const { t } = useTranslation();
-  const { formatDate } = useFormat();
+  const dateRangeText = useDateRangeText(filters);
   const [openSheet, setOpenSheet] = useState<'taxon' | 'dates' | 'season' | null>(null);
   const closeSheet = () => setOpenSheet(null);
-  const { group, from, to, season } = filters;
-
-  function formatDateRange(): string | undefined {
-    if (from && to) return `${formatDate(from)} – ${formatDate(to)}`;
-    if (from) return t('map.filters.since', { date: formatDate(from) });
-    return to && t('map.filters.until', { date: formatDate(to) });
-  }
+  const { group, season } = filters;
 
   const chips = [
     {
@@ -38,7 +32,7 @@ export function FilterChips({ filters, speciesName, onChange, onSearchSpecies }:
       value: speciesName ?? (group && t(`common.groups.${group}`)),
       idleLabel: t('map.filters.allTaxa'),
     },
-    { sheet: 'dates', value: formatDateRange(), idleLabel: t('map.filters.anyTime') },
+    { sheet: 'dates', value: dateRangeText, idleLabel: t('map.filters.anyTime') },
     {
       sheet: 'season',
       value: season && t(`common.seasons.${season}`),

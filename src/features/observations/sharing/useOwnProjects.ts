@@ -8,13 +8,16 @@ import type { Project } from './sharingSettings';
 export const OWN_PROJECTS_QUERY_KEY = ['projects'] as const;
 
 /** The projects that the user belongs to. Offline it returns the saved list. */
-export function useOwnProjects(): Project[] {
+export function useOwnProjectsQuery() {
   const { api } = useServices();
   const { user } = useSession();
-  const { data } = useQuery({
+  return useQuery({
     queryKey: OWN_PROJECTS_QUERY_KEY,
     queryFn: ({ signal }) => api.request((client) => client.GET('/projects'), { signal }),
     enabled: user !== null,
   });
-  return data?.items ?? [];
+}
+
+export function useOwnProjects(): Project[] {
+  return useOwnProjectsQuery().data?.items ?? [];
 }
