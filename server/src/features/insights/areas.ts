@@ -19,6 +19,9 @@ export const AREA_PROBLEMS: ProblemCode[] = [
   'too_many_vertices',
 ];
 
+/** Unlike the geography type, this projection takes a drawn edge of 180° or more. */
+const EQUAL_AREA_SRID = 6933;
+
 export interface ResolvedArea {
   description: InsightsArea;
   /** The full geometry, as an SQL constant that PostGIS prepares once per query. */
@@ -33,7 +36,9 @@ async function describeArea(database: Queryable, source: Sql): Promise<ResolvedA
   const row = await queryOptionalRow<InsightsArea & { polygonHex: string | null }>(
     database,
     sql`SELECT kind, name, local_names AS "localNames", state_name AS "stateName", source, licence,
-          is_sample AS "isSample", ST_Area(geometry::geography) / 1e6 AS "areaKm2",
+          is_sample AS "isSample",
+          ST_Area(ST_Transform(ST_Segmentize(geometry, 1), ${EQUAL_AREA_SRID}::integer)) / 1e6
+            AS "areaKm2",
           ST_AsGeoJSON(ST_Multi(ST_Simplify(
             geometry, ST_Length(ST_BoundingDiagonal(geometry)) * ${OUTLINE_TOLERANCE}, true
           )), 6)::json AS outline,
