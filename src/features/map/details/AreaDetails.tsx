@@ -9,13 +9,11 @@ import { Notice } from '~/components/Notice';
 import { Text } from '~/components/Text';
 
 import { AreaIcon } from '../areas/AreaIcon';
+import { roundArea } from '../areas/roundArea';
 import { useAreaText } from '../areas/useAreaText';
 import { toBounds } from '../geoJson';
 import { useOpenMap } from '../useOpenMap';
 import { DetailHeading } from './DetailHeading';
-
-/** An outline gives no more than three reliable digits. */
-const roundArea = (areaKm2: number) => Number(areaKm2.toPrecision(3));
 
 export function AreaDetails({ area, onClose }: { area: Schemas['Area']; onClose: () => void }) {
   const { t } = useTranslation();
