@@ -2,6 +2,7 @@ import { loadReferenceData } from '../src/reference-data/loadReferenceData.js';
 import type { DataSet } from './loadDataSets.js';
 import { loadOccurrences } from './real-data/loadOccurrences.js';
 import { loadContributorRecords } from './samples/loadContributorRecords.js';
+import { loadSampleAlerts } from './samples/loadSampleAlerts.js';
 import { loadSampleAnnotations } from './samples/loadSampleAnnotations.js';
 import { loadSampleAreas, removeSampleAreas } from './samples/loadSampleAreas.js';
 import {
@@ -20,6 +21,7 @@ const testLoginDataSets: DataSet[] = [
   { name: 'sample annotations', load: loadSampleAnnotations },
   { name: 'sample reports', load: loadSampleReports },
   { name: 'sample projects', load: loadSampleProjects },
+  { name: 'sample alerts', load: loadSampleAlerts },
 ];
 
 export const sampleDataSets: DataSet[] = [sampleAreas, sampleObservations, ...testLoginDataSets];

@@ -1,8 +1,9 @@
 import { createStaticNavigation, DefaultTheme } from '@react-navigation/native';
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { usePushes } from '~/features/alerts/push/usePushes';
 import { SyncStatusBanner } from '~/features/records/SyncStatusBanner';
 import { useTheme } from '~/theme/ThemeProvider';
 
@@ -15,6 +16,8 @@ const Navigation = createStaticNavigation(RootStack);
 export function AppNavigation() {
   const { scheme, colors } = useTheme();
   const { top } = useSafeAreaInsets();
+  const [isReady, setIsReady] = useState(false);
+  usePushes({ isReady, navigate: navigationRef.navigate });
   const theme = useMemo(
     () => ({
       ...DefaultTheme,
@@ -27,7 +30,7 @@ export function AppNavigation() {
   return (
     <View className="flex-1 bg-surface" style={{ paddingTop: top }}>
       <SyncStatusBanner onPress={() => navigationRef.navigate('SyncQueue')} />
-      <Navigation ref={navigationRef} theme={theme} />
+      <Navigation ref={navigationRef} theme={theme} onReady={() => setIsReady(true)} />
     </View>
   );
 }

@@ -5,6 +5,7 @@ import { ScrollContent } from '~/components/layout/ScrollContent';
 import { RowGroup } from '~/components/lists/RowGroup';
 import { SelectRow } from '~/components/lists/SelectRow';
 import { SwitchRow } from '~/components/lists/SwitchRow';
+import { PushSettingRows } from '~/features/alerts/push/PushSettingRows';
 import { useFormat } from '~/hooks/useFormat';
 import { useSettings, useUpdateSettings } from '~/hooks/useSettings';
 
@@ -45,6 +46,7 @@ export function SettingsScreen() {
             onChange={(textScale) => updateSettings({ textScale })}
           />
         </RowGroup>
+        <PushSettingRows />
         <RowGroup title={t('settings.dataAndStorage')}>
           <OfflineAreasRow />
           <SelectRow

@@ -55,8 +55,16 @@ export function SpeciesDetailScreen({ route }: StaticScreenProps<{ speciesId: st
           )}
         </Section>
       </ScrollContent>
-      <BottomBar>
+      <BottomBar className="flex-row gap-2 px-4 py-3">
         <Button
+          variant="tonal"
+          icon="notifications-outline"
+          className="max-w-[45%]"
+          label={t('alerts.add')}
+          onPress={() => navigation.navigate('AlertRuleForm', { speciesId })}
+        />
+        <Button
+          className="flex-1"
           icon="add"
           label={t('species.record')}
           onPress={() => navigation.navigate('ObservationForm', { speciesId })}

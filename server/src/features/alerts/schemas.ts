@@ -60,33 +60,31 @@ export type AlertRule = z.infer<typeof alertRuleSchema>;
 
 export const alertRuleListSchema = z.object({ items: z.array(alertRuleSchema) });
 
-const notificationTargetSchema = z
-  .discriminatedUnion('kind', [
-    z.object({
-      kind: z.literal('observation'),
-      id: uuidSchema,
-      species: optionalSpeciesSchema,
-      freeTextName: z.string().nullable(),
-      observedOn: daySchema,
-      isObscured: z.boolean(),
-      photoKey: z.string().nullable(),
-      area: optionalAreaSchema.meta({ description: "The rule's district or zone." }),
-    }),
-    z.object({
-      kind: z.literal('import'),
-      recordCount: z.int(),
-      species: optionalSpeciesSchema.meta({ description: "The rule's species." }),
-      area: optionalAreaSchema,
-      bbox: boundsSchema,
-    }),
-    z.object({
-      kind: z.literal('news'),
-      id: uuidSchema,
-      title: z.string(),
-      topic: articleTopicSchema,
-    }),
-  ])
-  .meta({ id: 'NotificationTarget' });
+const notificationTargetSchema = z.discriminatedUnion('kind', [
+  z.object({
+    kind: z.literal('observation'),
+    id: uuidSchema,
+    species: optionalSpeciesSchema,
+    freeTextName: z.string().nullable(),
+    observedOn: daySchema,
+    isObscured: z.boolean(),
+    photoKey: z.string().nullable(),
+    area: optionalAreaSchema.meta({ description: "The rule's district or zone." }),
+  }),
+  z.object({
+    kind: z.literal('import'),
+    recordCount: z.int(),
+    species: optionalSpeciesSchema.meta({ description: "The rule's species." }),
+    area: optionalAreaSchema,
+    bbox: boundsSchema,
+  }),
+  z.object({
+    kind: z.literal('news'),
+    id: uuidSchema,
+    title: z.string(),
+    topic: articleTopicSchema,
+  }),
+]);
 export type NotificationTarget = z.infer<typeof notificationTargetSchema>;
 
 export const notificationSchema = z
