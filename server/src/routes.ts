@@ -5,12 +5,14 @@ import { areasRoutes } from './features/areas/routes.js';
 import { authRoutes } from './features/auth/routes.js';
 import { changesRoutes } from './features/changes/routes.js';
 import { creditsRoutes } from './features/credits/routes.js';
+import { curationRoutes } from './features/curation/routes.js';
 import { devicesRoutes } from './features/devices/routes.js';
 import { exportsRoutes } from './features/exports/routes.js';
 import { healthRoutes } from './features/health/routes.js';
 import { identificationRoutes } from './features/identification/routes.js';
 import { importsRoutes } from './features/imports/routes.js';
 import { insightsRoutes } from './features/insights/routes.js';
+import { libraryRoutes } from './features/library/routes.js';
 import { mapRoutes } from './features/map/routes.js';
 import { mediaRoutes } from './features/media/routes.js';
 import { moderationRoutes } from './features/moderation/routes.js';
@@ -31,12 +33,14 @@ export const routes = [
   ...authRoutes,
   ...changesRoutes,
   ...creditsRoutes,
+  ...curationRoutes,
   ...devicesRoutes,
   ...exportsRoutes,
   ...healthRoutes,
   ...identificationRoutes,
   ...importsRoutes,
   ...insightsRoutes,
+  ...libraryRoutes,
   ...mapRoutes,
   ...mediaRoutes,
   ...moderationRoutes,

@@ -1,3 +1,4 @@
+import { DeleteAccountScreen } from '~/features/account-deletion/DeleteAccountScreen';
 import { AlertAreaSearchScreen } from '~/features/alerts/AlertAreaSearchScreen';
 import { AlertRuleFormScreen } from '~/features/alerts/AlertRuleFormScreen';
 import { AlertsScreen } from '~/features/alerts/AlertsScreen';
@@ -5,6 +6,7 @@ import { AnnotateScreen } from '~/features/annotations/AnnotateScreen';
 import { AnnotationDetailScreen } from '~/features/annotations/AnnotationDetailScreen';
 import { DrawAreaScreen } from '~/features/annotations/DrawAreaScreen';
 import { SignInScreen } from '~/features/auth/SignInScreen';
+import { ExportScreen } from '~/features/exports/ExportScreen';
 import { NeedsIdentificationScreen } from '~/features/identification/NeedsIdentificationScreen';
 import { SuggestSpeciesScreen } from '~/features/identification/SuggestSpeciesScreen';
 import { ImportDetailScreen } from '~/features/imports/ImportDetailScreen';
@@ -22,6 +24,13 @@ import { ObservationFormScreen } from '~/features/observations/ObservationFormSc
 import { PhotoViewerScreen } from '~/features/observations/PhotoViewerScreen';
 import { PinPickerScreen } from '~/features/observations/PinPickerScreen';
 import { OfflineAreasScreen } from '~/features/offline-areas/OfflineAreasScreen';
+import { ProjectDetailScreen } from '~/features/projects/ProjectDetailScreen';
+import { ProjectFormScreen } from '~/features/projects/ProjectFormScreen';
+import { ProjectInviteScreen } from '~/features/projects/ProjectInviteScreen';
+import { ProjectMembersScreen } from '~/features/projects/ProjectMembersScreen';
+import { ProjectRecordsScreen } from '~/features/projects/ProjectRecordsScreen';
+import { ProjectSpeciesScreen } from '~/features/projects/ProjectSpeciesScreen';
+import { ProjectsScreen } from '~/features/projects/ProjectsScreen';
 import { SyncQueueScreen } from '~/features/records/SyncQueueScreen';
 import { EditReportScreen } from '~/features/reports/EditReportScreen';
 import { NewReportScreen } from '~/features/reports/NewReportScreen';
@@ -36,6 +45,7 @@ import { SpeciesDetailScreen } from '~/features/species/SpeciesDetailScreen';
 
 /** The screens that open above the tabs, by route name. Each declares its own route parameters. */
 export const stackScreens = {
+  DeleteAccount: DeleteAccountScreen,
   AlertAreaSearch: AlertAreaSearchScreen,
   AlertRuleForm: AlertRuleFormScreen,
   Alerts: AlertsScreen,
@@ -43,6 +53,7 @@ export const stackScreens = {
   AnnotationDetail: AnnotationDetailScreen,
   DrawArea: DrawAreaScreen,
   SignIn: SignInScreen,
+  Export: ExportScreen,
   NeedsIdentification: NeedsIdentificationScreen,
   SuggestSpecies: SuggestSpeciesScreen,
   ImportDetail: ImportDetailScreen,
@@ -60,6 +71,13 @@ export const stackScreens = {
   PhotoViewer: PhotoViewerScreen,
   PinPicker: PinPickerScreen,
   OfflineAreas: OfflineAreasScreen,
+  ProjectDetail: ProjectDetailScreen,
+  ProjectForm: ProjectFormScreen,
+  ProjectInvite: ProjectInviteScreen,
+  ProjectMembers: ProjectMembersScreen,
+  ProjectRecords: ProjectRecordsScreen,
+  ProjectSpecies: ProjectSpeciesScreen,
+  Projects: ProjectsScreen,
   SyncQueue: SyncQueueScreen,
   EditReport: EditReportScreen,
   NewReport: NewReportScreen,
