@@ -7,8 +7,10 @@ import { useContext } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
+import { CountBadge } from '~/components/CountBadge';
 import { Icon } from '~/components/Icon';
 import { Text } from '~/components/Text';
+import { useUnreadAlertCount } from '~/features/alerts/useUnreadAlertCount';
 import { useAdapters } from '~/hooks/useAdapters';
 
 import { CreateButton } from './CreateButton';
@@ -25,14 +27,18 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const { t } = useTranslation();
   const { device } = useAdapters();
   const reportHeight = useContext(BottomTabBarHeightCallbackContext);
+  const unreadAlertCount = useUnreadAlertCount();
 
-  const renderTab = (name: keyof typeof TAB_ICONS) => {
+  const renderTab = (name: keyof typeof TAB_ICONS, newItemCount = 0) => {
+    const title = t(`navigation.${name}`);
     const isSelected = state.routes[state.index]?.name === name;
     const tone = isSelected ? 'brand' : 'muted';
     return (
       <Pressable
         role="button"
-        aria-label={t(`navigation.${name}`)}
+        aria-label={
+          newItemCount > 0 ? t('menu.withNewItems', { title, total: newItemCount }) : title
+        }
         accessibilityState={{ selected: isSelected }}
         onPress={() => {
           device.playHaptic('selection');
@@ -47,6 +53,9 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
           )}
         >
           <Icon name={TAB_ICONS[name][isSelected ? 'selected' : 'idle']} size={22} tone={tone} />
+          <View className="absolute -top-0.5 left-8">
+            <CountBadge count={newItemCount} />
+          </View>
         </View>
         <Text
           variant="caption"
@@ -55,7 +64,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
           numberOfLines={1}
           isFixedSize
         >
-          {t(`navigation.${name}`)}
+          {title}
         </Text>
       </Pressable>
     );
@@ -68,7 +77,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
       style={{ paddingBottom: insets.bottom }}
       onLayout={(event) => reportHeight?.(event.nativeEvent.layout.height)}
     >
-      {renderTab('Menu')}
+      {renderTab('Menu', unreadAlertCount)}
       {renderTab('Map')}
       <CreateButton />
       {renderTab('Records')}

@@ -6,6 +6,7 @@ import { useColorScheme } from 'react-native';
 import { ToastProvider } from '~/components/overlays/ToastProvider';
 import { useAccountSync } from '~/features/auth/useAccountSync';
 import { OnboardingScreen } from '~/features/onboarding/OnboardingScreen';
+import { useLostProjectCleanup } from '~/features/projects/useLostProjectCleanup';
 import { useAdapters } from '~/hooks/useAdapters';
 import { useSettings } from '~/hooks/useSettings';
 import { AppNavigation } from '~/navigation/AppNavigation';
@@ -23,6 +24,7 @@ export function AppContent() {
 
   useEffect(() => device.setColorScheme(preferredScheme), [device, preferredScheme]);
   useAccountSync();
+  useLostProjectCleanup();
 
   return (
     <ThemeProvider scheme={scheme} textScale={textScale}>

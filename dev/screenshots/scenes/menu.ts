@@ -3,5 +3,6 @@ import type { Scene } from '../scene';
 export const scenes: Scene[] = [
   { name: 'visitor', route: 'Menu' },
   { name: 'signed-in', user: 'contributor', route: 'Menu' },
+  { name: 'curator', user: 'curator', route: 'Menu' },
   { name: 'create', route: 'Menu', steps: (app) => app.longPress('navigation.newObservation') },
 ];

@@ -11,6 +11,7 @@ import { LanguageRow, OfflineAreasRow } from '~/features/settings/rows';
 import { useSession } from '~/services/useSession';
 
 import { AccountCard } from './AccountCard';
+import { FeatureCards } from './FeatureCards';
 
 export function MenuScreen() {
   const { t } = useTranslation();
@@ -22,15 +23,35 @@ export function MenuScreen() {
       <ScrollContent>
         <View className="gap-2 px-3 pt-3">
           <AccountCard />
+          <FeatureCards />
         </View>
+        {user?.roles.includes('curator') && (
+          <RowGroup title={t('menu.curation')}>
+            <LinkRow
+              label={t('moderation.queue.title')}
+              description={t('moderation.queue.menuHint')}
+              onPress={() => navigation.navigate('ReviewQueue')}
+            />
+            <LinkRow
+              label={t('curation.title')}
+              onPress={() => navigation.navigate('ContentEditor')}
+            />
+          </RowGroup>
+        )}
         <RowGroup title={t('menu.fieldwork')}>
           <LinkRow label={t('menu.syncQueue')} onPress={() => navigation.navigate('SyncQueue')} />
           <OfflineAreasRow />
+          <LinkRow
+            label={t('identification.title')}
+            description={t('identification.menuHint')}
+            onPress={() => navigation.navigate('NeedsIdentification')}
+          />
           <LinkRow
             label={t('imports.title')}
             description={t('imports.menuHint')}
             onPress={() => navigation.navigate('Import')}
           />
+          <LinkRow label={t('exports.title')} onPress={() => navigation.navigate('Export')} />
         </RowGroup>
         <RowGroup title={t('common.appName')}>
           <LanguageRow />

@@ -23,6 +23,13 @@ export function AccountRows() {
         <LinkRow label={t('common.signIn')} onPress={() => navigation.navigate('SignIn')} />
       )}
       {user && <SignOutRow />}
+      {user && (
+        <LinkRow
+          isDestructive
+          label={t('accountDeletion.title')}
+          onPress={() => navigation.navigate('DeleteAccount')}
+        />
+      )}
     </RowGroup>
   );
 }
