@@ -61,3 +61,11 @@ export async function listCachedQueryKeys(db: SqlExecutor, accountId: string): P
   );
   return rows.map((row) => row.key);
 }
+
+/** Lists the account's entries whose key starts with `keyPrefix`. */
+export function listCachedQueries(db: SqlExecutor, accountId: string, keyPrefix: string) {
+  return db.getAll<{ key: string; value: string }>(
+    'SELECT key, value FROM cached_queries WHERE account_id = ? AND instr(key, ?) = 1',
+    [accountId, keyPrefix],
+  );
+}

@@ -1,5 +1,7 @@
 import chunk from 'lodash/chunk';
+import orderBy from 'lodash/orderBy';
 import sumBy from 'lodash/sumBy';
+import uniqBy from 'lodash/uniqBy';
 
 import type { Schemas } from '~/api/schemas';
 import type { Bounds } from '~/lib/mercator';
@@ -39,6 +41,23 @@ function isPublic({ sharing, status, projectId }: Observation): boolean {
   return sharing === 'open' && status !== 'hidden' && projectId === null;
 }
 
+const CONTENT_COLUMNS =
+  'account_id, lat, lng, species_id, taxon_group, observed_on, is_obscured, observation_json';
+
+/** The values of `CONTENT_COLUMNS` for a copy that `accountId` has downloaded. */
+function listContentValues(observation: Observation, accountId: string) {
+  return [
+    isPublic(observation) ? null : accountId,
+    observation.lat,
+    observation.lng,
+    observation.speciesId,
+    observation.species?.group ?? null,
+    observation.observedOn,
+    Number(observation.isObscured),
+    JSON.stringify(observation),
+  ];
+}
+
 /** Replaces the area's stored data with what `accountId` has downloaded. Run it in a transaction. */
 export async function saveOfflineAreaData(
   db: SqlExecutor,
@@ -57,22 +76,10 @@ export async function saveOfflineAreaData(
   }
   const rows = observations
     .filter(({ isOwner }) => !isOwner)
-    .map((observation) => [
-      areaId,
-      observation.id,
-      isPublic(observation) ? null : accountId,
-      observation.lat,
-      observation.lng,
-      observation.speciesId,
-      observation.species?.group ?? null,
-      observation.observedOn,
-      Number(observation.isObscured),
-      JSON.stringify(observation),
-    ]);
+    .map((observation) => [areaId, observation.id, ...listContentValues(observation, accountId)]);
   for (const batch of chunk(rows, INSERT_BATCH_SIZE)) {
     await db.run(
-      `INSERT OR REPLACE INTO offline_observations (offline_area_id, id, account_id, lat, lng,
-         species_id, taxon_group, observed_on, is_obscured, observation_json)
+      `INSERT OR REPLACE INTO offline_observations (offline_area_id, id, ${CONTENT_COLUMNS})
        VALUES ${batch.map(() => '(?, ?, ?, ?, ?, ?, ?, ?, ?, ?)').join()}`,
       batch.flat(),
     );
@@ -121,13 +128,7 @@ export async function listOfflineObservations(
   accountId: string,
   ids: string[],
 ): Promise<Observation[]> {
-  const rows = await db.getAll<{ observationJson: string }>(
-    `SELECT observation_json AS observationJson FROM offline_observations
-     WHERE ${IS_VISIBLE_SQL} AND id IN (SELECT value FROM json_each(?2))
-     GROUP BY id ORDER BY observed_on DESC`,
-    [accountId, JSON.stringify(ids)],
-  );
-  return rows.map(({ observationJson }) => JSON.parse(observationJson));
+  return orderBy(uniqBy(await listOfflineCopies(db, accountId, ids), 'id'), 'observedOn', 'desc');
 }
 
 export async function getOfflineObservation(
@@ -149,10 +150,35 @@ export async function listOfflineObservationIds(
   accountId: string,
 ): Promise<string[]> {
   const rows = await db.getAll<{ id: string }>(
-    'SELECT DISTINCT id FROM offline_observations WHERE coalesce(account_id, ?1) = ?1',
+    `SELECT DISTINCT id FROM offline_observations WHERE ${IS_VISIBLE_SQL}`,
     [accountId],
   );
   return rows.map(({ id }) => id);
+}
+
+/** Overlapping areas can hold different copies of one record, and each of them is listed. */
+export async function listOfflineCopies(
+  db: SqlExecutor,
+  accountId: string,
+  ids: string[],
+): Promise<Observation[]> {
+  const rows = await db.getAll<{ observationJson: string }>(
+    `SELECT observation_json AS observationJson FROM offline_observations
+     WHERE ${IS_VISIBLE_SQL} AND id IN (SELECT value FROM json_each(?2))`,
+    [accountId, JSON.stringify(ids)],
+  );
+  return rows.map(({ observationJson }) => JSON.parse(observationJson));
+}
+
+export async function replaceOfflineObservation(
+  db: SqlExecutor,
+  accountId: string,
+  observation: Observation,
+): Promise<void> {
+  await db.run(
+    `UPDATE offline_observations SET (${CONTENT_COLUMNS}) = (?, ?, ?, ?, ?, ?, ?, ?) WHERE id = ?`,
+    [...listContentValues(observation, accountId), observation.id],
+  );
 }
 
 export async function deleteOfflineObservations(

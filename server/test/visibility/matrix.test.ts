@@ -100,7 +100,13 @@ describe.each(cases)('a $sharing, $moderationState record, obscured: $isObscured
     it(`${isVisible ? 'passes' : 'fails'} revalidation`, async () => {
       const { body } = await viewer.post('/observations/revalidate').send({ ids: [record.id] });
 
-      expect(body.visibleIds).toEqual(isVisible ? [record.id] : []);
+      expect(body.items).toMatchObject(isVisible ? [{ id: record.id }] : []);
+    });
+
+    it.runIf(isVisible)('reveals no more in revalidation than in its detail', async () => {
+      const { body } = await viewer.post('/observations/revalidate').send({ ids: [record.id] });
+
+      expect((await viewer.get(`/observations/${record.id}`)).body).toMatchObject(body.items[0]);
     });
   });
 });

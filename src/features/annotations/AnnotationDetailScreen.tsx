@@ -43,7 +43,8 @@ function ServerAnnotationDetail({ id }: { id: string }) {
       api.request((client) => client.GET('/annotations/{id}', { params: { path: { id } } }), {
         signal,
       }),
-    // Nothing revalidates a saved copy, which would outlive its owner making it private.
+    // A copy that outlived this screen could also outlive its owner blurring or unsharing it.
+    gcTime: 0,
     meta: { isPersisted: false },
   });
 

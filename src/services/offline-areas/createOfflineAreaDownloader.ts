@@ -1,14 +1,7 @@
-import chunk from 'lodash/chunk';
-import difference from 'lodash/difference';
-
 import type { Adapters } from '~/adapters/types';
 import { getErrorCode } from '~/api/errors';
 import type { Database } from '~/db/connection';
-import {
-  deleteOfflineObservations,
-  listOfflineObservationIds,
-  saveOfflineAreaData,
-} from '~/db/offlineAreaData';
+import { saveOfflineAreaData } from '~/db/offlineAreaData';
 import {
   completeOfflineArea,
   deleteOfflineArea,
@@ -23,10 +16,10 @@ import type { SyncAccount } from '~/sync/types';
 
 import { getTotalBytes, MAX_TOTAL_BYTES, OFFLINE_MAX_ZOOM } from './downloadLimits';
 import { fetchAreaData } from './fetchAreaData';
+import { revalidateOfflineObservations } from './revalidateOfflineObservations';
 
 export const STORAGE_LIMIT_CODE = 'offline_storage_limit';
 
-const REVALIDATION_BATCH_SIZE = 1000;
 const DATA_MAX_AGE_MS = 24 * 60 * 60 * 1000;
 
 type AreaRequest = Pick<OfflineArea, 'id' | 'bounds' | 'maxZoom'>;
@@ -94,18 +87,6 @@ export function createOfflineAreaDownloader(
     }
   }
 
-  /** Drops stored records that have been deleted, hidden or made private since the download. */
-  async function revalidateObservations() {
-    const { accountId, api } = getAccount();
-    const storedIds = await listOfflineObservationIds(database, accountId);
-    for (const batch of chunk(storedIds, REVALIDATION_BATCH_SIZE)) {
-      const { visibleIds } = await api.request((client) =>
-        client.POST('/observations/revalidate', { body: { ids: batch } }),
-      );
-      await deleteOfflineObservations(database, accountId, difference(batch, visibleIds));
-    }
-  }
-
   function resumeDownload(area: AreaRequest): void {
     void runTask(area.id, (signal) => download(area, signal));
   }
@@ -133,7 +114,7 @@ export function createOfflineAreaDownloader(
     async refresh(): Promise<void> {
       const areas = await listOfflineAreas(database);
       areas.filter(({ state }) => state === 'downloading').forEach(resumeDownload);
-      await revalidateObservations();
+      await revalidateOfflineObservations(database, getAccount());
       if (!connectivity.getState().isWifi) return;
 
       const nowMs = clock.now().getTime();

@@ -8,7 +8,7 @@ import { toObservation, toOwnObservation } from '../../visibility/observationFie
 import { selectObservationRows, type ObservationRow } from '../../visibility/observationRows.js';
 import { buildVisibleCondition, listScopes } from '../../visibility/scopes.js';
 import type { Viewer } from '../../visibility/viewer.js';
-import type { ObservationListQuery } from './schemas.js';
+import { observationStateSchema, type ObservationListQuery } from './schemas.js';
 
 const allObservations = selectObservationRows(sql`observations`);
 
@@ -56,13 +56,13 @@ export async function listVisibleObservations(
   return createPage(observations, limit, ({ observedOn, id }) => ({ observedOn, id }));
 }
 
-export async function listVisibleIds(database: Queryable, viewer: Viewer, ids: string[]) {
-  const rows = await queryRows<{ id: string }>(
+export async function listObservationStates(database: Queryable, viewer: Viewer, ids: string[]) {
+  const rows = await queryRows<ObservationRow>(
     database,
-    sql`SELECT id FROM observations AS o
-        WHERE id = ANY (${ids}) AND ${buildVisibleCondition(viewer)} ORDER BY id`,
+    sql`${allObservations} WHERE o.id = ANY (${ids}) AND ${buildVisibleCondition(viewer)}
+        ORDER BY o.id`,
   );
-  return rows.map((row) => row.id);
+  return rows.map((row) => observationStateSchema.parse(toObservation(row, viewer)));
 }
 
 export async function listObservationChanges(database: Queryable, range: ChangeRange) {

@@ -2,7 +2,11 @@ import { defineRoute } from '../../http/defineRoute.js';
 import { createPageSchema } from '../../http/paging.js';
 import { ApiError } from '../../http/problems.js';
 import { idParamsSchema } from '../../http/schemas.js';
-import { findVisibleObservation, listVisibleIds, listVisibleObservations } from './queries.js';
+import {
+  findVisibleObservation,
+  listObservationStates,
+  listVisibleObservations,
+} from './queries.js';
 import {
   observationInputSchema,
   observationListQuerySchema,
@@ -36,12 +40,12 @@ export const observationsRoutes = [
     method: 'post',
     path: '/observations/revalidate',
     operationId: 'revalidateObservations',
-    summary: 'Returns which of the cached ids the caller may still see',
+    summary: 'Returns the current state of those cached records that the caller may still see',
     access: readAccess,
     body: revalidationInputSchema,
     response: revalidationSchema,
     handler: async ({ body, viewer, dependencies }) => ({
-      visibleIds: await listVisibleIds(dependencies.database, viewer, body.ids),
+      items: await listObservationStates(dependencies.database, viewer, body.ids),
     }),
   }),
   defineRoute({

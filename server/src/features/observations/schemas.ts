@@ -188,6 +188,22 @@ export const revalidationInputSchema = z
   .object({ ids: z.array(uuidSchema).max(MAX_REVALIDATED_ID_COUNT) })
   .meta({ id: 'RevalidationInput' });
 
+export const observationStateSchema = z
+  .object(observationFields)
+  .pick({
+    id: true,
+    isObscured: true,
+    speciesId: true,
+    localKnowledge: true,
+    projectId: true,
+    userId: true,
+    updatedAt: true,
+  })
+  .meta({
+    id: 'ObservationState',
+    description: 'Fields of Observation. A cached copy that differs in one of them is outdated.',
+  });
+
 export const revalidationSchema = z
-  .object({ visibleIds: z.array(uuidSchema) })
+  .object({ items: z.array(observationStateSchema) })
   .meta({ id: 'Revalidation' });
