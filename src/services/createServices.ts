@@ -51,15 +51,20 @@ export async function createServices(adapters: ServiceAdapters, settingsStore: S
     offlineAreas.refresh().catch(() => undefined);
   }
 
+  function resumeNetworkTasks() {
+    void session.revokeTokens();
+    refreshServerData();
+  }
+
   const unsubscribers = [
-    connectivity.subscribe(refreshServerData),
-    appState.subscribe((isForeground) => isForeground && refreshServerData()),
+    connectivity.subscribe(resumeNetworkTasks),
+    appState.subscribe((isForeground) => isForeground && resumeNetworkTasks()),
     session.store.subscribe((state, previous) => {
       if (state.accountId !== previous.accountId) void queryClient.resetQueries();
       if (state.token !== previous.token && state.status !== 'expired') refreshServerData();
     }),
   ];
-  refreshServerData();
+  resumeNetworkTasks();
   void syncEngine.syncNow();
 
   return {

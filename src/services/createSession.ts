@@ -14,6 +14,7 @@ import {
 import type { Database } from '~/db/connection';
 import { listAccountPhotoPaths } from '~/db/photoFiles';
 
+import { createTokenRevoker } from './createTokenRevoker';
 import type { ServiceAdapters } from './types';
 
 export const SESSION_STORAGE_KEY = 'session';
@@ -36,6 +37,7 @@ export type Session = Awaited<ReturnType<typeof createSession>>;
 
 export async function createSession(adapters: ServiceAdapters, database: Database) {
   const { secureStorage, files } = adapters;
+  const { addToken, revokeTokens } = await createTokenRevoker(adapters);
   const signInListeners = new Set<SessionListener>();
   const signOutListeners = new Set<SessionListener>();
 
@@ -62,7 +64,10 @@ export async function createSession(adapters: ServiceAdapters, database: Databas
     const storedJson = await secureStorage.getItem(SESSION_STORAGE_KEY).catch(() => null);
     const stored: { userId: string; token: string } | null = JSON.parse(storedJson ?? 'null');
     if (stored && stored.userId === user?.id) return buildState(user, stored.token);
-    if (stored) await secureStorage.removeItem(SESSION_STORAGE_KEY);
+    if (stored) {
+      await addToken(stored.token);
+      await secureStorage.removeItem(SESSION_STORAGE_KEY);
+    }
     return buildState(user, null);
   }
 
@@ -99,15 +104,12 @@ export async function createSession(adapters: ServiceAdapters, database: Databas
     await secureStorage.removeItem(SESSION_STORAGE_KEY);
   }
 
-  async function revokeToken(user: User, userApi: Api) {
-    await notifyListeners(signOutListeners, user, userApi);
-    await userApi.request((client) => client.POST('/auth/sign-out'));
-  }
-
   return {
     store,
     api,
     signIn,
+    /** Call when online. Ends on the server the sessions that were ended here without a network. */
+    revokeTokens,
 
     async requestCode(body: Schemas['CodeRequestInput']): Promise<void> {
       await visitorApi.request((client) => client.POST('/auth/request-code', { body }));
@@ -121,8 +123,9 @@ export async function createSession(adapters: ServiceAdapters, database: Databas
     async signOut(): Promise<void> {
       const { user, token, api: userApi } = store.getState();
       await clearCurrentUser(database);
+      if (token) await addToken(token);
       await forgetSession();
-      if (user && token) revokeToken(user, userApi).catch(() => undefined);
+      if (user && token) void notifyListeners(signOutListeners, user, userApi).then(revokeTokens);
     },
 
     /** Signs out and removes the account's records, photos, drafts and cache from this phone. */

@@ -1,5 +1,7 @@
-import { fireEvent, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, waitFor } from '@testing-library/react-native';
 
+import { buildOwnObservation } from '../factories/buildOwnObservation';
+import { pressButton } from '../support/observationForm';
 import { renderApp, type RenderedApp } from '../support/renderApp';
 import { setUpTestServer } from '../support/testServer';
 
@@ -61,4 +63,20 @@ test("choosing a language also changes the language of the account's emails", as
   fireEvent.press(await app.findByText('हिन्दी'));
 
   await waitFor(async () => expect((await account.api.GET('/me')).data?.language).toBe('hi'));
+});
+
+test('signing out first says how many records are unsent', async () => {
+  const account = await server.createAccount();
+  const app = await renderApp({ server, account, isOnline: false, route: 'Menu' });
+  for (const sharing of ['open', 'open', 'private'] as const) {
+    await act(() => app.services.records.saveObservation(buildOwnObservation({ sharing })));
+  }
+  app.adapters.dialogs.queueAnswer(false);
+
+  await pressButton(app, 'Sign out');
+
+  expect(app.adapters.dialogs.confirmations).toMatchObject([
+    { message: expect.stringContaining('3 items have not been sent') },
+  ]);
+  expect(app.services.session.store.getState().status).toBe('signedIn');
 });
