@@ -1,5 +1,6 @@
 import { act, fireEventAsync } from '@testing-library/react-native';
 
+import { DRAFT_WRITE_DELAY_MS } from '~/features/observations/drafts/createDraftWriter';
 import type { LngLat } from '~/lib/mercator';
 
 import { fillField, pressButton, saveForm } from '../support/observationForm';
@@ -103,4 +104,26 @@ test('declining to discard a drawing keeps its vertices', async () => {
 
   expect(app.adapters.dialogs.confirmations).toHaveLength(1);
   expect(app.getByText('2 points')).toBeOnTheScreen();
+});
+
+test('a shape that is being drawn survives the process being killed', async () => {
+  const app = await renderApp({ route: 'Annotate' });
+  await drawShape(app, 'Area', [SOUTH_WEST, SOUTH_EAST]);
+  await app.advanceClock(DRAFT_WRITE_DELAY_MS);
+
+  const restartedApp = await app.restart();
+  await restartedApp.navigate('Annotate');
+
+  expect(await restartedApp.findByText('2 points')).toBeOnTheScreen();
+  expect(restartedApp.getByRole('checkbox', { name: 'Area' })).toBeChecked();
+});
+
+test('discarding a drawing leaves no draft', async () => {
+  const app = await renderApp({ route: 'Annotate' });
+  await drawShape(app, 'Line', [SOUTH_WEST, SOUTH_EAST]);
+  await app.advanceClock(DRAFT_WRITE_DELAY_MS);
+
+  await pressButton(app, 'Cancel');
+
+  expect(await app.services.drafts.get('annotation:new')).toBeNull();
 });

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, useMemo, useReducer, useState } from 'react';
+import { useEffect, useEffectEvent, useMemo, useReducer, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -23,6 +23,7 @@ import {
   type DrawingAction,
   type DrawnGeometry,
   type Shape,
+  type UnfinishedShape,
 } from './drawing';
 import { DrawingMap } from './DrawingMap';
 import { DrawingToolbar } from './DrawingToolbar';
@@ -34,7 +35,11 @@ type Props = {
   /** The first is selected at the start. */
   shapes: readonly [Shape, ...Shape[]];
   initialGeometry: DrawnGeometry | null;
+  /** A drawing to continue, which replaces `initialGeometry`. It is read once. */
+  restoredShape?: UnfinishedShape | null;
   startsAtUserPosition?: boolean;
+  /** Receives null while there is nothing to restore. */
+  onChange?: (shape: UnfinishedShape | null) => void;
   onDone: (geometry: DrawnGeometry) => void;
   onCancel: () => void;
 };
@@ -43,7 +48,9 @@ type Props = {
 export function DrawingEditor({
   shapes,
   initialGeometry,
+  restoredShape,
   startsAtUserPosition = false,
+  onChange,
   onDone,
   onCancel,
 }: Props) {
@@ -52,18 +59,28 @@ export function DrawingEditor({
   const { dialogs, device } = useAdapters();
   const { bottomInset } = useBottomSpacing();
   const { viewport, userPosition, tracking } = useDrawingViewport(
-    initialGeometry,
+    restoredShape ? { type: 'LineString', coordinates: restoredShape.vertices } : initialGeometry,
     startsAtUserPosition,
   );
-  const [drawing, dispatch] = useReducer(reduceDrawing, createDrawing(shapes[0], initialGeometry));
+  const [drawing, dispatch] = useReducer(reduceDrawing, {
+    ...createDrawing(shapes[0], initialGeometry),
+    ...restoredShape,
+  });
+  const [isRestored] = useState(Boolean(restoredShape));
   const [selectedIndex, setSelectedIndex] = useState<number | null>(null);
   const geometry = useMemo(() => toGeometry(drawing), [drawing]);
   const hasCrossing = useMemo(() => geometry !== null && isSelfIntersecting(geometry), [geometry]);
-  const hasChanges = drawing.previous !== null;
+  const canUndo = drawing.previous !== null;
+  const hasChanges = canUndo || isRestored;
   const limitMessage = isAtVertexLimit(drawing)
     ? t('annotations.drawing.vertexLimit', { max: MAX_VERTEX_COUNT })
     : null;
   const problem = hasCrossing ? t('annotations.drawing.selfIntersecting') : limitMessage;
+
+  const reportChange = useEffectEvent(({ shape, vertices }: UnfinishedShape) =>
+    onChange?.(hasChanges && vertices.length > 0 ? { shape, vertices } : null),
+  );
+  useEffect(() => reportChange(drawing), [drawing]);
 
   function applyAction(action: DrawingAction) {
     device.playHaptic('selection');
@@ -146,7 +163,7 @@ export function DrawingEditor({
         )}
         <DrawingToolbar
           vertexCount={drawing.vertices.length}
-          canUndo={hasChanges}
+          canUndo={canUndo}
           canFinish={geometry !== null && !hasCrossing}
           onCancel={cancelDrawing}
           onUndo={() => applyAction({ type: 'undo' })}

@@ -17,6 +17,9 @@ export interface Drawing {
   previous: Drawing | null;
 }
 
+/** A drawing without its undo history, as a draft stores it. */
+export type UnfinishedShape = Omit<Drawing, 'previous'>;
+
 export type DrawingAction =
   | { type: 'add'; position: Position }
   | { type: 'move'; index: number; position: Position }

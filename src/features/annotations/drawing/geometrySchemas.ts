@@ -12,3 +12,8 @@ export const drawnGeometrySchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('LineString'), coordinates: z.array(positionSchema) }),
   polygonSchema,
 ]);
+
+export const unfinishedShapeSchema = z.object({
+  shape: z.enum(['Point', 'LineString', 'Polygon']),
+  vertices: z.array(positionSchema),
+});

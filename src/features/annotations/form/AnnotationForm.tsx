@@ -47,7 +47,12 @@ export function AnnotationForm({ title, start, isEdit, onRestart }: Props) {
   const saveRecord = useRecordSaving(draft, isEdit);
   const geometry = useWatch({ control: form.control, name: 'geometry' });
   const { sharing, blurLocation } = useWatch({ control: form.control, name: 'sharingSettings' });
-  const [isRedrawing, setIsRedrawing] = useState(false);
+  const [isRedrawing, setIsRedrawing] = useState(Boolean(start.draftValues?.unfinishedShape));
+
+  function closeDrawing() {
+    form.setValue('unfinishedShape', null);
+    setIsRedrawing(false);
+  }
 
   const submitForm = form.handleSubmit((annotation) =>
     saveRecord(() => records.saveAnnotation(annotation), {
@@ -62,11 +67,16 @@ export function AnnotationForm({ title, start, isEdit, onRestart }: Props) {
         startsAtUserPosition
         shapes={['Point', 'LineString', 'Polygon']}
         initialGeometry={geometry}
+        restoredShape={form.getValues('unfinishedShape')}
+        onChange={(shape) => form.setValue('unfinishedShape', shape)}
         onDone={(drawnGeometry) => {
           form.setValue('geometry', drawnGeometry);
-          setIsRedrawing(false);
+          closeDrawing();
         }}
-        onCancel={geometry ? () => setIsRedrawing(false) : navigation.goBack}
+        onCancel={() => {
+          closeDrawing();
+          if (!geometry) navigation.goBack();
+        }}
       />
     );
   }

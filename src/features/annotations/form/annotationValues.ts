@@ -1,4 +1,5 @@
 import type { TFunction } from 'i18next';
+import omit from 'lodash/omit';
 import { z } from 'zod';
 
 import { enumValues, fieldLimits } from '~/api/generated/limits';
@@ -6,12 +7,14 @@ import type { OwnAnnotation } from '~/db/recordTypes';
 import { createTextSchema } from '~/features/observations/form/textSchema';
 import { sharingSettingsSchema } from '~/features/observations/sharing/sharingSettings';
 
-import { drawnGeometrySchema } from '../drawing/geometrySchemas';
+import { drawnGeometrySchema, unfinishedShapeSchema } from '../drawing/geometrySchemas';
 
 /** What the form holds, valid or not. It is plain JSON, and a draft stores it unchanged. */
 export const annotationValuesSchema = z.object({
   id: z.string(),
   geometry: drawnGeometrySchema.nullable(),
+  /** The vertices placed so far, while the drawing map is open. */
+  unfinishedShape: unfinishedShapeSchema.nullable(),
   title: z.string(),
   category: z.enum(enumValues.AnnotationCategory).nullable(),
   note: z.string(),
@@ -24,7 +27,15 @@ export type Classification = Pick<AnnotationValues, 'category' | 'sharingSetting
 
 export function createBlankValues(id: string): AnnotationValues {
   const sharingSettings = { projectId: null, sharing: 'private', blurLocation: false } as const;
-  return { id, geometry: null, title: '', category: null, note: '', sharingSettings };
+  return {
+    id,
+    geometry: null,
+    unfinishedShape: null,
+    title: '',
+    category: null,
+    note: '',
+    sharingSettings,
+  };
 }
 
 export function toAnnotationValues(record: OwnAnnotation): AnnotationValues {
@@ -32,6 +43,7 @@ export function toAnnotationValues(record: OwnAnnotation): AnnotationValues {
   return {
     id,
     geometry,
+    unfinishedShape: null,
     title,
     category,
     note,
@@ -63,7 +75,10 @@ export function createAnnotationSchema(t: TFunction) {
       ),
       note: createTextSchema(t, limits.note),
     })
-    .transform(({ sharingSettings, ...values }) => ({ ...values, ...sharingSettings }));
+    .transform(({ sharingSettings, ...values }) => ({
+      ...omit(values, 'unfinishedShape'),
+      ...sharingSettings,
+    }));
 }
 
 export type AnnotationOutput = z.output<ReturnType<typeof createAnnotationSchema>>;
