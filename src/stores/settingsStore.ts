@@ -16,6 +16,7 @@ export type Settings = {
   textScale: number;
   photoSize: 'standard' | 'small';
   uploadPhotosOnWifiOnly: boolean;
+  recordsLayout: 'rows' | 'grid';
   arePushesEnabled: boolean;
 };
 
@@ -33,6 +34,7 @@ export async function loadSettingsStore({
     textScale: 1,
     photoSize: 'standard',
     uploadPhotosOnWifiOnly: false,
+    recordsLayout: 'rows',
     arePushesEnabled: true,
   };
   const store = createStore<Settings>()(

@@ -37,6 +37,19 @@ describe('My Records', () => {
     expect(await app.findByRole('button', { name: 'Sign in to send 1 record' })).toBeOnTheScreen();
   });
 
+  test('the choice of the grid lasts through a restart', async () => {
+    const app = await renderApp({ route: 'Records' });
+    await saveObservation(app);
+    await pressButton(app, app.t('records.showGrid'));
+
+    const restartedApp = await app.restart();
+    await restartedApp.navigate('Records');
+
+    expect(
+      await restartedApp.findByRole('button', { name: app.t('records.showList') }),
+    ).toBeOnTheScreen();
+  });
+
   test('a search leaves only the matching records', async () => {
     const app = await renderApp({ route: 'Records' });
     await saveObservation(app);

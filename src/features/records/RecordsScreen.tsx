@@ -8,9 +8,9 @@ import { TabScreen } from '~/components/layout/TabScreen';
 import { QueryContent } from '~/components/states/QueryContent';
 import { RECORD_TABLES } from '~/db/recordQueries';
 import { useImportRefresh } from '~/features/imports/useImportRefresh';
+import { useSettings, useUpdateSettings } from '~/hooks/useSettings';
 import { useDatabaseQuery } from '~/services/useDatabaseQuery';
 
-import type { RecordsLayout } from './list/buildListItems';
 import { loadRecordList } from './list/loadRecordList';
 import { RecordFilterChips } from './list/RecordFilterChips';
 import { RecordListBody } from './list/RecordListBody';
@@ -20,7 +20,8 @@ import { usePageLimit } from './usePageLimit';
 
 export function RecordsScreen() {
   const { t } = useTranslation();
-  const [layout, setLayout] = useState<RecordsLayout>('rows');
+  const layout = useSettings((settings) => settings.recordsLayout);
+  const updateSettings = useUpdateSettings();
   const [selection, setSelection] = useState<RecordSelection>({});
   // Null while the search field is closed.
   const [typedText, setTypedText] = useState<string | null>(null);
@@ -56,7 +57,7 @@ export function RecordsScreen() {
         variant="outline"
         icon={layout === 'rows' ? 'grid-outline' : 'list-outline'}
         label={layout === 'rows' ? t('records.showGrid') : t('records.showList')}
-        onPress={() => setLayout(layout === 'rows' ? 'grid' : 'rows')}
+        onPress={() => updateSettings({ recordsLayout: layout === 'rows' ? 'grid' : 'rows' })}
       />
     </>
   );

@@ -5,8 +5,9 @@ import type { Draft } from '~/db/drafts';
 import type { OwnImport } from '~/db/imports';
 import type { OwnRecord } from '~/db/recordTypes';
 import { getIndiaDay } from '~/lib/dates';
+import type { Settings } from '~/stores/settingsStore';
 
-export type RecordsLayout = 'rows' | 'grid';
+export type RecordsLayout = Settings['recordsLayout'];
 
 export const GRID_COLUMN_COUNT = 2;
 
