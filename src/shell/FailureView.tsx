@@ -9,7 +9,7 @@ import { EmptyState } from '~/components/states/EmptyState';
 /** Takes the place of the app when it cannot start or a screen throws. */
 export function FailureView({ error, resetErrorBoundary }: FallbackProps) {
   const { t } = useTranslation();
-  const isStorageFull = getErrorCode(error) === 'storage_full';
+  const isStorageFull = getErrorCode(error) === 'phone_storage_full';
   return (
     <View className="flex-1 bg-page">
       <EmptyState
