@@ -6,6 +6,10 @@ import { AnnotateScreen } from '~/features/annotations/AnnotateScreen';
 import { AnnotationDetailScreen } from '~/features/annotations/AnnotationDetailScreen';
 import { DrawAreaScreen } from '~/features/annotations/DrawAreaScreen';
 import { SignInScreen } from '~/features/auth/SignInScreen';
+import { ArticleEditorScreen } from '~/features/curation/ArticleEditorScreen';
+import { ContentEditorScreen } from '~/features/curation/ContentEditorScreen';
+import { SpeciesEditorScreen } from '~/features/curation/SpeciesEditorScreen';
+import { ZoneEditorScreen } from '~/features/curation/ZoneEditorScreen';
 import { ExportScreen } from '~/features/exports/ExportScreen';
 import { NeedsIdentificationScreen } from '~/features/identification/NeedsIdentificationScreen';
 import { SuggestSpeciesScreen } from '~/features/identification/SuggestSpeciesScreen';
@@ -13,6 +17,8 @@ import { ImportDetailScreen } from '~/features/imports/ImportDetailScreen';
 import { ImportScreen } from '~/features/imports/ImportScreen';
 import { InsightsAreaSearchScreen } from '~/features/insights/InsightsAreaSearchScreen';
 import { InsightsScreen } from '~/features/insights/InsightsScreen';
+import { ArticleScreen } from '~/features/library/ArticleScreen';
+import { LibraryScreen } from '~/features/library/LibraryScreen';
 import { MapListScreen } from '~/features/map/MapListScreen';
 import { MapPlaceSearchScreen } from '~/features/map/MapPlaceSearchScreen';
 import { FlagRecordScreen } from '~/features/moderation/FlagRecordScreen';
@@ -53,6 +59,10 @@ export const stackScreens = {
   AnnotationDetail: AnnotationDetailScreen,
   DrawArea: DrawAreaScreen,
   SignIn: SignInScreen,
+  ArticleEditor: ArticleEditorScreen,
+  ContentEditor: ContentEditorScreen,
+  SpeciesEditor: SpeciesEditorScreen,
+  ZoneEditor: ZoneEditorScreen,
   Export: ExportScreen,
   NeedsIdentification: NeedsIdentificationScreen,
   SuggestSpecies: SuggestSpeciesScreen,
@@ -60,6 +70,8 @@ export const stackScreens = {
   Import: ImportScreen,
   InsightsAreaSearch: InsightsAreaSearchScreen,
   Insights: InsightsScreen,
+  Article: ArticleScreen,
+  Library: LibraryScreen,
   MapList: MapListScreen,
   MapPlaceSearch: MapPlaceSearchScreen,
   FlagRecord: FlagRecordScreen,
