@@ -5,6 +5,7 @@ import { loadContributorRecords } from './samples/loadContributorRecords.js';
 import { loadSampleAlerts } from './samples/loadSampleAlerts.js';
 import { loadSampleAnnotations } from './samples/loadSampleAnnotations.js';
 import { loadSampleAreas, removeSampleAreas } from './samples/loadSampleAreas.js';
+import { loadSampleModeration } from './samples/loadSampleModeration.js';
 import {
   loadSampleObservations,
   removeSampleObservations,
@@ -22,6 +23,7 @@ const testLoginDataSets: DataSet[] = [
   { name: 'sample reports', load: loadSampleReports },
   { name: 'sample projects', load: loadSampleProjects },
   { name: 'sample alerts', load: loadSampleAlerts },
+  { name: 'sample flags and suggestions', load: loadSampleModeration },
 ];
 
 export const sampleDataSets: DataSet[] = [sampleAreas, sampleObservations, ...testLoginDataSets];
