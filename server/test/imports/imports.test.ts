@@ -153,6 +153,12 @@ describe('sharing', () => {
     });
   });
 
+  it('does not let an edit make a restricted row open', async () => {
+    const record = await importRow({ licence: 'CC-BY-NC' });
+    const edit = { id: record?.id, sharing: 'open', updatedAt: '2030-01-01T00:00:00Z' } as const;
+    expect(await putObservation(owner, edit)).toMatchObject({ sharing: 'private' });
+  });
+
   it('keeps rows private for a project that the owner is not in', async () => {
     const projectId = await insertProject(context.database, otherUser);
     expect(await importRow({}, { projectId })).toMatchObject({

@@ -1,17 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import type { Queryable } from '../../db/pool.js';
-import type { Sharing } from '../../http/schemas.js';
 import { getIndiaDayStart } from '../../lib/dates.js';
 import type { NewObservation } from '../observations/bulkInsert.js';
 import { matchSpeciesNames } from '../species/matchNames.js';
 import type { NameMatch } from '../species/schemas.js';
-import { isOpenLicence, normalizeLicence } from './licences.js';
+import { limitSharing, normalizeLicence, type ImportTerms } from './licences.js';
 import type { ImportInput } from './schemas.js';
-
-export interface ImportTerms {
-  projectId: string | null;
-  sharing: Sharing;
-}
 
 const THREATENED_STATUSES = ['VU', 'EN', 'CR'];
 
@@ -28,11 +22,6 @@ function resolveName({ outcome, candidates }: NameMatch, chosenId: string | unde
       ({ isSensitive, status }) => isSensitive || THREATENED_STATUSES.includes(status),
     );
   return { speciesId: chosenId ?? matchedId, needsBlur: overridesProtectedSpecies };
-}
-
-function resolveRowSharing({ sharing, projectId }: ImportTerms, licence?: string): Sharing {
-  if (sharing !== 'open' || licence === undefined || isOpenLicence(licence)) return sharing;
-  return projectId ? 'project' : 'private';
 }
 
 export async function buildObservations(
@@ -63,8 +52,7 @@ export async function buildObservations(
       accuracyM: row.accuracyM,
       lifeStage: row.lifeStage,
       notes: row.notes,
-      projectId: terms.projectId,
-      sharing: resolveRowSharing(terms, licence),
+      ...limitSharing(terms, licence),
       blurLocation: needsBlur === true || row.isObscuredBySource === true,
       source: 'import',
       sourceDatasetName: row.datasetName,

@@ -1,3 +1,10 @@
+import type { Sharing } from '../../http/schemas.js';
+
+export interface ImportTerms {
+  projectId: string | null;
+  sharing: Sharing;
+}
+
 const PUBLIC_DOMAIN =
   /^(cc ?0|cc zero)( 1 0)?( universal)?$|publicdomain (zero|mark)|^public domain$/;
 const ATTRIBUTION =
@@ -24,4 +31,10 @@ export function normalizeLicence(text: string): string {
 /** `licence` is a result of `normalizeLicence`. */
 export function isOpenLicence(licence: string): boolean {
   return /^(CC0|CC-BY)-\d\.\d$/.test(licence);
+}
+
+/** A record whose source licence is not open is project-only, or private without a project. */
+export function limitSharing(terms: ImportTerms, licence: string | null | undefined): ImportTerms {
+  if (terms.sharing !== 'open' || !licence || isOpenLicence(licence)) return terms;
+  return { ...terms, sharing: terms.projectId ? 'project' : 'private' };
 }

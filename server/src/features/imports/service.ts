@@ -10,7 +10,8 @@ import { enqueueImportAlerts } from '../alerts/triggers.js';
 import { deleteUnattachedMedia } from '../media/removal.js';
 import { insertObservations } from '../observations/bulkInsert.js';
 import { listOwnProjects } from '../projects/queries.js';
-import { buildObservations, type ImportTerms } from './buildObservations.js';
+import { buildObservations } from './buildObservations.js';
+import type { ImportTerms } from './licences.js';
 import {
   deleteObservations,
   findImportSummary,

@@ -12,12 +12,14 @@ import { assertNotDeleted, insertTombstone } from '../../records/tombstones.js';
 import type { Account } from '../../visibility/viewer.js';
 import { enqueueObservationAlerts } from '../alerts/triggers.js';
 import { keepIdentification } from '../identification/keepIdentification.js';
+import { limitSharing } from '../imports/licences.js';
 import { deleteUnattachedMedia } from '../media/removal.js';
 import { attachPhotos, detachPhotos } from './photos.js';
 import { getOwnObservation } from './queries.js';
 import type { ObservationInput, OwnObservation } from './schemas.js';
 import {
   deleteObservationRow,
+  findSourceLicence,
   hasOpenSharing,
   resolveSpeciesKey,
   upsertObservation,
@@ -40,12 +42,13 @@ export async function saveObservation(
 
     const editState = resolveEdit(input, stored, clock.now());
     if (editState) {
+      const sourceLicence = stored ? await findSourceLicence(transaction, id) : null;
       const wasOpen = stored !== undefined && (await hasOpenSharing(transaction, id));
       const edit = stored ? await keepIdentification(transaction, id, input) : input;
       await upsertObservation(transaction, {
         ...edit,
         ...editState,
-        ...(await resolveSharing(transaction, input, owner)),
+        ...limitSharing(await resolveSharing(transaction, input, owner), sourceLicence),
         id,
         userId: owner.id,
         speciesKey: await resolveSpeciesKey(transaction, edit.speciesId),

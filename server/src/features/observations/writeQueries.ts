@@ -32,6 +32,14 @@ export async function hasOpenSharing(database: Queryable, id: string): Promise<b
   return rowCount === 1;
 }
 
+export async function findSourceLicence(database: Queryable, id: string) {
+  const observation = await queryOptionalRow<{ licence: string | null }>(
+    database,
+    sql`SELECT source_licence AS licence FROM observations WHERE id = ${id}`,
+  );
+  return observation?.licence;
+}
+
 /** Leaves the moderation state and the source columns alone, so an edit cannot undo a hide. */
 export async function upsertObservation(transaction: Queryable, observation: StoredObservation) {
   const editedValues = {
