@@ -3,7 +3,8 @@ import type { KeyValueStorage } from '~/adapters/key-value-storage/types';
 import type { Database, SqlExecutor } from './connection';
 
 export const MAX_CACHE_BYTES = 10_000_000;
-export const MAX_CACHE_ENTRY_BYTES = 500_000;
+/** Has to hold the state borders, which take about 700 KB. */
+export const MAX_CACHE_ENTRY_BYTES = 1_000_000;
 
 /** An upper bound for the memory that the string takes: two bytes per UTF-16 code unit. */
 function getSizeBytes(value: string): number {
