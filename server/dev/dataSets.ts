@@ -5,6 +5,7 @@ import { loadContributorRecords } from './samples/loadContributorRecords.js';
 import { loadSampleAlerts } from './samples/loadSampleAlerts.js';
 import { loadSampleAnnotations } from './samples/loadSampleAnnotations.js';
 import { loadSampleAreas, removeSampleAreas } from './samples/loadSampleAreas.js';
+import { loadSampleArticles } from './samples/loadSampleArticles.js';
 import { loadSampleModeration } from './samples/loadSampleModeration.js';
 import {
   loadSampleObservations,
@@ -20,6 +21,7 @@ const sampleObservations: DataSet = { name: 'sample observations', load: loadSam
 const testLoginDataSets: DataSet[] = [
   { name: 'sample records of the test logins', load: loadContributorRecords },
   { name: 'sample annotations', load: loadSampleAnnotations },
+  { name: 'sample articles', load: loadSampleArticles },
   { name: 'sample reports', load: loadSampleReports },
   { name: 'sample projects', load: loadSampleProjects },
   { name: 'sample alerts', load: loadSampleAlerts },
