@@ -5,7 +5,7 @@ CREATE TABLE articles (
   title text NOT NULL,
   lang text NOT NULL CHECK (lang IN ('en', 'hi', 'bn', 'ta', 'te', 'mr', 'kn', 'ml', 'gu', 'or')),
   topic text NOT NULL,
-  -- Markdown.
+  -- The text, in Markdown.
   body_rich text NOT NULL,
   -- Derived on write: see features/library/deriveTextFields.ts.
   summary text NOT NULL,
