@@ -1,5 +1,8 @@
 import { z } from 'zod';
 
+/** A timestamp in a sort key. PostgreSQL has no year 0. */
+export const cursorTimeSchema = z.iso.datetime().refine((time) => time >= '0001');
+
 export function createPageSchema<Item extends z.ZodType>(itemSchema: Item) {
   return z.object({ items: z.array(itemSchema), nextCursor: z.string().nullable() });
 }

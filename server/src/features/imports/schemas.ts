@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { createCursorSchema } from '../../http/paging.js';
+import { createCursorSchema, cursorTimeSchema } from '../../http/paging.js';
 import {
   daySchema,
   latitudeSchema,
@@ -163,6 +163,6 @@ export type ImportJob = z.infer<typeof importJobSchema>;
 
 export const importListQuerySchema = z.object({
   limit: pageLimitSchema,
-  cursor: createCursorSchema(z.object({ createdAt: z.iso.datetime(), id: uuidSchema })).optional(),
+  cursor: createCursorSchema(z.object({ createdAt: cursorTimeSchema, id: uuidSchema })).optional(),
 });
 export type ImportListQuery = z.infer<typeof importListQuerySchema>;

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { createCursorSchema, createPageSchema } from '../../http/paging.js';
+import { createCursorSchema, createPageSchema, cursorTimeSchema } from '../../http/paging.js';
 import { pageLimitSchema, uuidSchema } from '../../http/schemas.js';
 import { languageSchema } from '../../i18n/languages.js';
 import { articleTopicSchema } from './topics.js';
@@ -53,9 +53,6 @@ export const articleSchema = z
 export type Article = z.infer<typeof articleSchema>;
 
 export const articlePageSchema = createPageSchema(articleSummarySchema);
-
-// PostgreSQL has no year 0.
-const cursorTimeSchema = z.iso.datetime().refine((time) => time >= '0001');
 
 const searchFields = {
   q: z.string().trim().max(100).optional(),

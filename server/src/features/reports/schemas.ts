@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { createCursorSchema } from '../../http/paging.js';
+import { createCursorSchema, cursorTimeSchema } from '../../http/paging.js';
 import { daySchema, pageLimitSchema, timestampSchema, uuidSchema } from '../../http/schemas.js';
 import {
   insightDetailsSchema,
@@ -62,7 +62,7 @@ export type Report = z.infer<typeof reportSchema>;
 
 export const reportListQuerySchema = z.object({
   scope: z.enum(['published', 'own']).default('published'),
-  cursor: createCursorSchema(z.tuple([z.iso.datetime().regex(/^[12]/), uuidSchema])).optional(),
+  cursor: createCursorSchema(z.tuple([cursorTimeSchema, uuidSchema])).optional(),
   limit: pageLimitSchema,
 });
 export type ReportListQuery = z.infer<typeof reportListQuerySchema>;
