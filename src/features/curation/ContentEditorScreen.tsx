@@ -1,0 +1,74 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { SearchField } from '~/components/forms/SearchField';
+import { SegmentedControl } from '~/components/forms/SegmentedControl';
+import { Button } from '~/components/Button';
+import { BottomBar } from '~/components/layout/BottomBar';
+import { Screen } from '~/components/layout/Screen';
+import { MAX_SEARCH_LENGTH } from '~/features/library/list/articleFilter';
+
+import { EditableArticles } from './articles/EditableArticles';
+import { CuratorGate } from './CuratorGate';
+import { EditableSpecies } from './species/EditableSpecies';
+import { EditableZones } from './zones/EditableZones';
+
+const SECTION_NAMES = ['articles', 'zones', 'species'] as const;
+
+type SectionName = (typeof SECTION_NAMES)[number];
+
+const SECTIONS = {
+  articles: { ItemList: EditableArticles, editorRoute: 'ArticleEditor' },
+  zones: { ItemList: EditableZones, editorRoute: 'ZoneEditor' },
+  species: { ItemList: EditableSpecies, editorRoute: 'SpeciesEditor' },
+} as const;
+
+export function ContentEditorScreen() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const [sectionName, setSectionName] = useState<SectionName>('articles');
+  const [text, setText] = useState('');
+  const { ItemList, editorRoute } = SECTIONS[sectionName];
+  const openBlankEditor = () => navigation.navigate(editorRoute);
+
+  function changeSection(name: SectionName) {
+    setSectionName(name);
+    setText('');
+  }
+
+  return (
+    <CuratorGate title={t('curation.title')}>
+      <Screen title={t('curation.title')}>
+        <View className="border-b border-outline bg-surface px-4 py-3">
+          <SegmentedControl
+            value={sectionName}
+            onChange={changeSection}
+            choices={SECTION_NAMES.map((value) => ({ value, label: t(`curation.${value}.title`) }))}
+          />
+        </View>
+        <View className="flex-1">
+          <ItemList searchText={text.trim()} onAdd={openBlankEditor} />
+        </View>
+        <BottomBar className="flex-row items-center gap-2 px-3 py-2">
+          <View className="flex-1">
+            <SearchField
+              value={text}
+              maxLength={MAX_SEARCH_LENGTH}
+              placeholder={t('common.search')}
+              onChangeText={setText}
+            />
+          </View>
+          <Button
+            isCompact
+            icon="add"
+            label={t(`curation.${sectionName}.add`)}
+            onPress={openBlankEditor}
+            className="max-w-[50%]"
+          />
+        </BottomBar>
+      </Screen>
+    </CuratorGate>
+  );
+}

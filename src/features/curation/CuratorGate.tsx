@@ -1,0 +1,33 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Screen } from '~/components/layout/Screen';
+import { EmptyState } from '~/components/states/EmptyState';
+import { SignedOutState } from '~/components/states/SignedOutState';
+import { useSession } from '~/services/useSession';
+
+type Props = { title: string; children: ReactNode };
+
+/** Replaces a curators' screen for everyone else. The server enforces the role itself. */
+export function CuratorGate({ title, children }: Props) {
+  const { t } = useTranslation();
+  const { user, status } = useSession();
+  const isSignedIn = status === 'signedIn';
+  if (isSignedIn && user?.roles.includes('curator')) return children;
+
+  const message = t('curation.curatorsOnlyMessage');
+  return (
+    <Screen title={title}>
+      {isSignedIn ? (
+        <EmptyState
+          icon="lock-closed-outline"
+          tone="neutral"
+          title={t('curation.curatorsOnlyTitle')}
+          message={message}
+        />
+      ) : (
+        <SignedOutState icon="lock-closed-outline" message={message} />
+      )}
+    </Screen>
+  );
+}

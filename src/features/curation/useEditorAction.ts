@@ -1,0 +1,53 @@
+import { useNavigation } from '@react-navigation/native';
+import { useMutation } from '@tanstack/react-query';
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useToast } from '~/components/overlays/ToastProvider';
+import { useAdapters } from '~/hooks/useAdapters';
+import { useDiscardConfirmation } from '~/hooks/useDiscardConfirmation';
+import { useServices } from '~/services/useServices';
+
+interface EditorAction {
+  run(): Promise<unknown>;
+  successMessage: string;
+}
+
+/**
+ * Runs a form's save or deletion. Success closes the screen and refreshes all server data, since
+ * an edit can change maps and records too. After a failure the form stays as it is.
+ */
+export function useEditorAction({ hasUnsavedChanges }: { hasUnsavedChanges: boolean }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { dialogs } = useAdapters();
+  const { queryClient } = useServices();
+  const showToast = useToast();
+
+  const { mutate, isPending, isSuccess, error } = useMutation({
+    mutationFn: (action: EditorAction) => action.run(),
+    onSuccess(_result, { successMessage }) {
+      showToast({ message: successMessage });
+      void queryClient.invalidateQueries();
+    },
+  });
+
+  // The screen closes one render after the success, when the question is no longer armed.
+  useDiscardConfirmation(hasUnsavedChanges && !isSuccess);
+  useEffect(() => {
+    if (isSuccess) navigation.goBack();
+  }, [isSuccess, navigation]);
+
+  async function confirmDeletion(name: string, run: EditorAction['run']) {
+    const isConfirmed = await dialogs.confirm({
+      title: t('curation.deleteTitle', { name }),
+      message: t('curation.deleteMessage'),
+      confirmLabel: t('common.delete'),
+      cancelLabel: t('common.cancel'),
+      isDestructive: true,
+    });
+    if (isConfirmed) mutate({ run, successMessage: t('curation.deleted') });
+  }
+
+  return { runAction: mutate, confirmDeletion, isPending, error };
+}
