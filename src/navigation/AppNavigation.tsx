@@ -16,8 +16,8 @@ const Navigation = createStaticNavigation(RootStack);
 export function AppNavigation() {
   const { scheme, colors } = useTheme();
   const { top } = useSafeAreaInsets();
-  const [isReady, setIsReady] = useState(false);
-  usePushes({ isReady, navigate: navigationRef.navigate });
+  const [readyNavigator, setReadyNavigator] = useState<typeof navigationRef.current>(null);
+  usePushes(readyNavigator);
   const theme = useMemo(
     () => ({
       ...DefaultTheme,
@@ -30,7 +30,11 @@ export function AppNavigation() {
   return (
     <View className="flex-1 bg-surface" style={{ paddingTop: top }}>
       <SyncStatusBanner onPress={() => navigationRef.navigate('SyncQueue')} />
-      <Navigation ref={navigationRef} theme={theme} onReady={() => setIsReady(true)} />
+      <Navigation
+        ref={navigationRef}
+        theme={theme}
+        onReady={() => setReadyNavigator(navigationRef.current)}
+      />
     </View>
   );
 }

@@ -68,11 +68,11 @@ export function PlaceRows({ values: { kind, areaId, areaGeo }, onChange }: Props
 /** `description` names the area, or says why it cannot be shown. */
 function useNamedArea(areaId: string | null) {
   const { t } = useTranslation();
-  const { getAreaName, describeArea } = useAreaText();
+  const { getAreaName } = useAreaText();
   const { data: area, error } = useArea(areaId);
 
   if (areaId === null) return {};
-  if (area) return { area, description: `${getAreaName(area)} · ${describeArea(area)}` };
+  if (area) return { area, description: getAreaName(area) };
   if (hasStatus(error, 404)) return { description: t('alerts.areaRemoved') };
   return { description: error ? getErrorMessage(error, t) : t('common.loading') };
 }

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { enumValues } from '~/api/generated/limits';
 import { Button } from '~/components/Button';
 import { SegmentedControl } from '~/components/forms/SegmentedControl';
+import { Icon } from '~/components/Icon';
 import { BottomBar } from '~/components/layout/BottomBar';
 import { ScrollContent } from '~/components/layout/ScrollContent';
 import { ChoiceRow } from '~/components/lists/ChoiceRow';
@@ -13,6 +14,7 @@ import { RowGroup } from '~/components/lists/RowGroup';
 import { SwitchRow } from '~/components/lists/SwitchRow';
 import { Notice } from '~/components/Notice';
 import { Text } from '~/components/Text';
+import { TOPIC_ICONS } from '~/features/library/topics';
 import { SpeciesSearchBar } from '~/features/species/SpeciesSearchBar';
 import { useIsOnline } from '~/services/useIsOnline';
 
@@ -45,7 +47,10 @@ export function RuleForm({ initialValues, ruleId }: Props) {
               label: t(`alerts.kinds.${value}`),
             }))}
             value={values.kind}
-            onChange={(kind) => updateValues({ kind })}
+            onChange={(kind) => {
+              updateValues({ kind });
+              setIsSearching(false);
+            }}
           />
           <Text variant="small" tone="secondary">
             {t(`alerts.kindHints.${values.kind}`)}
@@ -60,15 +65,16 @@ export function RuleForm({ initialValues, ruleId }: Props) {
               <ChoiceRow
                 key={topic}
                 label={t(`library.topics.${topic}`)}
+                leading={<Icon name={TOPIC_ICONS[topic]} size={22} />}
                 isSelected={topic === values.topic}
                 onPress={() => updateValues({ topic })}
               />
             ))}
           </RowGroup>
         ) : (
-          <PlaceRows values={values} onChange={updateValues} />
+          !isSearching && <PlaceRows values={values} onChange={updateValues} />
         )}
-        {ruleId !== undefined && (
+        {ruleId !== undefined && !isSearching && (
           <RowGroup>
             <SwitchRow
               label={t('alerts.paused')}
@@ -79,7 +85,7 @@ export function RuleForm({ initialValues, ruleId }: Props) {
           </RowGroup>
         )}
       </ScrollContent>
-      {isSearching && values.kind === 'species' ? (
+      {isSearching ? (
         <SpeciesSearchBar
           onClose={() => setIsSearching(false)}
           onSelect={({ id }) => {

@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useInfiniteQuery } from '@tanstack/react-query';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -8,47 +7,45 @@ import { List } from '~/components/lists/List';
 import { EmptyState } from '~/components/states/EmptyState';
 import { QueryContent } from '~/components/states/QueryContent';
 import { SkeletonRows } from '~/components/states/Skeleton';
+import { usePagedQuery } from '~/features/library/usePagedQuery';
 import { DayHeading } from '~/features/records/list/DayHeading';
 import { useServices } from '~/services/useServices';
 
-import { INBOX_QUERY_KEY, UNREAD_COUNT_QUERY_KEY } from '../queryKeys';
+import { INBOX_QUERY_KEY, NOTIFICATIONS_QUERY_KEY } from '../queryKeys';
 import { NotificationCard } from './NotificationCard';
 
+/** Opening or refreshing the inbox reloads the unread count too, so that the two agree. */
 function useInbox() {
   const { api, queryClient } = useServices();
-  return useInfiniteQuery({
+  const [isRefreshing, setIsRefreshing] = useState(false);
+  const pages = usePagedQuery({
     queryKey: INBOX_QUERY_KEY,
-    queryFn: ({ signal, pageParam }) => {
-      // The badge must agree with the rows on the screen.
-      void queryClient.invalidateQueries({ queryKey: UNREAD_COUNT_QUERY_KEY });
-      const query = { cursor: pageParam || undefined };
-      return api.request((client) => client.GET('/notifications', { params: { query } }), {
+    fetchPage: (cursor, signal) =>
+      api.request((client) => client.GET('/notifications', { params: { query: { cursor } } }), {
         signal,
-      });
-    },
-    initialPageParam: '',
-    getNextPageParam: ({ nextCursor }) => nextCursor,
-    select: ({ pages }) => pages.flatMap(({ items }) => items),
-    staleTime: 0,
+      }),
+    isPersisted: true,
   });
+
+  useEffect(() => {
+    const filters = { queryKey: NOTIFICATIONS_QUERY_KEY };
+    void queryClient.invalidateQueries(filters, { cancelRefetch: false });
+  }, [queryClient]);
+
+  async function refreshInbox() {
+    setIsRefreshing(true);
+    await queryClient.invalidateQueries({ queryKey: NOTIFICATIONS_QUERY_KEY });
+    setIsRefreshing(false);
+  }
+
+  return { ...pages, isRefreshing, refreshInbox };
 }
 
 /** `onAddRule` is called when the empty inbox opens the rule form. */
 export function Inbox({ onAddRule }: { onAddRule: () => void }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const query = useInbox();
-  const [isRefreshing, setIsRefreshing] = useState(false);
-
-  async function refreshInbox() {
-    setIsRefreshing(true);
-    await query.refetch();
-    setIsRefreshing(false);
-  }
-
-  function loadNextPage() {
-    if (query.hasNextPage && !query.isFetching && !query.isError) void query.fetchNextPage();
-  }
+  const { query, loadNextPage, isRefreshing, refreshInbox } = useInbox();
 
   function addRule() {
     navigation.navigate('AlertRuleForm');

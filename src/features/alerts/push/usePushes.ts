@@ -1,3 +1,4 @@
+import type { NavigationContainerRef, ParamListBase } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
@@ -17,13 +18,10 @@ const targetedPushSchema = z.object({
   targetId: z.guid(),
 });
 
-interface Navigator {
-  isReady: boolean;
-  navigate(route: string, params?: object): void;
-}
+type Navigator = Pick<NavigationContainerRef<ParamListBase>, 'navigate'>;
 
-/** Registers the phone for pushes and handles them. Mount it once, beside the navigator. */
-export function usePushes({ isReady, navigate }: Navigator): void {
+/** Registers the phone for pushes and handles them. `navigator` is null until it is ready. */
+export function usePushes(navigator: Navigator | null): void {
   const { t } = useTranslation();
   const adapters = useAdapters();
   const { notifications } = adapters;
@@ -33,7 +31,7 @@ export function usePushes({ isReady, navigate }: Navigator): void {
   const channelName = t('alerts.title');
 
   /** An import's summary, or data that this version does not know, opens the inbox. */
-  const openPush = useEffectEvent((data: PushData) => {
+  const openPush = useEffectEvent(({ navigate }: Navigator, data: PushData) => {
     const { data: push } = targetedPushSchema.safeParse(data);
     if (!push) return navigate('Alerts');
     if (session.store.getState().status === 'signedIn') markRead(push.notificationId);
@@ -57,9 +55,9 @@ export function usePushes({ isReady, navigate }: Navigator): void {
   );
 
   useEffect(() => {
-    if (!isReady) return;
+    if (!navigator) return;
     const launchData = notifications.consumeLaunchNotification();
-    if (launchData) openPush(launchData);
-    return notifications.subscribeToOpened((data) => openPush(data));
-  }, [notifications, isReady]);
+    if (launchData) openPush(navigator, launchData);
+    return notifications.subscribeToOpened((data) => openPush(navigator, data));
+  }, [notifications, navigator]);
 }

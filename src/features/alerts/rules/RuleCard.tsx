@@ -11,6 +11,7 @@ import { Card } from '~/components/layout/Card';
 import { SwipeRow } from '~/components/lists/SwipeRow';
 import { TaxonThumbnail } from '~/components/TaxonThumbnail';
 import { Text } from '~/components/Text';
+import { TOPIC_ICONS } from '~/features/library/topics';
 import { AreaIcon } from '~/features/map/areas/AreaIcon';
 import { useAreaText } from '~/features/map/areas/useAreaText';
 import { useReportedAction } from '~/features/records/useReportedAction';
@@ -95,6 +96,6 @@ function useRuleText({ species, area, areaGeo, topic }: Rule) {
 function RulePicture({ rule: { species, area, topic } }: { rule: Rule }) {
   if (species) return <TaxonThumbnail group={species.group} size={PICTURE_SIZE} />;
   if (area) return <AreaIcon area={area} size={PICTURE_SIZE} />;
-  if (topic) return <IconTile icon="newspaper-outline" tone="info" size={PICTURE_SIZE} />;
+  if (topic) return <IconTile icon={TOPIC_ICONS[topic]} tone="info" size={PICTURE_SIZE} />;
   return <IconTile icon="shapes-outline" size={PICTURE_SIZE} />;
 }

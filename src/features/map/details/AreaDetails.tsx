@@ -58,15 +58,28 @@ export function AreaDetails({ area, onClose }: { area: Schemas['Area']; onClose:
           }}
         />
       )}
-      <Button
-        variant={hasOutline ? 'tonal' : 'primary'}
-        icon="scan-outline"
-        label={t('map.zoomIn')}
-        onPress={() => {
-          onClose();
-          openMap({ areaId: area.id, bounds: toBounds(area.bbox) });
-        }}
-      />
+      <View className="flex-row gap-2">
+        <Button
+          className="flex-1"
+          variant="tonal"
+          icon="notifications-outline"
+          label={t('alerts.add')}
+          onPress={() => {
+            onClose();
+            navigation.navigate('AlertRuleForm', { areaId: area.id });
+          }}
+        />
+        <Button
+          className="flex-1"
+          variant={hasOutline ? 'tonal' : 'primary'}
+          icon="scan-outline"
+          label={t('map.zoomIn')}
+          onPress={() => {
+            onClose();
+            openMap({ areaId: area.id, bounds: toBounds(area.bbox) });
+          }}
+        />
+      </View>
     </>
   );
 }
