@@ -27,9 +27,11 @@ export function toObservation(row: ObservationRow, viewer: Viewer): Observation 
 
 export function toOwnObservation(row: ObservationRow): OwnObservation {
   const { changeVersion, review, identificationCount } = row;
-  return { ...getCompleteView(row), changeVersion, review, identificationCount };
+  return { changeVersion, review, identificationCount, ...getCompleteView(row) };
 }
 
+// Spread this last: V8 builds new hidden classes for every object that adds properties after a leading
+// spread, and in a large export they fill the heap.
 function getPublicFields(row: ObservationRow) {
   return {
     id: row.id,
@@ -52,7 +54,6 @@ function getPublicFields(row: ObservationRow) {
 
 function getCompleteView(row: ObservationRow): Omit<OwnObservation, OwnerOnlyField> {
   return {
-    ...getPublicFields(row),
     isOwner: true,
     observedAt: row.isDateOnly ? getIndiaDayStart(row.observedOn) : row.observedAt.toISOString(),
     isDateOnly: row.isDateOnly,
@@ -70,13 +71,13 @@ function getCompleteView(row: ObservationRow): Omit<OwnObservation, OwnerOnlyFie
     blurLocation: row.blurLocation,
     source: row.source,
     updatedAt: row.updatedAt.toISOString(),
+    ...getPublicFields(row),
   };
 }
 
 function getObscuredView(row: ObservationRow, isMember: boolean) {
   const datasetName = row.sourceDataset?.name;
   return {
-    ...getPublicFields(row),
     observedAt: getIndiaDayStart(row.observedOn),
     isDateOnly: true,
     lat: toDegrees(row.publicLatE6),
@@ -93,5 +94,6 @@ function getObscuredView(row: ObservationRow, isMember: boolean) {
     blurLocation: null,
     source: null,
     updatedAt: null,
+    ...getPublicFields(row),
   };
 }
