@@ -91,7 +91,7 @@ async function buildRecords(
   const getSpecies = await createSpeciesLookup(transaction);
   const records = Array.from({ length: RECORDS_PER_OBSERVER }, (_, index): SampleObservation => {
     const speciesId = SPECIES_IDS[index] ?? random.pickSkewedItem(SPECIES_IDS);
-    const daysAgo = 2 + index * 11 + random.getInteger(0, 9);
+    const daysAgo = 2 + index * 7 + random.getInteger(0, 60);
     return {
       id: random.getUuid(),
       speciesId,

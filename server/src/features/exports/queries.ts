@@ -6,7 +6,7 @@ import { selectObservationRows, type ObservationRow } from '../../visibility/obs
 import { toOccurrence, type Occurrence } from './occurrence.js';
 import type { Dataset } from './selection.js';
 
-export const EXPORT_BATCH_SIZE = 500;
+export const EXPORT_BATCH_SIZE = 250;
 
 export async function countRecords(database: Queryable, { condition }: Dataset): Promise<number> {
   const { rowCount } = await queryRow<{ rowCount: number }>(

@@ -62,14 +62,3 @@ export async function listProjectSpecies(
   );
   return createPage(rows, limit, ({ recordCount, id }) => ({ recordCount, id }));
 }
-
-/** Returns those of `observationIds` whose local knowledge everyone may read. */
-export async function listConsentedIds(database: Queryable, observationIds: string[]) {
-  const rows = await queryRows<{ id: string }>(
-    database,
-    sql`SELECT o.id FROM observations AS o JOIN projects ON projects.id = o.project_id
-        WHERE o.id = ANY (${observationIds}) AND ${hasPublishableNote} AND allows_local_knowledge
-        ORDER BY o.id`,
-  );
-  return rows.map(({ id }) => id);
-}

@@ -4,11 +4,9 @@ import { idParamsSchema } from '../../http/schemas.js';
 import { createProjectNotFoundError } from './membership.js';
 import { leadAccess, membershipRoutes } from './membershipRoutes.js';
 import { listOwnProjects } from './queries.js';
-import { listConsentedIds, listProjectSpecies } from './recordQueries.js';
+import { listProjectSpecies } from './recordQueries.js';
 import {
   projectInputSchema,
-  projectRevalidationInputSchema,
-  projectRevalidationSchema,
   projectSchema,
   projectSpeciesQuerySchema,
   projectSpeciesSchema,
@@ -53,19 +51,6 @@ export const projectsRoutes = [
     response: projectSchema,
     problems: [...writeProblems],
     handler: ({ body, viewer, dependencies }) => createProject(dependencies, viewer, body),
-  }),
-  defineRoute({
-    method: 'post',
-    path: '/projects/revalidate',
-    operationId: 'revalidateProjects',
-    summary: "Returns the caller's projects, and which cached local knowledge is still public",
-    access: { level: 'public', rule: 'A visitor has no projects.' },
-    body: projectRevalidationInputSchema,
-    response: projectRevalidationSchema,
-    handler: async ({ body, viewer, dependencies }) => ({
-      projectIds: viewer?.projectIds ?? [],
-      localKnowledgeIds: await listConsentedIds(dependencies.database, body.localKnowledgeIds),
-    }),
   }),
   defineRoute({
     method: 'get',

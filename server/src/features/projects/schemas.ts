@@ -8,7 +8,6 @@ import {
   timestampSchema,
   uuidSchema,
 } from '../../http/schemas.js';
-import { revalidationInputSchema } from '../observations/schemas.js';
 import { redListStatusSchema, taxonGroupSchema } from '../species/schemas.js';
 import { emailSchema } from '../users/schemas.js';
 
@@ -126,11 +125,3 @@ export const invitationSchema = z
   })
   .meta({ id: 'Invitation', description: "An invitation with its project's name and terms." });
 export type Invitation = z.infer<typeof invitationSchema>;
-
-export const projectRevalidationInputSchema = z
-  .object({ localKnowledgeIds: revalidationInputSchema.shape.ids })
-  .meta({ id: 'ProjectRevalidationInput', description: 'Observations whose note is cached.' });
-
-export const projectRevalidationSchema = z
-  .object({ projectIds: z.array(uuidSchema), localKnowledgeIds: z.array(uuidSchema) })
-  .meta({ id: 'ProjectRevalidation' });

@@ -1,0 +1,53 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { Schemas } from '~/api/schemas';
+import { PickerField } from '~/components/forms/PickerField';
+import { Section } from '~/components/layout/Section';
+import { ChoiceSheet } from '~/components/overlays/ChoiceSheet';
+import { useMemberName } from '~/features/projects/useMemberName';
+
+import { ConsequenceLine, RecordCounts } from './RecordCounts';
+
+export type PreviewedProject = Schemas['DeletionPreview']['projects'][number];
+
+type Props = {
+  project: PreviewedProject;
+  /** Null deletes the project. */
+  successorId: string | null;
+  onChange: (successorId: string | null) => void;
+};
+
+export function ProjectSection({ project, successorId, onChange }: Props) {
+  const { t } = useTranslation();
+  const getMemberName = useMemberName();
+  const [isChoosing, setIsChoosing] = useState(false);
+  const choices = [
+    ...project.successors.map((member) => ({ value: member.id, label: getMemberName(member) })),
+    { value: null, label: t('accountDeletion.noSuccessor') },
+  ];
+
+  return (
+    <Section title={project.name}>
+      <RecordCounts {...project.records} />
+      {project.isLead && successorId === null && (
+        <ConsequenceLine text={t('accountDeletion.projectDeleted')} />
+      )}
+      {project.successors.length > 0 && (
+        <PickerField
+          label={t('accountDeletion.successor')}
+          value={choices.find(({ value }) => value === successorId)?.label}
+          onPress={() => setIsChoosing(true)}
+        />
+      )}
+      <ChoiceSheet
+        title={t('accountDeletion.successor')}
+        choices={choices}
+        value={successorId}
+        onChange={onChange}
+        isOpen={isChoosing}
+        onClose={() => setIsChoosing(false)}
+      />
+    </Section>
+  );
+}

@@ -1,0 +1,46 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { LinkRow } from '~/components/lists/LinkRow';
+import { RowGroup } from '~/components/lists/RowGroup';
+import { useSession } from '~/services/useSession';
+
+import type { Project } from '../projectQueries';
+import { useConfirmedChange } from './useConfirmedChange';
+
+/** A member leaves the project; its lead deletes it. */
+export function ProjectExitRow({
+  project: { id, name, isLead, memberCount },
+}: {
+  project: Project;
+}) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { user } = useSession();
+  const applyChange = useConfirmedChange();
+  const action = isLead ? 'delete' : 'leave';
+  if (!user) return null;
+
+  const exitProject = async () => {
+    const question = {
+      title: t(`projects.${action}.title`, { name }),
+      message: t(`projects.${action}.message`),
+      confirmLabel: t(`projects.${action}.label`),
+    };
+    const path = { id, userId: user.id };
+    const hasExited = await applyChange(question, (api) =>
+      api.request((client) =>
+        isLead
+          ? client.DELETE('/projects/{id}', { params: { path: { id } } })
+          : client.DELETE('/projects/{id}/members/{userId}', { params: { path } }),
+      ),
+    );
+    if (hasExited && navigation.isFocused()) navigation.goBack();
+  };
+
+  return (
+    <RowGroup note={isLead && memberCount > 1 ? t('projects.delete.hint') : undefined}>
+      <LinkRow isDestructive label={t(`projects.${action}.label`)} onPress={exitProject} />
+    </RowGroup>
+  );
+}

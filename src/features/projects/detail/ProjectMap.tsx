@@ -1,0 +1,81 @@
+import type { Geometry } from 'geojson';
+import { useEffect, useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import type { MapSource } from '~/adapters/map/types';
+import { IconButton } from '~/components/IconButton';
+import { useMapColors } from '~/features/map/base/useMapColors';
+import { BaseMap } from '~/features/map/BaseMap';
+import {
+  getGeometryBounds,
+  getObscuredCell,
+  toCollection,
+  toFeature,
+  toPoint,
+} from '~/features/map/geoJson';
+import { buildObscuredCellLayers, buildShapeLayers } from '~/features/map/layers/shapeLayers';
+import { useMapViewport } from '~/features/map/useMapViewport';
+import { useOpenMap } from '~/features/map/useOpenMap';
+
+import type { Project } from '../projectQueries';
+
+const MAP_HEIGHT = 200;
+
+function toData(geometries: Geometry[]) {
+  return toCollection(geometries.map((geometry) => toFeature(geometry)));
+}
+
+/** The project's area and its latest records. It needs at least one of the two. */
+export function ProjectMap({ areaGeo, positions }: Pick<Project, 'areaGeo' | 'positions'>) {
+  const { t } = useTranslation();
+  const colors = useMapColors();
+  const openMap = useOpenMap();
+
+  const { bounds, sources } = useMemo(() => {
+    const areas = areaGeo ? [areaGeo] : [];
+    const cells = positions.filter(({ isObscured }) => isObscured).map(getObscuredCell);
+    const points = positions.filter(({ isObscured }) => !isObscured).map(toPoint);
+    const pointOutlineColor = colors.markerOutline;
+    const areaLayers = buildShapeLayers('area', { color: colors.zone, pointOutlineColor });
+    const pointLayers = buildShapeLayers('points', { color: colors.selection, pointOutlineColor });
+    return {
+      bounds: getGeometryBounds({
+        type: 'GeometryCollection',
+        geometries: [...areas, ...cells, ...points],
+      }),
+      sources: [
+        { id: 'area', data: toData(areas), layers: areaLayers },
+        {
+          id: 'cells',
+          data: toData(cells),
+          layers: buildObscuredCellLayers('cells', colors.selection),
+        },
+        { id: 'points', data: toData(points), layers: pointLayers },
+      ] satisfies MapSource[],
+    };
+  }, [areaGeo, positions, colors]);
+
+  const viewport = useMapViewport(bounds, MAP_HEIGHT);
+  const { fitBounds } = viewport;
+  useEffect(() => fitBounds(bounds), [fitBounds, bounds]);
+
+  return (
+    <View style={{ height: MAP_HEIGHT }}>
+      <BaseMap
+        viewport={viewport}
+        accessibilityLabel={t('projects.form.area')}
+        sources={sources}
+        isInteractive={false}
+      />
+      <View className="absolute right-3 top-3">
+        <IconButton
+          variant="floating"
+          icon="expand-outline"
+          label={t('observations.detail.openMap')}
+          onPress={() => openMap({ bounds })}
+        />
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,31 @@
+import { useTranslation } from 'react-i18next';
+
+import type { ConfirmOptions } from '~/adapters/dialogs/types';
+import type { Api } from '~/api/createApi';
+import { getErrorMessage } from '~/api/getErrorMessage';
+import { useToast } from '~/components/overlays/ToastProvider';
+import { useAdapters } from '~/hooks/useAdapters';
+
+import { useProjectMutation } from '../projectQueries';
+
+type SendChange = (api: Api) => Promise<unknown>;
+
+/** Returns a function that asks, sends the change, reports a failure and resolves to its success. */
+export function useConfirmedChange() {
+  const { t } = useTranslation();
+  const { dialogs } = useAdapters();
+  const showToast = useToast();
+  const change = useProjectMutation((api, send: SendChange) => send(api));
+
+  return async (question: Omit<ConfirmOptions, 'cancelLabel'>, send: SendChange) => {
+    const options = { isDestructive: true, cancelLabel: t('common.cancel'), ...question };
+    if (!(await dialogs.confirm(options))) return false;
+    try {
+      await change.mutateAsync(send);
+      return true;
+    } catch (error) {
+      showToast({ message: getErrorMessage(error, t) });
+      return false;
+    }
+  };
+}

@@ -1,0 +1,78 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { StackActions, useNavigation } from '@react-navigation/native';
+import { useEffect } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { fieldLimits } from '~/api/generated/limits';
+import { getErrorMessage } from '~/api/getErrorMessage';
+import { Button } from '~/components/Button';
+import { ControlledTextField } from '~/components/forms/ControlledTextField';
+import { BottomBar } from '~/components/layout/BottomBar';
+import { ScrollContent } from '~/components/layout/ScrollContent';
+import { Notice } from '~/components/Notice';
+import { useAdapters } from '~/hooks/useAdapters';
+import { useDiscardConfirmation } from '~/hooks/useDiscardConfirmation';
+import { getIndiaDay } from '~/lib/dates';
+
+import type { Project } from '../projectQueries';
+import { AreaField } from './AreaField';
+import { createProjectSchema, getInitialValues, toProjectInput } from './projectValues';
+import { TermsFields } from './TermsFields';
+import { useSaveProject } from './useSaveProject';
+
+const limits = fieldLimits.ProjectInput;
+
+export function ProjectForm({ project }: { project?: Project }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { clock } = useAdapters();
+  const saving = useSaveProject(project?.id);
+  const { control, handleSubmit, formState } = useForm({
+    resolver: zodResolver(createProjectSchema(t)),
+    defaultValues: getInitialValues(project, getIndiaDay(clock.now())),
+  });
+
+  // Leaving happens in an effect, after the render that has lifted the discard confirmation.
+  const savedId = saving.data?.id;
+  const isNew = project === undefined;
+  useDiscardConfirmation(formState.isDirty && !savedId);
+  useEffect(() => {
+    if (!savedId) return;
+    if (isNew) navigation.dispatch(StackActions.replace('ProjectDetail', { projectId: savedId }));
+    else navigation.goBack();
+  }, [navigation, savedId, isNew]);
+
+  return (
+    <>
+      <ScrollContent>
+        <View className="gap-4 border-b border-divider bg-surface p-4">
+          <ControlledTextField
+            control={control}
+            name="name"
+            label={t('projects.form.name')}
+            maxLength={limits.name.maxLength}
+          />
+          <ControlledTextField
+            multiline
+            control={control}
+            name="description"
+            label={t('projects.form.description')}
+            maxLength={limits.description.maxLength}
+          />
+          <AreaField control={control} />
+        </View>
+        <TermsFields control={control} />
+      </ScrollContent>
+      <BottomBar>
+        {saving.isError && <Notice tone="danger" message={getErrorMessage(saving.error, t)} />}
+        <Button
+          label={t('common.save')}
+          isLoading={saving.isPending}
+          onPress={handleSubmit((values) => saving.mutate(toProjectInput(values)))}
+        />
+      </BottomBar>
+    </>
+  );
+}
