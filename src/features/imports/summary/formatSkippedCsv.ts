@@ -1,12 +1,9 @@
 import type { TFunction } from 'i18next';
-import Papa from 'papaparse';
 
 import type { SkippedRows } from '~/db/imports';
+import { formatCsv } from '~/lib/csv';
 
 import { describeRowError } from '../describeRowError';
-
-/** A negative number is no formula, and stays a number in a spreadsheet. */
-const FORMULA = /^(?!-\d+(\.\d+)?$)'*[=+\-@\t\r]/;
 
 /** The file's own columns follow the problem, so the rows can be corrected and imported again. */
 export function formatSkippedCsv({ columns, rows }: SkippedRows, t: TFunction): string {
@@ -15,6 +12,5 @@ export function formatSkippedCsv({ columns, rows }: SkippedRows, t: TFunction): 
     const { problem, cell } = describeRowError(error, t);
     return [error.rowNumber, `${problem} (${cell})`, ...cells];
   });
-  // Excel needs the byte order mark to read Indian scripts.
-  return Papa.BYTE_ORDER_MARK + Papa.unparse([header, ...records], { escapeFormulae: FORMULA });
+  return formatCsv([header, ...records]);
 }
