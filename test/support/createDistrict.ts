@@ -11,7 +11,7 @@ export async function createDistrict(
   const id = randomUUID();
   await server.runSql(
     `INSERT INTO areas (id, kind, name, search_text, geometry, source, licence)
-     VALUES ($1, 'district', $2::text, '|' || lower($2::text) || '|',
+     VALUES ($1, 'district', $2::text, '| ' || lower($2::text) || '|',
              ST_Expand(ST_Point($3, 12.97, 4326), 0.2), 'Survey office', 'CC0 1.0')`,
     [id, name, lng],
   );

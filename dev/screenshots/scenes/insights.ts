@@ -12,13 +12,14 @@ async function createReport(app: AppDriver) {
 
 async function openRegister(app: AppDriver) {
   const { items } = await getResponseBody(app.api.GET('/projects'));
-  await app.navigate('SpeciesRegister', { projectId: items[0]?.id });
+  await app.navigate('SpeciesRegister', { projectId: items.at(-1)?.id });
 }
 
 export const scenes: Scene[] = [
-  { name: 'choose-area', ...AREA, user: 'lead', steps: (app) => app.tap('insights.changeArea') },
+  { name: 'choose-area', ...AREA, user: 'lead', steps: (app) => app.tap('insights.method.area') },
   { name: 'figures', ...AREA },
   { name: 'comparisons', ...AREA, steps: (app) => app.scrollTo('insights.years.title') },
+  { name: 'calendar', ...AREA, steps: (app) => app.scrollTo('insights.threats.count') },
   { name: 'period', ...AREA, steps: (app) => app.tap('insights.periods.last12Months') },
   {
     name: 'too-little-data',

@@ -38,7 +38,7 @@ export function createSiteFactory() {
       lng,
       lat,
       input: buildInput(bbox),
-      async addRecords(owner: ApiClient, ...records: Partial<ObservationBody>[]) {
+      addRecords: async (owner: ApiClient, ...records: Partial<ObservationBody>[]) => {
         const ids = [];
         for (const record of records)
           ids.push((await putObservation(owner, { lng, lat, ...record })).id);

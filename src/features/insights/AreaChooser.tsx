@@ -65,6 +65,13 @@ export function AreaChooser({ onChooseArea, onChooseRecent }: Props) {
           />
         ))}
       </RowGroup>
+      <RowGroup>
+        <LinkRow
+          label={t('reports.title')}
+          leading={<IconTile icon="documents-outline" tone="neutral" size={40} />}
+          onPress={() => navigation.navigate('Reports')}
+        />
+      </RowGroup>
       {recentInsights.length > 0 && (
         <RowGroup title={t('insights.recent')}>
           {recentInsights.map(({ selection, insights }, index) => (
@@ -78,13 +85,6 @@ export function AreaChooser({ onChooseArea, onChooseRecent }: Props) {
           ))}
         </RowGroup>
       )}
-      <RowGroup>
-        <LinkRow
-          label={t('reports.title')}
-          leading={<IconTile icon="document-text-outline" tone="neutral" size={40} />}
-          onPress={() => navigation.navigate('Reports')}
-        />
-      </RowGroup>
     </ScrollContent>
   );
 }

@@ -1,4 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
+import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { getErrorMessage } from '~/api/getErrorMessage';
@@ -22,7 +23,6 @@ export function CurrentAreaRow({ onFound }: { onFound: (areaId: string) => void 
   });
 
   const { tracking } = useUserPosition((position) => {
-    tracking.stop();
     lookup.mutate(position, {
       onSuccess: ({ items }) => {
         const district = items.find(({ kind }) => kind === 'district');
@@ -32,6 +32,9 @@ export function CurrentAreaRow({ onFound }: { onFound: (areaId: string) => void 
       onError: (error) => showToast({ message: getErrorMessage(error, t) }),
     });
   });
+  // The first fix is accurate enough for a district.
+  const stopTracking = useEffectEvent(tracking.stop);
+  useEffect(() => stopTracking(), [lookup.submittedAt]);
   const isSearching = tracking.status === 'searching';
 
   return (

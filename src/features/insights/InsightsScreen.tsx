@@ -1,9 +1,9 @@
-import type { StaticScreenProps } from '@react-navigation/native';
+import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ApiError } from '~/api/errors';
-import { Button } from '~/components/Button';
+import { IconButton } from '~/components/IconButton';
 import { Screen } from '~/components/layout/Screen';
 import { EmptyState } from '~/components/states/EmptyState';
 import { QueryContent } from '~/components/states/QueryContent';
@@ -46,6 +46,7 @@ function InsightsResult({
 
 export function InsightsScreen({ route }: Props) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const { areaId, projectId } = route.params ?? {};
   const [selection, setSelection] = useState<InsightsSelection>({
     area: areaId ? { areaId } : { projectId },
@@ -59,25 +60,31 @@ export function InsightsScreen({ route }: Props) {
     setIsChoosingArea(false);
   }
 
-  if (isChoosingArea) {
-    return (
-      <Screen title={t('insights.title')}>
+  const reportsButton = (
+    <IconButton
+      variant="filled"
+      icon="documents-outline"
+      label={t('reports.title')}
+      onPress={() => navigation.navigate('Reports')}
+    />
+  );
+  return (
+    <Screen title={t('insights.title')} actions={!isChoosingArea && reportsButton}>
+      {isChoosingArea ? (
         <AreaChooser
           onChooseArea={(area) => showSelection({ ...selection, area })}
           onChooseRecent={showSelection}
         />
-      </Screen>
-    );
-  }
-  return (
-    <Screen
-      title={t('insights.title')}
-      actions={
-        <Button isCompact variant="link" label={t('insights.changeArea')} onPress={openChooser} />
-      }
-    >
-      <SelectionChips selection={selection} onChange={setSelection} />
-      <InsightsResult selection={selection} onChangeArea={openChooser} />
+      ) : (
+        <>
+          <SelectionChips
+            selection={selection}
+            onChange={setSelection}
+            onChangeArea={openChooser}
+          />
+          <InsightsResult selection={selection} onChangeArea={openChooser} />
+        </>
+      )}
     </Screen>
   );
 }

@@ -13,9 +13,13 @@ import { TAXON_GROUPS, type TaxonGroup } from '~/lib/taxonGroups';
 import { PeriodSheet } from './PeriodSheet';
 import type { InsightsSelection } from './selection';
 
-type Props = { selection: InsightsSelection; onChange: (selection: InsightsSelection) => void };
+type Props = {
+  selection: InsightsSelection;
+  onChange: (selection: InsightsSelection) => void;
+  onChangeArea: () => void;
+};
 
-export function SelectionChips({ selection, onChange }: Props) {
+export function SelectionChips({ selection, onChange, onChangeArea }: Props) {
   const { t } = useTranslation();
   const locale = useDocumentLocale();
   const [openSheet, setOpenSheet] = useState<'period' | 'taxon' | null>(null);
@@ -31,7 +35,11 @@ export function SelectionChips({ selection, onChange }: Props) {
     <View className="border-b border-outline bg-surface">
       <ChipRow>
         <Chip
-          icon="calendar-outline"
+          trailingIcon="chevron-down"
+          label={t('insights.method.area')}
+          onPress={onChangeArea}
+        />
+        <Chip
           trailingIcon="chevron-down"
           label={
             typeof period === 'string'
@@ -41,7 +49,6 @@ export function SelectionChips({ selection, onChange }: Props) {
           onPress={() => setOpenSheet('period')}
         />
         <Chip
-          icon="leaf-outline"
           trailingIcon="chevron-down"
           label={t(taxon ? `common.groups.${taxon}` : 'map.filters.allTaxa')}
           isSelected={taxon !== undefined}

@@ -27,7 +27,7 @@ export function ReportCard({ report }: { report: Schemas['ReportSummary'] }) {
           {report.title}
         </Text>
         <Text variant="small" tone="secondary">
-          {`${getAreaName(report.area, locale)} · ${formatPeriod(report, locale)}`}
+          {`${getAreaName(report.area, locale)}\n${formatPeriod(report, locale)}`}
         </Text>
         <Text variant="caption" tone="muted">
           {`${t('insights.species')}: ${formatNumber(report.richness)} · ${t('insights.records')}: ${formatNumber(report.recordCount)}`}

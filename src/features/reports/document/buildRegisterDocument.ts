@@ -39,7 +39,6 @@ function listGroupSections({ entries }: Register, locale: DocumentLocale): Docum
     { label: t('reports.register.seasons') },
     { label: t('reports.register.firstRecord'), isNumeric: true },
     { label: t('reports.register.lastRecord'), isNumeric: true },
-    { label: t('insights.records'), isNumeric: true },
   ];
   return TAXON_GROUPS.flatMap((group) => {
     const rows = entries
@@ -49,7 +48,6 @@ function listGroupSections({ entries }: Register, locale: DocumentLocale): Docum
         { text: formatSeasons(entry.seasons, locale) },
         buildDateCell(entry.firstObservedOn, locale),
         buildDateCell(entry.lastObservedOn, locale),
-        buildNumberCell(entry.recordCount, locale),
       ]);
     if (rows.length === 0) return [];
     return {

@@ -84,10 +84,14 @@ export function buildPreviousPeriodSection(
   return {
     title,
     blocks: [
+      {
+        kind: 'text',
+        text: t('insights.previous.period', { period: formatPeriod(previous, locale) }),
+      },
       { kind: 'table', table },
       ...listChangeBlocks('newlyRecorded'),
       ...listChangeBlocks('notRecordedAgain'),
     ],
-    note: t('insights.previous.note', { period: formatPeriod(previous, locale) }),
+    note: t('insights.previous.note'),
   };
 }

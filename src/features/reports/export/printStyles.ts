@@ -6,13 +6,29 @@ export const PRINT_COLORS = COLORS.light;
 
 const { brand, control, inset, muted, outline, primary, warning } = PRINT_COLORS;
 
-// The web view falls back per script to the system's own font, which shapes it: Noto on Android,
-// Kohinoor or Sangam on iOS. A page needs several scripts at once, as names stay in their own.
-const FONT_FAMILY = `'Noto Sans', -apple-system, Roboto, sans-serif`;
+const SCRIPTS = [
+  'Devanagari',
+  'Bengali',
+  'Tamil',
+  'Telugu',
+  'Kannada',
+  'Malayalam',
+  'Gujarati',
+  'Oriya',
+];
+
+// One page needs several scripts, as names and notes keep their own. Without Noto, as on iOS, the
+// web view falls back to the system's font for each script.
+const FONT_FAMILY = [
+  "'Noto Sans'",
+  ...SCRIPTS.map((script) => `'Noto Sans ${script}'`),
+  '-apple-system',
+  'sans-serif',
+].join(', ');
 
 export const PRINT_STYLES: Markup = {
   source: `
-@page { size: A4; margin: 15mm; }
+@page { size: A4; margin: 15mm; @bottom-right { content: counter(page) ' / ' counter(pages); color: ${muted}; font: 8pt sans-serif; } }
 * { box-sizing: border-box; -webkit-print-color-adjust: exact; print-color-adjust: exact; }
 body { margin: 0; color: ${primary}; font: 9.5pt/1.55 ${FONT_FAMILY}; overflow-wrap: break-word; }
 h1 { margin: 2pt 0 10pt; font-size: 19pt; line-height: 1.4; }
@@ -25,7 +41,7 @@ svg { display: block; width: 100%; font-family: ${FONT_FAMILY}; }
 header { display: flex; align-items: flex-start; gap: 18pt; padding-top: 10pt; border-top: 4pt solid ${brand}; }
 .heading { flex: 1; min-width: 0; }
 .brand { color: ${brand}; font-weight: 600; }
-.map { flex: 0 0 68mm; }
+.map { flex: 0 0 68mm; padding-right: 1pt; }
 .fact { display: flex; gap: 8pt; margin-bottom: 3pt; white-space: pre-line; }
 .fact > :first-child { flex: 0 0 34%; min-width: 0; color: ${muted}; }
 .fact > :last-child { min-width: 0; }
@@ -48,7 +64,8 @@ th { border-bottom-color: ${control}; color: ${muted}; font-size: 8pt; vertical-
 .status { display: inline-block; width: 7pt; height: 7pt; margin-right: 4pt; border-radius: 50%; }
 .species th:last-child { width: 13%; }
 .wide { font-size: 8pt; }
-.wide th:nth-child(-n + 4) { width: 16%; }
+.wide th:nth-child(-n + 4) { width: 18%; }
+.calendar th { font-size: 7pt; }
 .calendar th:first-child { width: 19%; }
 .calendar .numeric { padding-inline: 0; text-align: center; }
 `,

@@ -1,6 +1,6 @@
 import { clsx } from 'clsx';
 import { useState } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 
 import { Text } from '~/components/Text';
 import { useTheme } from '~/theme/ThemeProvider';
@@ -10,25 +10,28 @@ import { useRowLimit } from './useRowLimit';
 
 const ROW_LIMIT = 6;
 
-/** The average width of a character, with a margin for wide scripts. */
-const CHARACTER_WIDTH = { latin: 7.6, other: 10 };
 const CELL_PADDING = 10;
 
+/** Tamil, Telugu, Kannada and Malayalam. */
+const WIDE_SCRIPT = /[\u0B82-\u0D7F]/u;
+
+/** From average character widths. Non-spacing marks sit above or below their letter. */
 function estimateWidth(word: string): number {
-  const isLatin = /^[ -~]*$/.test(word);
-  return word.replace(/\p{Mn}/gu, '').length * CHARACTER_WIDTH[isLatin ? 'latin' : 'other'];
+  const characterWidth = WIDE_SCRIPT.test(word) ? 11 : 7.6;
+  return word.replace(/\p{Mn}/gu, '').length * characterWidth;
 }
 
 /** Each column fits its longest word. A table that is then too wide scrolls sideways. */
 export function DataTable({ table: { columns, rows } }: { table: Table }) {
   const { textScale } = useTheme();
+  const { fontScale } = useWindowDimensions();
   const [availableWidth, setAvailableWidth] = useState(0);
   const { visibleRows, showAllButton } = useRowLimit(rows, ROW_LIMIT);
 
   const widths = columns.map(({ label }, index) => {
     const texts = [label, ...rows.map((cells) => cells[index]?.text ?? '')];
     const words = texts.flatMap((text) => text.split(/[ -]/));
-    return Math.max(...words.map(estimateWidth)) * textScale + CELL_PADDING;
+    return Math.max(...words.map(estimateWidth)) * textScale * fontScale + CELL_PADDING;
   });
   const width = Math.max(
     availableWidth,
