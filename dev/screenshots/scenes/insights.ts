@@ -19,7 +19,7 @@ export const scenes: Scene[] = [
   { name: 'choose-area', ...AREA, user: 'lead', steps: (app) => app.tap('insights.method.area') },
   { name: 'figures', ...AREA },
   { name: 'comparisons', ...AREA, steps: (app) => app.scrollTo('insights.years.title') },
-  { name: 'calendar', ...AREA, steps: (app) => app.scrollTo('insights.threats.count') },
+  { name: 'calendar', ...AREA, steps: (app) => app.scrollTo('insights.calendar.title') },
   { name: 'period', ...AREA, steps: (app) => app.tap('insights.periods.last12Months') },
   {
     name: 'too-little-data',
