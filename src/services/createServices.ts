@@ -15,6 +15,12 @@ import { revalidateCachedObservations } from './observationCache';
 import { createOfflineAreaDownloader } from './offline-areas/createOfflineAreaDownloader';
 import type { ServiceAdapters } from './types';
 
+/**
+ * Android reports a return to the app after every photo picker and permission prompt, and
+ * revalidating one full offline area uploads about 200 KB.
+ */
+const OFFLINE_AREA_REFRESH_INTERVAL_MS = 10 * 60_000;
+
 export type Services = Awaited<ReturnType<typeof createServices>>;
 
 /** Opens the phone's data layer and starts syncing. It never waits for the network. */
@@ -41,30 +47,42 @@ export async function createServices(adapters: ServiceAdapters, settingsStore: S
   const offlineAreas = createOfflineAreaDownloader(adapters, database, session.store.getState);
   const runWrite = createWriteRunner(adapters, database, syncEngine.startSending);
 
-  function refreshServerData() {
-    if (!connectivity.getState().isOnline) return;
+  let offlineAreasRefreshedAt = 0;
+
+  function refreshSavedResponses() {
     void queryClient.invalidateQueries(undefined, { cancelRefetch: false });
     // After a failure the saved copies stay until the next refresh, as they do offline.
     revalidateCachedObservations(database, queryClient, session.store.getState()).catch(
       () => undefined,
     );
+  }
+
+  function refreshServerData() {
+    if (!connectivity.getState().isOnline) return;
+    refreshSavedResponses();
+    offlineAreasRefreshedAt = clock.now().getTime();
     offlineAreas.refresh().catch(() => undefined);
   }
 
-  function resumeNetworkTasks() {
+  function handleForeground() {
+    if (!connectivity.getState().isOnline) return;
     void session.revokeTokens();
-    refreshServerData();
+    const elapsedMs = clock.now().getTime() - offlineAreasRefreshedAt;
+    if (elapsedMs < OFFLINE_AREA_REFRESH_INTERVAL_MS) refreshSavedResponses();
+    else refreshServerData();
   }
 
   const unsubscribers = [
-    connectivity.subscribe(resumeNetworkTasks),
-    appState.subscribe((isForeground) => isForeground && resumeNetworkTasks()),
+    connectivity.subscribe(refreshServerData),
+    connectivity.subscribe(() => void session.revokeTokens()),
+    appState.subscribe((isForeground) => isForeground && handleForeground()),
     session.store.subscribe((state, previous) => {
       if (state.accountId !== previous.accountId) void queryClient.resetQueries();
       if (state.token !== previous.token && state.status !== 'expired') refreshServerData();
     }),
   ];
-  resumeNetworkTasks();
+  refreshServerData();
+  void session.revokeTokens();
   void syncEngine.syncNow();
 
   return {
@@ -76,6 +94,8 @@ export async function createServices(adapters: ServiceAdapters, settingsStore: S
     queue: createQueueActions(files, runWrite),
     /** For a feature that adds its own kind of outbox item: commits, then starts sending. */
     runWrite,
+    /** Refetches and revalidates what the phone holds, after a change to what the user may see. */
+    refreshServerData,
     syncEngine,
     catalogueUpdater,
     offlineAreas,

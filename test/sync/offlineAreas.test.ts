@@ -147,3 +147,16 @@ test("a project's record is stored for its member only", async () => {
 
   expect(await getStoredObservation(device, id)).toBeNull();
 });
+
+test('a return to the app revalidates the areas at most every ten minutes', async () => {
+  const device = await startHeadlessDevice({ server });
+  const refreshAreas = jest.spyOn(device.services.offlineAreas, 'refresh');
+
+  for (const minuteCount of [9, 1, 9]) {
+    device.adapters.appState.setForeground(false);
+    await device.advanceClock(minuteCount * 60_000);
+    device.adapters.appState.setForeground(true);
+  }
+
+  expect(refreshAreas).toHaveBeenCalledTimes(1);
+});
