@@ -19,6 +19,8 @@ const TRANSFORMED_PACKAGE_PREFIXES = [
   'victory-native',
 ];
 
+const GESTURE_HANDLER_SOURCES = '<rootDir>/node_modules/react-native-gesture-handler/src';
+
 const sharedConfig = {
   roots: ['<rootDir>/src', '<rootDir>/test', '<rootDir>/dev', '<rootDir>/scripts'],
   moduleNameMapper: { '^~/(.*)$': '<rootDir>/src/$1' },
@@ -54,6 +56,9 @@ function createNativeProject(displayName, platformPreset, testMatch) {
     moduleNameMapper: {
       '\\.css$': '<rootDir>/test/support/jest/emptyStylesheet.js',
       '^@gorhom/bottom-sheet$': '<rootDir>/node_modules/@gorhom/bottom-sheet/src',
+      // Metro bundles the sources too. Babel cannot find the worklets in the CommonJS build.
+      '^react-native-gesture-handler$': `${GESTURE_HANDLER_SOURCES}/index.ts`,
+      '^react-native-gesture-handler/ReanimatedSwipeable$': `${GESTURE_HANDLER_SOURCES}/components/ReanimatedSwipeable`,
       ...preset.moduleNameMapper,
       ...sharedConfig.moduleNameMapper,
     },

@@ -20,3 +20,9 @@ globalThis.TextDecoder = require('node:util').TextDecoder;
 
 // The default of one second is too short for a screen that waits for a server on a busy machine.
 require('@testing-library/react-native').configure({ asyncUtilTimeout: 20_000 });
+
+// The real server and database answer whenever they finish, which no `act` can enclose; tests wait
+// with `findBy` instead. Testing Library still sets the flag for the duration of each `act`.
+beforeAll(() => {
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+});
