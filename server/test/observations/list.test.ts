@@ -94,4 +94,21 @@ describe('paging', () => {
     expect(pages.map((page) => page.items.length)).toEqual([2, 2, 1]);
     expect(pages.flatMap((page) => page.items)).toEqual((await getPage(member, day)).items);
   });
+
+  it('merges the records of several grid cells in a district-sized bbox', async () => {
+    const period = { from: '2019-03-01', to: '2019-03-31' };
+    for (const [index, day] of [3, 1, 2, 2, 2, 3, 1].entries()) {
+      const observedAt = `2019-03-0${day}T06:00:00Z`;
+      await putObservation(owner, { observedAt, lat: 20 + (index % 3) / 10, lng: 80 });
+    }
+    const query = { ...period, bbox: '79.8,19.8,80.3,20.3', limit: 2 };
+
+    const pages = [await getPage(member, query)];
+    while (pages.at(-1)?.nextCursor) {
+      pages.push(await getPage(member, { ...query, cursor: pages.at(-1)?.nextCursor }));
+    }
+
+    expect(pages).toHaveLength(4);
+    expect(pages.flatMap((page) => page.items)).toEqual((await getPage(member, period)).items);
+  });
 });

@@ -13,10 +13,14 @@ export async function listChanges(
   // Each table is read in its own snapshot. The common upper bound stops a later read from moving
   // nextVersion past a change that an earlier read missed.
   const until = await getLatestChangeVersion(database, ownerId);
+  if (since >= until) return { items: [], nextVersion: until, hasMore: false };
+
   const range = { ownerId, since, until, limit: limit + 1 };
-  const observations = await listObservationChanges(database, range);
-  const annotations = await listAnnotationChanges(database, range);
-  const tombstones = await listTombstones(database, range);
+  const [observations, annotations, tombstones] = await Promise.all([
+    listObservationChanges(database, range),
+    listAnnotationChanges(database, range),
+    listTombstones(database, range),
+  ]);
 
   const changes: Change[] = [
     ...observations.map((record) => toChange('observation', record)),

@@ -1,4 +1,4 @@
-// At coarse zoom public records are counted from the cell_counts roll-up where the filter allows,
+// At coarse zoom public records are counted from a roll-up where the filter allows,
 // and all records, the viewer's own included, are grouped by their public position.
 import sql, { empty, join, type Sql } from 'sql-template-tag';
 import type { Queryable } from '../../db/pool.js';
@@ -11,6 +11,7 @@ import {
   getGridBounds,
   listCellIds,
   type CellTotal,
+  type Grid,
 } from './grid.js';
 import { splitPeriod } from './periods.js';
 import type { MapRequest } from './request.js';
@@ -18,6 +19,10 @@ import type { MapPoint } from './schemas.js';
 
 // The level of cell_counts that is broken down by group and month. BASE_SHIFT has only totals.
 const BREAKDOWN_SHIFT = 18;
+// The level of cell_counts that is broken down by month alone.
+const MONTH_SHIFT = 19;
+// The cells of species_cell_counts.
+const SPECIES_SHIFT = 20;
 const ALL_MONTHS = [0];
 
 export function listCoarseCells(database: Queryable, request: MapRequest): Promise<CellTotal[]> {
@@ -63,35 +68,57 @@ function selectScopeTotals(request: MapRequest, scope: Scope): Sql[] {
   const { grid, filter, now } = request;
   const { from, to, season, taxon, projectId } = filter;
   const hasPeriod = Boolean(from ?? to ?? season);
-  const canUseRollUp =
-    scope.name === 'public' &&
-    !projectId &&
-    (!taxon || isTaxonGroup(taxon)) &&
-    (grid.shift >= BREAKDOWN_SHIFT || (!hasPeriod && !taxon));
+  const rowTotals = [selectRowTotals(request, scope)];
 
-  if (!canUseRollUp) return [selectRowTotals(request, scope)];
-  if (!hasPeriod) return [selectRollUpTotals(request, ALL_MONTHS)];
+  if (scope.name !== 'public' || projectId) return rowTotals;
+  if (taxon && !isTaxonGroup(taxon)) {
+    return grid.shift >= SPECIES_SHIFT && !hasPeriod
+      ? [selectSpeciesTotals(grid, taxon)]
+      : rowTotals;
+  }
+  if (grid.shift < BREAKDOWN_SHIFT) {
+    return hasPeriod || taxon ? rowTotals : [selectGroupTotals(request, BASE_SHIFT, ALL_MONTHS)];
+  }
+  if (!hasPeriod) return [selectGroupTotals(request, BREAKDOWN_SHIFT, ALL_MONTHS)];
 
   const { wholeMonths, partialMonths } = splitPeriod(filter, now);
+  const shift = grid.shift >= MONTH_SHIFT && !taxon ? MONTH_SHIFT : BREAKDOWN_SHIFT;
   return [
-    selectRollUpTotals(request, wholeMonths),
+    selectGroupTotals(request, shift, wholeMonths),
     ...partialMonths.map((days) =>
       selectRowTotals({ ...request, filter: { ...filter, ...days } }, scope),
     ),
   ];
 }
 
-function selectRollUpTotals({ grid, filter }: MapRequest, months: number[]): Sql {
-  const shift = grid.shift >= BREAKDOWN_SHIFT ? BREAKDOWN_SHIFT : BASE_SHIFT;
-  const { minX, minY, maxX, maxY } = coverBoundingBox(getGridBounds(grid), shift);
+function selectGroupTotals({ grid, filter }: MapRequest, shift: number, months: number[]): Sql {
   const groupId = filter.taxon
     ? sql`(SELECT id FROM taxon_groups WHERE name = ${filter.taxon})`
     : sql`0`;
+  const condition = sql`
+    cell_shift = ${shift} AND group_id = ${groupId} AND observed_month = ANY (${months})`;
+  return selectRollUpTotals(grid, { table: sql`cell_counts`, shift, condition });
+}
+
+function selectSpeciesTotals(grid: Grid, speciesId: string): Sql {
+  return selectRollUpTotals(grid, {
+    table: sql`species_cell_counts`,
+    shift: SPECIES_SHIFT,
+    condition: sql`species_key = (SELECT species_key FROM species WHERE id = ${speciesId})`,
+  });
+}
+
+function selectRollUpTotals(
+  grid: Grid,
+  rollUp: { table: Sql; shift: number; condition: Sql },
+): Sql {
+  const { table, shift, condition } = rollUp;
+  const { minX, minY, maxX, maxY } = coverBoundingBox(getGridBounds(grid), shift);
   return sql`
     SELECT cell_x >> ${grid.shift - shift}, cell_y >> ${grid.shift - shift},
            sum(row_count), sum(lng_sum), sum(lat_sum)
-    FROM cell_counts
-    WHERE cell_shift = ${shift} AND group_id = ${groupId} AND observed_month = ANY (${months})
+    FROM ${table}
+    WHERE ${condition}
       AND cell_x BETWEEN ${minX} AND ${maxX} AND cell_y BETWEEN ${minY} AND ${maxY}
     GROUP BY 1, 2`;
 }

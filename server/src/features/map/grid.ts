@@ -32,10 +32,14 @@ export function isFineGrid(grid: Grid): boolean {
   return grid.shift < BASE_SHIFT;
 }
 
+export function countCells({ minX, minY, maxX, maxY }: Grid): number {
+  return (maxX - minX + 1) * (maxY - minY + 1);
+}
+
 /** Covers `bbox` with whole cells, so that clusters stay in place while the map is panned. */
 export function createGrid(bbox: BoundingBox, zoom: number): Grid {
   let grid = coverBoundingBox(bbox, Math.max(MIN_SHIFT, SHIFT_AT_ZOOM_0 - Math.floor(zoom)));
-  while ((grid.maxX - grid.minX + 1) * (grid.maxY - grid.minY + 1) > MAX_CELL_COUNT) {
+  while (countCells(grid) > MAX_CELL_COUNT) {
     grid = coverBoundingBox(bbox, grid.shift + 1);
   }
   return grid;

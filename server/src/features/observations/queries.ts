@@ -8,6 +8,7 @@ import { toObservation, toOwnObservation } from '../../visibility/observationFie
 import { selectObservationRows, type ObservationRow } from '../../visibility/observationRows.js';
 import { buildVisibleCondition, listScopes } from '../../visibility/scopes.js';
 import type { Viewer } from '../../visibility/viewer.js';
+import { findPagingCellIds, selectPageByCell } from './pageByCell.js';
 import { observationStateSchema, type ObservationListQuery } from './schemas.js';
 
 const allObservations = selectObservationRows(sql`observations`);
@@ -39,13 +40,16 @@ export async function listVisibleObservations(
   const afterCursor = cursor
     ? sql`AND (o.observed_on, o.id) < (${cursor.observedOn}, ${cursor.id})`
     : empty;
-  const scopeQueries = listScopes(viewer, 'exact').map(
-    (scope) => sql`(
-      SELECT * FROM observations AS o
-      WHERE ${buildFilterCondition(viewer, scope, filter)} AND ${extraCondition}
-        AND ${buildLocationIndexCondition(scope, filter.bbox)} ${afterCursor}
-      ${newestFirst})`,
-  );
+  const scopeQueries = listScopes(viewer, 'exact').map((scope) => {
+    const condition = sql`
+      ${buildFilterCondition(viewer, scope, filter)} AND ${extraCondition} ${afterCursor}`;
+    const cellIds = scope.name === 'public' ? findPagingCellIds(filter) : undefined;
+    return cellIds
+      ? selectPageByCell(cellIds, condition, newestFirst)
+      : sql`(SELECT * FROM observations AS o
+             WHERE ${condition} AND ${buildLocationIndexCondition(scope, filter.bbox)}
+             ${newestFirst})`;
+  });
   const pageRows = sql`(SELECT * FROM (${join(scopeQueries, ' UNION ALL ')}) AS o ${newestFirst})`;
 
   const rows = await queryRows<ObservationRow>(

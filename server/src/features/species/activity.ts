@@ -83,8 +83,8 @@ export async function listCommonSpeciesIds(database: Queryable, limit: number): 
   const rows = await queryRows<{ id: string }>(
     database,
     sql`SELECT species.id
-        FROM (SELECT species_key, count(*) AS record_count FROM observations AS o
-              WHERE ${publicScope.condition} GROUP BY species_key) AS counts
+        FROM (SELECT species_key, sum(row_count) AS record_count FROM species_cell_counts
+              WHERE row_count > 0 GROUP BY species_key) AS counts
         JOIN species USING (species_key)
         ORDER BY record_count DESC, species.id LIMIT ${limit}`,
   );
