@@ -3,7 +3,7 @@ import { getAxisMaximum } from '~/components/charts/getAxisMaximum';
 import type { LineChartData } from './types';
 
 const MIN_TINT_OPACITY = 0.12;
-const MAX_TINT_OPACITY = 0.55;
+const MAX_TINT_OPACITY = 0.45;
 
 /** Both axes start at zero. */
 export function getLineChartDomain({ points, reference }: LineChartData) {

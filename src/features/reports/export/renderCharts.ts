@@ -68,12 +68,13 @@ export function renderMonthChart({ values }: CalendarRow, locale: DocumentLocale
   const maximum = getAxisMaximum(Math.max(...values) * 1.15);
   const columnWidth = PLOT_WIDTH / MONTHS.length;
 
+  // Aligned to the right, a long name of the last, narrow season extends into the chart.
   const bands = SEASONS.map((season) => {
     const isInSeason = (month: number) => getSeasonOfMonth(month) === season;
     const x = PLOT.left + MONTHS.findIndex(isInSeason) * columnWidth;
     const width = MONTHS.filter(isInSeason).length * columnWidth;
     return markup`<rect x="${x}" width="${width}" height="${PLOT.bottom}" fill="${SEASON_TINTS[season].light}"/>
-      ${renderLabel(t(`common.seasons.${season}`), x + width / 2, 16)}`;
+      ${renderLabel(t(`common.seasons.${season}`), x + width - 8, 16, 'end')}`;
   });
   const columns = MONTHS.map((month, index) => {
     const value = values[month - 1] ?? 0;
