@@ -33,19 +33,19 @@ export async function createAlertContext() {
     ...context,
     pushServer,
     /** A user with the given rules and one registered phone. */
-    async createSubscriber(...rules: RuleBody[]) {
+    createSubscriber: async (...rules: RuleBody[]) => {
       const user = await context.createUser();
       const pushToken = await registerPushToken(user);
       for (const rule of rules) await putRule(user, rule);
       return { ...user, pushToken, listPushes: () => pushServer.listMessages(pushToken) };
     },
     /** Runs the due jobs, then returns the first page of the user's inbox. */
-    async deliverInbox(user: ApiClient) {
+    deliverInbox: async (user: ApiClient) => {
       await context.runJobs();
       return (await getInboxPage(user)).items;
     },
     /** Runs the jobs that are waiting out their backoff too. */
-    async retryJobs() {
+    retryJobs: async () => {
       await context.database.query('UPDATE graphile_worker._private_jobs SET run_at = now()');
       await context.runJobs();
     },

@@ -39,6 +39,7 @@ function TargetCard({ id, isRead, target }: { id: string; isRead: boolean; targe
   const { markRead } = useMarkRead();
   const { title, details } = useTargetText(target);
   const status = target.kind === 'observation' ? target.species?.status : undefined;
+  const shownStatus = status === 'NE' ? undefined : status;
 
   function openTarget() {
     if (!isRead) markRead(id);
@@ -55,22 +56,24 @@ function TargetCard({ id, isRead, target }: { id: string; isRead: boolean; targe
   return (
     <Card
       className="flex-row items-center gap-3 p-3"
-      label={compact([!isRead && t('alerts.unread'), title, ...details]).join(', ')}
+      label={compact([!isRead && t('alerts.unread'), title, shownStatus, ...details]).join(', ')}
       onPress={openTarget}
     >
       <TargetPicture target={target} />
       <View className="flex-1">
-        <Text weight={isRead ? 'regular' : 'semibold'} numberOfLines={3}>
-          {title}
-        </Text>
+        <View className="flex-row items-center gap-2">
+          <Text weight={isRead ? 'regular' : 'semibold'} numberOfLines={3} className="flex-1">
+            {title}
+          </Text>
+          {shownStatus && <RedListBadge status={shownStatus} />}
+          {!isRead && <View className="h-2.5 w-2.5 rounded-full bg-link" />}
+        </View>
         {details.map((detail) => (
           <Text key={detail} variant="small" tone="muted">
             {detail}
           </Text>
         ))}
       </View>
-      {status && status !== 'NE' && <RedListBadge status={status} />}
-      {!isRead && <View className="h-2.5 w-2.5 rounded-full bg-link" />}
     </Card>
   );
 }
