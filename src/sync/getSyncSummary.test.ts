@@ -26,6 +26,11 @@ test.each<[string, Partial<SyncConditions>, SyncSummary | null]>([
     { kind: 'signIn', count: 3 },
   ],
   [
+    'a visitor’s flag does not ask for sign-in',
+    { sessionStatus: 'signedOut', totalCount: 1, flagCount: 1, isSending: true },
+    { kind: 'sending', count: 1 },
+  ],
+  [
     'an expired session is reported with an empty queue',
     { sessionStatus: 'expired' },
     { kind: 'expired' },

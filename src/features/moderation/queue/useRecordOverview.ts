@@ -5,7 +5,6 @@ import type { IconName } from '~/components/Icon';
 import type { RecordKind } from '~/db/recordTypes';
 import { CATEGORY_ICONS } from '~/features/annotations/annotationIcons';
 import { toServerView } from '~/features/observations/detail/observationView';
-import { formatCoordinates } from '~/features/observations/location/coordinates';
 import type { CreditedPhoto } from '~/features/observations/photos/PhotoPager';
 import { useFormat } from '~/hooks/useFormat';
 import { useLanguage } from '~/hooks/useLanguage';
@@ -60,7 +59,6 @@ export function useRecordOverview(record: Schemas['Review']['record']): RecordOv
     facts: removeBlanks([
       formatDate(observation.observedOn),
       t('map.individualCount', { count }),
-      observation.isObscured ? null : formatCoordinates(observation),
       observation.observerName,
     ]),
     texts: removeBlanks([observation.notes, observation.localKnowledge]),

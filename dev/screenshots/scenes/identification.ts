@@ -1,0 +1,50 @@
+import type { AppDriver } from '../../browser/AppDriver';
+import { getResponseBody } from '../../serverClient';
+import type { Scene } from '../scene';
+
+const LIST = { route: 'NeedsIdentification' };
+const LIST_PATH = '/observations/unidentified';
+
+async function openSuggestedRecord(app: AppDriver) {
+  const { items } = await getResponseBody(
+    app.api.GET(LIST_PATH, { params: { query: { limit: 200 } } }),
+  );
+  const item = items.find(({ suggestionCount }) => suggestionCount > 0);
+  if (!item) throw new Error('No sample observation has a suggestion');
+  await app.navigate('ObservationDetail', { observationId: item.observation.id });
+  await app.scrollTo('identification.section');
+}
+
+async function openSuggestionForm(app: AppDriver) {
+  await openSuggestedRecord(app);
+  await app.tap('identification.suggest');
+}
+
+export const scenes: Scene[] = [
+  { name: 'list', ...LIST },
+  { name: 'list-with-photos', ...LIST, steps: (app) => app.tap('identification.withPhotos') },
+  { name: 'list-failed', ...LIST, apiFault: { mode: 'failing', path: LIST_PATH } },
+  { name: 'list-offline', ...LIST, isOffline: true },
+  { name: 'suggestions', user: 'newcomer', steps: openSuggestedRecord },
+  { name: 'suggestions-owner', user: 'contributor', steps: openSuggestedRecord },
+  {
+    name: 'accept',
+    user: 'contributor',
+    isTransient: true,
+    async steps(app) {
+      await openSuggestedRecord(app);
+      await app.tap('identification.accept');
+    },
+  },
+  { name: 'suggest-search', user: 'newcomer', steps: openSuggestionForm },
+  {
+    name: 'suggest-note',
+    user: 'newcomer',
+    async steps(app) {
+      await openSuggestionForm(app);
+      await app.fill('species.searchPlaceholder', 'Duttaphrynus');
+      await app.tapText('Duttaphrynus melanostictus');
+    },
+  },
+  { name: 'suggest-signed-out', steps: openSuggestionForm },
+];

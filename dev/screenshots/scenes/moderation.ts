@@ -1,0 +1,81 @@
+import type { AppDriver } from '../../browser/AppDriver';
+import { getResponseBody } from '../../serverClient';
+import type { Scene } from '../scene';
+
+const QUEUE = { user: 'curator', route: 'ReviewQueue' };
+
+const FLAG_FORM = {
+  route: 'FlagRecord',
+  params: {
+    kind: 'observation',
+    id: '00000000-0000-4000-8000-000000000000',
+    title: 'Painted Stork',
+    isProjectOnly: false,
+  },
+};
+
+async function openOwnRecord(app: AppDriver, taxon: string) {
+  const { items } = await getResponseBody(
+    app.api.GET('/observations', { params: { query: { taxon, limit: 200 } } }),
+  );
+  const record = items.find(({ isOwner }) => isOwner);
+  if (!record) throw new Error(`The account has no sample observation of taxon ${taxon}`);
+  await app.navigate('ObservationDetail', { observationId: record.id });
+}
+
+async function sendFlag(app: AppDriver) {
+  await app.tap('moderation.reasons.wrong_place');
+  await app.tap('moderation.flag.send');
+}
+
+export const scenes: Scene[] = [
+  { name: 'flag', ...FLAG_FORM, steps: (app) => app.tap('moderation.reasons.sensitive') },
+  {
+    name: 'flag-error',
+    ...FLAG_FORM,
+    isTransient: true,
+    steps: (app) => app.tap('moderation.flag.send'),
+  },
+  {
+    name: 'flag-queued',
+    ...FLAG_FORM,
+    isOffline: true,
+    async steps(app) {
+      await sendFlag(app);
+      await app.navigate('SyncQueue');
+    },
+  },
+  { name: 'queue', ...QUEUE },
+  {
+    name: 'queue-edit-requested',
+    ...QUEUE,
+    steps: (app) => app.tap('moderation.queue.tabs.edit_requested'),
+  },
+  { name: 'queue-hidden', ...QUEUE, steps: (app) => app.tap('moderation.queue.tabs.hidden') },
+  { name: 'queue-loading', ...QUEUE, apiFault: { mode: 'stalled', path: '/reviews' } },
+  { name: 'queue-failed', ...QUEUE, apiFault: { mode: 'failing', path: '/reviews' } },
+  { name: 'queue-offline', ...QUEUE, isOffline: true },
+  { name: 'queue-signed-out', route: 'ReviewQueue' },
+  { name: 'queue-not-curator', user: 'newcomer', route: 'ReviewQueue' },
+  ...(['hide', 'request_edit'] as const).map((action) => ({
+    name: `message-${action.replace('_', '-')}`,
+    user: 'curator',
+    route: 'ReviewMessage',
+    params: { reviewId: FLAG_FORM.params.id, recordTitle: FLAG_FORM.params.title, action },
+  })),
+  {
+    name: 'owner-edit-requested',
+    user: 'contributor',
+    steps: (app) => openOwnRecord(app, 'apis-florea'),
+  },
+  {
+    name: 'owner-hidden',
+    user: 'contributor',
+    steps: (app) => openOwnRecord(app, 'calotes-versicolor'),
+  },
+  {
+    name: 'owner-flagged',
+    user: 'contributor',
+    steps: (app) => openOwnRecord(app, 'chelonia-mydas'),
+  },
+];
