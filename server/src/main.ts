@@ -33,12 +33,7 @@ await runCommand(async () => {
   const server = await startServer(createApp(dependencies), dependencies);
   logger.info({ port: server.port }, 'Listening');
 
-  const hasJobRunnerEnded = await Promise.race([
-    signal.then(() => false),
-    Promise.allSettled([server.jobRunnerExit]).then(() => true),
-  ]);
+  await signal;
   logger.info('Shutting down');
   await server.stop();
-  // A failing exit status makes the process manager start the server, and its jobs, again.
-  if (hasJobRunnerEnded) throw new OperatorError('The job runner lost the database and ended');
 });

@@ -2,7 +2,7 @@ import { once } from 'node:events';
 import { createServer, type RequestListener, type Server } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import type { Dependencies } from './dependencies.js';
-import { startJobRunner } from './jobs/runner.js';
+import { runJobs } from './jobs/runner.js';
 import { OperatorError } from './lib/OperatorError.js';
 
 // A 10 MB photo takes longer than Node's default of five minutes on a 2G connection.
@@ -14,8 +14,6 @@ const IDLE_CHECK_INTERVAL_MS = 50;
 
 export interface RunningServer {
   port: number;
-  /** Settles when the job runner ends: after `stop`, or when it gives up on the database. */
-  jobRunnerExit: Promise<void>;
   /** Finishes the requests and jobs in progress, then closes the database pool. */
   stop(): Promise<void>;
 }
@@ -35,14 +33,14 @@ export async function startServer(
       throw new OperatorError(`Cannot listen on PORT ${config.PORT}: ${cause.message}`);
     },
   );
-  const jobRunner = await startJobRunner(dependencies);
+  const jobController = new AbortController();
+  const jobCompletion = runJobs(dependencies, jobController.signal);
 
   return {
     port: (server.address() as AddressInfo).port,
-    jobRunnerExit: jobRunner.promise,
     async stop() {
-      // The runner rejects if it has already ended.
-      await Promise.allSettled([closeServer(server), jobRunner.stop()]);
+      jobController.abort();
+      await Promise.all([closeServer(server), jobCompletion]);
       await database.end();
     },
   };
