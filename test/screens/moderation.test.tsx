@@ -78,6 +78,7 @@ test('a contributor suggests a species from the list of unidentified records', a
   const account = await server.createAccount();
   const app = await renderApp({ server, account, route: 'NeedsIdentification' });
 
+  await fireEventAsync.press(await app.findByRole('checkbox', { name: 'All' }));
   await pressButton(app, /Long-tailed bird/);
   await pressButton(app, 'Suggest a species');
   await fillField(app, app.t('species.searchPlaceholder'), 'Pavo cristatus');

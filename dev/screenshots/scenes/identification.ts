@@ -22,7 +22,7 @@ async function openSuggestionForm(app: AppDriver) {
 
 export const scenes: Scene[] = [
   { name: 'list', ...LIST },
-  { name: 'list-with-photos', ...LIST, steps: (app) => app.tap('identification.withPhotos') },
+  { name: 'list-all', ...LIST, steps: (app) => app.tap('common.all') },
   { name: 'list-failed', ...LIST, apiFault: { mode: 'failing', path: LIST_PATH } },
   { name: 'list-offline', ...LIST, isOffline: true },
   { name: 'suggestions', user: 'newcomer', steps: openSuggestedRecord },

@@ -16,7 +16,7 @@ import { UnidentifiedTile } from './UnidentifiedTile';
 export function NeedsIdentificationScreen() {
   const { t } = useTranslation();
   const { api } = useServices();
-  const [photos, setPhotos] = useState<'required' | 'optional'>('optional');
+  const [photos, setPhotos] = useState<'required' | 'optional'>('required');
   const { query, listProps } = usePagedList(['unidentified', photos], (cursor, signal) =>
     api.request(
       (client) =>
@@ -30,15 +30,15 @@ export function NeedsIdentificationScreen() {
       <View className="border-b border-divider bg-surface">
         <ChipRow>
           <Chip
-            label={t('common.all')}
-            isSelected={photos === 'optional'}
-            onPress={() => setPhotos('optional')}
-          />
-          <Chip
             icon="image-outline"
             label={t('identification.withPhotos')}
             isSelected={photos === 'required'}
             onPress={() => setPhotos('required')}
+          />
+          <Chip
+            label={t('common.all')}
+            isSelected={photos === 'optional'}
+            onPress={() => setPhotos('optional')}
           />
         </ChipRow>
       </View>
