@@ -152,6 +152,7 @@ describe('a refusal names its cause', () => {
       '100001',
       buildCircle(77, 12, 1, limits.zoneVertices + 1),
     ],
+    ['the whole world', 'invalid_geometry', 'degrees', buildRectangle([-180, -90, 180, 90])],
     ['only a point', 'missing_outline', 'polygon', buildKml(KML_POINT)],
     [
       'an open path',

@@ -70,6 +70,13 @@ test('an outline that crosses itself is refused', async () => {
   expect(response.body).toMatchObject({ code: 'self_intersecting_geometry' });
 });
 
+test('an outline from pole to pole is refused', async () => {
+  await curator
+    .put('/zones/new')
+    .send({ ...ZONE, geometry: buildRectangle([0, -90, 1, 90]) })
+    .expect(422);
+});
+
 test('a district can be neither edited nor deleted as a zone', async () => {
   await curator
     .put('/zones/district')

@@ -43,7 +43,7 @@ export function deriveTextFields({ title, bodyRich }: Pick<ArticleContent, 'titl
   const bodyText = blocks.map(getPlainText).join(' ');
   return {
     summary: buildSummary(blocks),
-    readingMinutes: Math.max(1, Math.round(splitWords(bodyText).length / WORDS_PER_MINUTE)),
+    readingMinutes: Math.max(1, Math.ceil(splitWords(bodyText).length / WORDS_PER_MINUTE)),
     searchText: normalizeSearchText(`${title} ${bodyText}`),
   };
 }

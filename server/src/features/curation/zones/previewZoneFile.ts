@@ -4,6 +4,7 @@ import { queryRow } from '../../../db/queries.js';
 import { assertNoDefect, assertVertexLimit } from '../../../geometry/assertValidGeometry.js';
 import type { Feature } from '../../../geometry/parseFeatures.js';
 import { limits } from '../../../limits.js';
+import { assertZoneExtent } from './assertZoneExtent.js';
 import { extractOutlines } from './extractOutlines.js';
 import { readZoneDocument } from './readZoneDocument.js';
 import { MAX_ZONE_NAME_LENGTH, type Outline, type ZonePreview } from './schemas.js';
@@ -47,6 +48,7 @@ export async function previewZoneFile(database: Queryable, file: Uint8Array): Pr
   const features = extractOutlines(readZoneDocument(file));
   const polygons = features.flatMap(splitPolygons);
   assertVertexLimit(polygons, limits.zoneVertices);
+  assertZoneExtent(polygons);
   await assertNoDefect(database, polygons);
 
   const parts: Outline[] = [];

@@ -4,6 +4,7 @@ import { ApiError } from '../../../http/problems.js';
 import { limits } from '../../../limits.js';
 import { findArea } from '../../areas/queries.js';
 import { areaParamsSchema, areaSchema } from '../../areas/schemas.js';
+import { assertZoneExtent } from './assertZoneExtent.js';
 import { previewZoneFile } from './previewZoneFile.js';
 import { deleteZone, insertZoneIfMissing, listZones, updateZone } from './queries.js';
 import {
@@ -66,7 +67,10 @@ export const zoneRoutes = [
     response: areaSchema,
     problems: ['not_found', ...GEOMETRY_PROBLEMS],
     async handler({ params: { id }, body, dependencies: { database } }) {
-      if (body.geometry) await assertValidGeometry(database, body.geometry, limits.zoneVertices);
+      if (body.geometry) {
+        assertZoneExtent([body.geometry]);
+        await assertValidGeometry(database, body.geometry, limits.zoneVertices);
+      }
       const isUpdated = await updateZone(database, id, body);
       if (!isUpdated && body.geometry) await insertZoneIfMissing(database, id, body);
 
