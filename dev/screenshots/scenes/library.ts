@@ -18,15 +18,19 @@ export const scenes: Scene[] = [
   createScene('news', (app) => app.tap('library.news')),
   createScene('search', (app) => app.fill('library.searchPlaceholder', 'photo')),
   createScene('no-results', (app) => app.fill('library.searchPlaceholder', 'xylophone')),
-  createScene('languages', (app) => app.tapText('English')),
+  createScene('languages', (app) => app.tapText(/^English$/)),
   createScene('nothing-saved', (app) => app.tap('library.saved')),
-  createScene('saved-offline', async (app) => {
-    await openArticle(app);
-    await app.tap('library.save');
-    await app.setOnline(false);
-    await app.tap('common.back');
-    await app.tap('library.saved');
-  }),
+  createScene(
+    'saved-offline',
+    async (app) => {
+      await openArticle(app);
+      await app.tap('library.save');
+      await app.setOnline(false);
+      await app.tap('common.back');
+      await app.tap('library.saved');
+    },
+    { isTransient: true },
+  ),
   createScene('loading', undefined, { apiFault: { mode: 'stalled', path: '/articles' } }),
   createScene('error', undefined, { apiFault: { mode: 'failing', path: '/articles' } }),
   createScene('offline', undefined, { isOffline: true }),

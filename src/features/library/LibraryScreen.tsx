@@ -24,9 +24,10 @@ export function LibraryScreen() {
   const defaultLanguages = getDefaultLanguages(useLanguage());
   const defaultFilter: ArticleFilter = { text: '', topic: null, languages: defaultLanguages };
   const [section, setSection] = useState<LibrarySection>('resource');
-  const [filter, setFilter] = useState(defaultFilter);
+  const [chosenFilter, setFilter] = useState<ArticleFilter>();
+  const filter = chosenFilter ?? defaultFilter;
 
-  const clearFilter = () => setFilter(defaultFilter);
+  const clearFilter = () => setFilter(undefined);
   const excludesDefaultLanguages =
     filter.languages.length > 0 && filter.languages.join() !== defaultLanguages.join();
 

@@ -24,7 +24,7 @@ import { FormattingToolbar } from './FormattingToolbar';
 import { useArticleActions } from './useArticleActions';
 import { useBodyEditor } from './useBodyEditor';
 
-const BODY_STYLE = { minHeight: 280 };
+const BODY_STYLE = { minHeight: 220 };
 
 type Props = {
   title: string;
@@ -43,7 +43,7 @@ export function ArticleForm({ title, start, isNew, onRestart }: Props) {
     defaultValues: start.draftValues ?? storedValues,
   });
   const draft = useFormDraft({ form, start, hasUserInput });
-  const body = useBodyEditor(form.control);
+  const body = useBodyEditor(form);
   const onInvalid = () => setIsPreviewing(false);
   const actions = useArticleActions({ form, draft, storedValues, onInvalid });
 

@@ -9,7 +9,7 @@ import type { Format } from './applyFormat';
 
 /** Ionicons has no text styles, so those buttons show the letters that editors commonly use. */
 function Glyph(props: TextProps) {
-  return <Text isFixedSize variant="heading" tone="secondary" {...props} />;
+  return <Text aria-hidden isFixedSize variant="heading" tone="secondary" {...props} />;
 }
 
 const BUTTONS: { format: Format; picture: ReactNode }[] = [

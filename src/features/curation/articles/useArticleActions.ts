@@ -50,7 +50,7 @@ export function useArticleActions({ form, draft, storedValues, onInvalid }: Opti
 
   const publishArticle = form.handleSubmit(async (values) => {
     if (values.bodyRich.trim() === '') {
-      form.setError('bodyRich', { message: t('curation.required') });
+      form.setError('bodyRich', { message: t('curation.required') }, { shouldFocus: true });
       return onInvalid();
     }
     const isNewNews = values.kind === 'news' && !storedValues.isPublished;

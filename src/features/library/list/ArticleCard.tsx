@@ -20,22 +20,15 @@ export function ArticleCard({ article, isLead, isSaved }: Props) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const formatFacts = useArticleFacts();
-  const topic = t(`library.topics.${article.topic}`);
-  const facts = formatFacts(article);
 
   return (
-    <Card
-      label={[article.title, topic, facts, isSaved && t('library.saved')]
-        .filter(Boolean)
-        .join(', ')}
-      onPress={() => navigation.navigate('Article', { articleId: article.id })}
-    >
+    <Card onPress={() => navigation.navigate('Article', { articleId: article.id })}>
       {isLead && <ArticleCover article={article} style={LEAD_COVER_STYLE} />}
       <View className="flex-row items-center gap-3 p-3">
         {!isLead && <ArticleCover article={article} style={COVER_STYLE} />}
         <View className="flex-1 gap-0.5">
           <Text variant="caption" weight="semibold" tone="brand">
-            {topic}
+            {t(`library.topics.${article.topic}`)}
           </Text>
           <Text variant={isLead ? 'heading' : 'body'} weight="semibold" numberOfLines={3}>
             {article.title}
@@ -47,9 +40,13 @@ export function ArticleCard({ article, isLead, isSaved }: Props) {
           )}
           <View className="flex-row items-center gap-2">
             <Text variant="caption" tone="muted" className="flex-1">
-              {facts}
+              {formatFacts(article)}
             </Text>
-            {isSaved && <Icon name="bookmark" size={16} tone="brand" />}
+            {isSaved && (
+              <View role="img" aria-label={t('library.saved')}>
+                <Icon name="bookmark" size={16} tone="brand" />
+              </View>
+            )}
           </View>
         </View>
       </View>
