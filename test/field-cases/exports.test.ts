@@ -45,7 +45,7 @@ describe('an exported CSV imports again', () => {
     expect(row).toMatchObject({ ...values, name: 'Acridotheres tristis', date: '2025-07-15' });
     expect(row).toMatchObject({
       licence: 'http://creativecommons.org/licenses/by/4.0/legalcode',
-      isObscuredBySource: false,
+      isObscuredBySource: undefined,
     });
     expect(Date.parse(row?.observedAt ?? '')).toBe(Date.parse('2025-07-14T19:00:07.000Z'));
   });
