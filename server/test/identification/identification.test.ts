@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { beforeEach, describe, expect, it } from 'vitest';
 import { getIndiaDay } from '../../src/lib/dates.js';
 import { listSuggestions, postSuggestion } from '../factories/moderation.js';
@@ -119,6 +120,19 @@ describe('accepting', () => {
     await acceptSpecies(curator, id, THREATENED_SPECIES_ID);
 
     expect(await getBody(visitor, `/observations/${id}`)).toMatchObject(ROUNDED_POSITION);
+  });
+
+  it('alerts those who follow the species', async () => {
+    const subscriber = await context.createUser();
+    const rule = { kind: 'species', speciesId: 'pavo-cristatus' };
+    await subscriber.put(`/alerts/${randomUUID()}`).send(rule).expect(200);
+    const { id } = await putObservation(owner, UNIDENTIFIED);
+    await context.runJobs();
+
+    await acceptSpecies(owner, id, rule.speciesId);
+    await context.runJobs();
+
+    expect((await subscriber.get('/notifications')).text).toContain(id);
   });
 
   it("reaches the owner's change feed", async () => {
