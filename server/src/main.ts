@@ -1,8 +1,10 @@
 import { once } from 'node:events';
 import { access, constants, mkdir } from 'node:fs/promises';
+import type { Logger } from 'pino';
 import { createApp } from './app.js';
 import { runCommand } from './cli/runCommand.js';
 import { readConfig } from './config.js';
+import { isConnectionError } from './db/connectionErrors.js';
 import { assertDatabaseIsMigrated } from './db/migrate.js';
 import { createDependencies } from './dependencies.js';
 import { OperatorError } from './lib/OperatorError.js';
@@ -16,6 +18,20 @@ async function prepareMediaDirectory(directory: string): Promise<void> {
     });
 }
 
+function handleUncaughtErrors(logger: Logger): void {
+  // graphile-worker does not await the statement that stores a job's result, so a restart of
+  // PostgreSQL can reject it unhandled. Its batching option stops the runner in that case instead.
+  process.on('unhandledRejection', (reason) => {
+    if (!isConnectionError(reason)) throw reason;
+    logger.warn({ err: reason }, 'A background statement lost its database connection');
+  });
+  // Node would print every property of the error, and those of pg hold row values.
+  process.on('uncaughtException', (error) => {
+    logger.fatal({ err: error }, 'Uncaught exception');
+    process.exit(1);
+  });
+}
+
 await runCommand(async () => {
   const config = readConfig();
   await prepareMediaDirectory(config.MEDIA_DIRECTORY);
@@ -23,11 +39,7 @@ await runCommand(async () => {
 
   const dependencies = createDependencies(config);
   const { logger } = dependencies;
-  // Node would print every property of the error, and those of pg hold row values.
-  process.on('uncaughtException', (error) => {
-    logger.fatal({ err: error }, 'Uncaught exception');
-    process.exit(1);
-  });
+  handleUncaughtErrors(logger);
 
   const signal = Promise.race([once(process, 'SIGINT'), once(process, 'SIGTERM')]);
   const server = await startServer(createApp(dependencies), dependencies);

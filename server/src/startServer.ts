@@ -2,7 +2,7 @@ import { once } from 'node:events';
 import { createServer, type RequestListener, type Server } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import type { Dependencies } from './dependencies.js';
-import { runJobs } from './jobs/runner.js';
+import { startJobRunner } from './jobs/runner.js';
 import { OperatorError } from './lib/OperatorError.js';
 
 // A 10 MB photo takes longer than Node's default of five minutes on a 2G connection.
@@ -33,14 +33,12 @@ export async function startServer(
       throw new OperatorError(`Cannot listen on PORT ${config.PORT}: ${cause.message}`);
     },
   );
-  const jobController = new AbortController();
-  const jobCompletion = runJobs(dependencies, jobController.signal);
+  const jobRunner = await startJobRunner(dependencies);
 
   return {
     port: (server.address() as AddressInfo).port,
     async stop() {
-      jobController.abort();
-      await Promise.all([closeServer(server), jobCompletion]);
+      await Promise.all([closeServer(server), jobRunner.stop()]);
       await database.end();
     },
   };

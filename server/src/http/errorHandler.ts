@@ -1,11 +1,6 @@
 import type { ErrorRequestHandler } from 'express';
-import { getErrorCode } from '../lib/errorCodes.js';
+import { isConnectionError } from '../db/connectionErrors.js';
 import { ApiError } from './problems.js';
-
-// Socket failures, and the SQLSTATEs with which PostgreSQL ends or refuses a connection.
-const CONNECTION_ERROR_CODE = /^(ECONNREFUSED|ECONNRESET|ETIMEDOUT|EPIPE|08...|57P0.|53300|55000)$/;
-// pg gives these failures no code.
-const CONNECTION_ERROR_MESSAGE = /^(Connection terminated|timeout exceeded when trying to connect)/;
 
 // eslint-disable-next-line @typescript-eslint/no-unused-vars -- Express requires four parameters
 export const handleError: ErrorRequestHandler = (error: unknown, request, response, _next) => {
@@ -33,10 +28,7 @@ function toApiError(error: unknown): ApiError {
       ? new ApiError('body_too_large', `body must be at most ${Number(error.limit)} bytes`)
       : new ApiError('invalid_request', error.message);
   }
-  if (
-    CONNECTION_ERROR_CODE.test(getErrorCode(error) ?? '') ||
-    CONNECTION_ERROR_MESSAGE.test(error.message)
-  ) {
+  if (isConnectionError(error)) {
     return new ApiError('database_unavailable', 'The database did not answer; retry later');
   }
   return new ApiError('internal_error', 'Unexpected error');
