@@ -2,10 +2,10 @@ import type { Schemas } from '~/api/schemas';
 
 import { getResponseBody, type TestAccount } from './testServer';
 
-/** Reads everything that the server holds for `account`, without a phone's sync code. */
-export async function listServerObservations({
-  api,
-}: Pick<TestAccount, 'api'>): Promise<Schemas['OwnObservation'][]> {
+type Account = Pick<TestAccount, 'api'>;
+
+/** Reads everything that the server holds for an account, without a phone's sync code. */
+async function listChanges({ api }: Account): Promise<Schemas['Change'][]> {
   const changes: Schemas['Change'][] = [];
   for (let since = 0, hasMore = true; hasMore;) {
     const page = await getResponseBody(
@@ -14,5 +14,16 @@ export async function listServerObservations({
     changes.push(...page.items);
     ({ nextVersion: since, hasMore } = page);
   }
+  return changes;
+}
+
+export async function listServerRecords(account: Account) {
+  return (await listChanges(account)).flatMap((change) => change.record ?? []);
+}
+
+export async function listServerObservations(
+  account: Account,
+): Promise<Schemas['OwnObservation'][]> {
+  const changes = await listChanges(account);
   return changes.flatMap((change) => (change.kind === 'observation' && change.record) || []);
 }

@@ -1,12 +1,16 @@
 import { randomUUID } from 'node:crypto';
 
-import type { OwnObservation } from '~/db/recordTypes';
+import sortBy from 'lodash/sortBy';
+
+import type { OwnObservation, OwnRecord } from '~/db/recordTypes';
 import { DELETION_DELAY_MS } from '~/sync/createRecordStore';
 
+import type { ObservationToSave } from '../../factories/buildOwnObservation';
 import type { HeadlessDevice } from '../../support/headlessDevice';
 import type { TestServer } from '../../support/testServer';
 import type { Random } from './createRandom';
-import { adoptVisitorRecords, type Model } from './model';
+import { adoptVisitorRecords, type Model, type Version } from './model';
+import { identifyPhotos } from './photoIdentity';
 
 const DAY_MS = 24 * 60 * 60 * 1000;
 const MAX_PHOTO_COUNT = 5;
@@ -23,43 +27,76 @@ export interface Step {
 
 type Action = (step: Step) => Promise<void> | void;
 
-async function pickObservation({ device, random }: Step): Promise<OwnObservation | null> {
-  const records = (await device.listRecords()).filter((record) => record.kind === 'observation');
+async function pickRecord({ device, model, random }: Step): Promise<OwnRecord | null> {
   // Record ids are random, so the order of creation keeps a seed repeatable.
-  records.sort((first, second) => first.count - second.count);
+  const createdIds = [...model.keys()];
+  const records = sortBy(await device.listRecords(), ({ id }) => createdIds.indexOf(id));
   return records.length > 0 ? random.pickItem(records) : null;
 }
 
-const createRecord: Action = async ({ device, model, random }) => {
-  const photos = await device.storePhotos(random.getInteger(3));
-  const { id, notes } = await device.saveObservation({
-    count: model.size + 1,
-    notes: randomUUID(),
-    photos,
-  });
+function addModelRecord({ device, model }: Step, id: string, version: Version): void {
   model.set(id, {
     ownerId: device.services.session.store.getState().user?.id ?? null,
     createdOn: device,
     isDeleted: false,
-    lastVersionByDevice: new Map([[device, { notes, photoCount: photos.length }]]),
+    lastVersionByDevice: new Map([[device, version]]),
   });
+}
+
+async function saveObservation(
+  device: HeadlessDevice,
+  observation: Partial<ObservationToSave> & Pick<ObservationToSave, 'id' | 'photos'>,
+): Promise<Version> {
+  const photos = await identifyPhotos(device, observation.photos);
+  const { notes } = await device.saveObservation({ ...observation, notes: randomUUID() });
+  return { text: notes, photos };
+}
+
+async function saveAnnotation(device: HeadlessDevice, id: string): Promise<Version> {
+  const note = randomUUID();
+  await device.services.records.saveAnnotation({
+    id,
+    geometry: { type: 'Point', coordinates: [77.59, 12.97] },
+    category: 'water_source',
+    title: 'Village pond',
+    note,
+    sharing: 'open',
+    projectId: null,
+    blurLocation: false,
+  });
+  return { text: note, photos: [] };
+}
+
+const createObservation: Action = async (step) => {
+  const id = randomUUID();
+  const photos = await step.device.storePhotos(step.random.getInteger(3));
+  addModelRecord(step, id, await saveObservation(step.device, { id, photos }));
 };
 
-const editRecord: Action = async (step) => {
-  const { device, model, random } = step;
-  const record = await pickObservation(step);
-  if (!record) return;
+const createAnnotation: Action = async (step) => {
+  const id = randomUUID();
+  addModelRecord(step, id, await saveAnnotation(step.device, id));
+};
+
+async function editObservation({ device, random }: Step, observation: OwnObservation) {
+  const keptPhotos = observation.photos.slice(random.getInteger(2));
   const addedPhotos = await device.storePhotos(random.getInteger(2));
-  const photos = [...record.photos.slice(random.getInteger(2)), ...addedPhotos].slice(
-    0,
-    MAX_PHOTO_COUNT,
-  );
-  const { notes } = await device.saveObservation({ ...record, notes: randomUUID(), photos });
-  model.get(record.id)?.lastVersionByDevice.set(device, { notes, photoCount: photos.length });
+  const photos = [...keptPhotos, ...addedPhotos].slice(0, MAX_PHOTO_COUNT);
+  return saveObservation(device, { ...observation, photos });
+}
+
+const editRecord: Action = async (step) => {
+  const record = await pickRecord(step);
+  if (!record) return;
+  const version =
+    record.kind === 'observation'
+      ? await editObservation(step, record)
+      : await saveAnnotation(step.device, record.id);
+  step.model.get(record.id)?.lastVersionByDevice.set(step.device, version);
 };
 
 const deleteRecord: Action = async (step) => {
-  const record = await pickObservation(step);
+  const record = await pickRecord(step);
   const modelRecord = record && step.model.get(record.id);
   if (!record || !modelRecord) return;
   const { records } = step.device.services;
@@ -107,7 +144,8 @@ const addNetworkFault: Action = ({ device, random, faultRemovers }) => {
 
 /** An action that is listed more often is more likely. */
 export const ACTIONS: readonly Action[] = [
-  ...[createRecord, createRecord, editRecord, editRecord, editRecord, editRecord, deleteRecord],
+  ...[createObservation, createObservation, createAnnotation, deleteRecord],
+  ...[editRecord, editRecord, editRecord, editRecord, editRecord],
   ...[openApp, openApp, advanceClock, advanceClock, addNetworkFault, addNetworkFault],
   ...[switchAccount, toggleConnection, setWrongClock],
 ];

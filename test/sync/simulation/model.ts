@@ -1,9 +1,10 @@
 import type { HeadlessDevice } from '../../support/headlessDevice';
+import type { PhotoIdentity } from './photoIdentity';
 
-/** An edit, identified by its unique notes. */
+/** An edit, identified by its unique text. */
 export interface Version {
-  notes: string;
-  photoCount: number;
+  text: string;
+  photos: PhotoIdentity[];
 }
 
 /** What the users have done to one record, independent of any sync code. */
