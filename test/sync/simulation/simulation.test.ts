@@ -22,6 +22,12 @@ const MAX_DRAIN_ROUND_COUNT = 20;
 
 const server = setUpTestServer();
 
+/** The catalogue plays no part in syncing records, and storing it is a seed's largest cost. */
+async function sendUnlessCatalogue(request: Request): Promise<Response> {
+  const isCatalogue = request.url.includes('/species/catalogue');
+  return isCatalogue ? new Response(null, { status: 503 }) : fetch(request);
+}
+
 async function runRandomStep(step: Step) {
   const { device, model, random } = step;
   await random.pickItem(ACTIONS)(step);
@@ -109,7 +115,8 @@ test.each(range(FIRST_SEED, FIRST_SEED + SEED_COUNT))(
     const steps: Step[] = [];
     for (let index = 0; index < DEVICE_COUNT; index++) {
       const account = await server.signIn(world.random.pickItem(emails));
-      steps.push({ ...world, device: await startHeadlessDevice({ server, account }) });
+      const device = await startHeadlessDevice({ server, account, send: sendUnlessCatalogue });
+      steps.push({ ...world, device });
     }
 
     for (let index = 0; index < STEP_COUNT; index++)
