@@ -2,7 +2,13 @@ import { fireEvent, waitFor } from '@testing-library/react-native';
 
 import { listOfflineObservationIds } from '~/db/offlineAreaData';
 
-import { fillField, pressButton } from '../support/observationForm';
+import {
+  chooseSpecies,
+  fillField,
+  listStoredObservations,
+  pressButton,
+  saveForm,
+} from '../support/observationForm';
 import { putServerObservation } from '../support/putServerObservation';
 import { renderApp, type RenderedApp } from '../support/renderApp';
 import {
@@ -60,6 +66,22 @@ test('an invitee reads the consent note and joins', async () => {
   await pressButton(app, 'Agree and join');
 
   expect(await app.findByText('2 members')).toBeOnTheScreen();
+});
+
+test('a sighting started from a project has that project and its default sharing', async () => {
+  const { member, projectId } = await createTeam({ defaultSharing: 'project' });
+  const app = await renderApp({
+    server,
+    account: member,
+    route: 'ProjectDetail',
+    params: { projectId },
+  });
+
+  await pressButton(app, 'Record a sighting');
+  await chooseSpecies(app, 'Pavo cristatus');
+  await saveForm(app);
+
+  expect(await listStoredObservations(app)).toMatchObject([{ projectId, sharing: 'project' }]);
 });
 
 test('turning consent on states how many notes become public, and can be declined', async () => {

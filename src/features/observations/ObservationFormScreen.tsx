@@ -17,6 +17,7 @@ import {
   observationValuesSchema,
   toObservationValues,
 } from './form/observationValues';
+import type { SharingSettings } from './sharing/sharingSettings';
 
 type Params = {
   /** The own record to edit. */
@@ -24,10 +25,12 @@ type Params = {
   /** The own record whose species and position a new one repeats. */
   repeatOf?: string;
   speciesId?: string;
+  /** The project that a new record starts in, with that project's default sharing. */
+  projectSharing?: Pick<SharingSettings, 'projectId' | 'sharing'>;
 };
 
 export function ObservationFormScreen({ route }: StaticScreenProps<Params | undefined>) {
-  const { observationId, repeatOf, speciesId = null } = route.params ?? {};
+  const { observationId, repeatOf, speciesId = null, projectSharing } = route.params ?? {};
   const { t } = useTranslation();
   const { clock, ids } = useAdapters();
   const isEdit = observationId !== undefined;
@@ -38,8 +41,10 @@ export function ObservationFormScreen({ route }: StaticScreenProps<Params | unde
       return record && toObservationValues(record);
     }
     const repeatedRecord = repeatOf ? await getOwnObservation(db, accountId, repeatOf) : null;
+    const blankValues = createBlankValues(ids.createUuid(), clock.now());
     return {
-      ...createBlankValues(ids.createUuid(), clock.now()),
+      ...blankValues,
+      sharingSettings: { ...blankValues.sharingSettings, ...projectSharing },
       ...(repeatedRecord ? getRepeatedValues(repeatedRecord) : { speciesId }),
     };
   }

@@ -1,3 +1,4 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -15,6 +16,7 @@ type Props = { projectId: string; children: (project: Project) => ReactNode };
 /** Loads a project, and shows every state in which there is none to show. */
 export function ProjectContent({ projectId, children }: Props) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const { status } = useSession();
   const query = useProject(projectId);
 
@@ -28,6 +30,10 @@ export function ProjectContent({ projectId, children }: Props) {
         tone="neutral"
         title={t('projects.goneTitle')}
         message={t('projects.goneMessage')}
+        action={{
+          label: t('projects.title'),
+          onPress: () => navigation.dispatch(StackActions.popTo('Projects')),
+        }}
       />
     );
   }

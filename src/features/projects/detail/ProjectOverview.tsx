@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { Button } from '~/components/Button';
 import { Icon } from '~/components/Icon';
 import { IconTile } from '~/components/IconTile';
 import { Card } from '~/components/layout/Card';
@@ -40,14 +41,14 @@ export function ProjectOverview({ project }: { project: Project }) {
           {project.name}
         </Text>
         {project.description !== '' && <Text tone="secondary">{project.description}</Text>}
-        <View className="mt-3 flex-row gap-2">
+        <View className="my-3 flex-row flex-wrap gap-2">
           {figures.map(({ label, value, route }) => (
             <Card
               key={route}
-              className="flex-1 items-center px-1 py-2.5"
+              className="min-w-[28%] grow items-center px-1 py-2.5"
               onPress={() => navigation.navigate(route, { projectId })}
             >
-              <Text variant="title" tone="brand" numberOfLines={1} adjustsFontSizeToFit>
+              <Text variant="title" tone="brand">
                 {formatNumber(value)}
               </Text>
               <View className="max-w-full flex-row items-center gap-0.5 pl-1">
@@ -59,6 +60,15 @@ export function ProjectOverview({ project }: { project: Project }) {
             </Card>
           ))}
         </View>
+        <Button
+          icon="add"
+          label={t('navigation.newObservation')}
+          onPress={() =>
+            navigation.navigate('ObservationForm', {
+              projectSharing: { projectId, sharing: project.defaultSharing },
+            })
+          }
+        />
       </View>
       <Section title={t('projects.terms.title')}>
         <ProjectTerms terms={project} />
