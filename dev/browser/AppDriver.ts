@@ -103,6 +103,21 @@ export class AppDriver {
     await this.waitUntilIdle();
   }
 
+  async switchToMobileData(): Promise<void> {
+    await this.page.evaluate(() => window.deviceControls?.switchToMobileData());
+    await this.waitUntilIdle();
+  }
+
+  /** Replaces the session's token with one that the server rejects. */
+  async expireSession(): Promise<void> {
+    const user = await getResponseBody(this.api.GET('/me'));
+    await this.page.evaluate(
+      (credentials) => window.deviceAutomation?.runtime.services.session.signIn(credentials),
+      { user, token: 'expired-token' },
+    );
+    await this.waitUntilIdle();
+  }
+
   async setApiFault(fault: ApiFault | undefined): Promise<void> {
     await this.page.evaluate((value) => window.deviceControls?.setApiFault(value), fault);
   }

@@ -40,11 +40,16 @@ export interface AutomationSetup {
 
 export interface DeviceControls {
   setOnline(isOnline: boolean): void;
+  switchToMobileData(): void;
   setApiFault(fault: ApiFault | undefined): void;
 }
 
 export interface DeviceAutomation {
   runtime: AppRuntime;
+  /** Closes the app and keeps its storage. */
+  stopApp(): void;
+  /** Starts the stopped app again, and replaces `window.deviceAutomation`. */
+  startApp(): Promise<void>;
   navigate(route: string, params?: object): void;
   translate(key: string, values: object): string;
   /** Resolves once requests, queries, maps, images and rendering have all come to rest. */

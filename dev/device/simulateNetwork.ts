@@ -4,6 +4,7 @@ import type { Adapters } from '~/adapters/types';
 import type { ApiFault } from './devicePage';
 
 const OFFLINE_STATE: ConnectivityState = { isOnline: false, isWifi: false };
+const MOBILE_DATA_STATE: ConnectivityState = { isOnline: true, isWifi: false };
 
 function waitForAbort(signal: AbortSignal): Promise<never> {
   return new Promise((_resolve, reject) => {
@@ -11,21 +12,21 @@ function waitForAbort(signal: AbortSignal): Promise<never> {
   });
 }
 
-/** Adds an airplane mode and server faults, which `window.deviceControls` switches. */
+/** Adds an airplane mode, mobile data and server faults, which `window.deviceControls` switches. */
 export function simulateNetwork(adapters: Adapters): Adapters {
-  const airplaneModeEvents = new EventTarget();
-  let isAirplaneMode = false;
+  const connectivityEvents = new EventTarget();
+  let simulatedState: ConnectivityState | undefined;
   let apiFault: ApiFault | undefined;
 
   const connectivity: Connectivity = {
-    getState: () => (isAirplaneMode ? OFFLINE_STATE : adapters.connectivity.getState()),
+    getState: () => simulatedState ?? adapters.connectivity.getState(),
     subscribe(listener) {
       const notify = () => listener(connectivity.getState());
       const unsubscribe = adapters.connectivity.subscribe(notify);
-      airplaneModeEvents.addEventListener('change', notify);
+      connectivityEvents.addEventListener('change', notify);
       return () => {
         unsubscribe();
-        airplaneModeEvents.removeEventListener('change', notify);
+        connectivityEvents.removeEventListener('change', notify);
       };
     },
   };
@@ -36,7 +37,7 @@ export function simulateNetwork(adapters: Adapters): Adapters {
   ): Promise<Response> {
     const isAffected = new URL(url).pathname.startsWith(apiFault?.path ?? '/');
     const mode = isAffected ? apiFault?.mode : undefined;
-    if (isAirplaneMode || mode === 'unreachable') {
+    if (simulatedState === OFFLINE_STATE || mode === 'unreachable') {
       throw new TypeError('Network request failed');
     }
     if (mode === 'failing') {
@@ -52,11 +53,14 @@ export function simulateNetwork(adapters: Adapters): Adapters {
     downloadFile: (request) => applyFault(request, () => adapters.http.downloadFile(request)),
   };
 
+  function simulateState(state: ConnectivityState | undefined) {
+    simulatedState = state;
+    connectivityEvents.dispatchEvent(new Event('change'));
+  }
+
   window.deviceControls = {
-    setOnline(isOnline) {
-      isAirplaneMode = !isOnline;
-      airplaneModeEvents.dispatchEvent(new Event('change'));
-    },
+    setOnline: (isOnline) => simulateState(isOnline ? undefined : OFFLINE_STATE),
+    switchToMobileData: () => simulateState(MOBILE_DATA_STATE),
     setApiFault(fault) {
       apiFault = fault;
     },

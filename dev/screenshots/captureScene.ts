@@ -5,6 +5,7 @@ import type { Page } from 'playwright-core';
 import type { BrowserDevice } from '../browser/openDevice';
 import {
   findAccessibilityViolations,
+  findBrokenWords,
   findHorizontalOverflow,
   findRawKeys,
 } from './findPageProblems';
@@ -41,6 +42,7 @@ async function saveScreenshot(page: Page, scene: Scene, variant: Variant, option
   await page.screenshot({ path: path.join(options.outputDirectory, fileName) });
   const problems = [
     ...(await findRawKeys(page)),
+    ...(await findBrokenWords(page)),
     ...(scene.allowsOverflow ? [] : await findHorizontalOverflow(page)),
     ...(options.runsAxe ? await findAccessibilityViolations(page) : []),
   ];

@@ -44,6 +44,25 @@ export function findHorizontalOverflow(page: Page): Promise<string[]> {
   });
 }
 
+/** Finds Indic words that are wider than their box, so that a line break falls inside them. */
+export function findBrokenWords(page: Page): Promise<string[]> {
+  return page.evaluate(() => {
+    const brokenWords = new Set<string>();
+    const walker = document.createTreeWalker(document.body, NodeFilter.SHOW_TEXT);
+    const range = document.createRange();
+    for (let node = walker.nextNode(); node; node = walker.nextNode()) {
+      if (!node.parentElement?.checkVisibility()) continue;
+      for (const match of (node.textContent ?? '').matchAll(/[\u0900-\u0D7F\u200C\u200D]+/g)) {
+        range.setStart(node, match.index);
+        range.setEnd(node, match.index + match[0].length);
+        const lineTops = new Set([...range.getClientRects()].map(({ top }) => Math.round(top)));
+        if (lineTops.size > 1) brokenWords.add(match[0]);
+      }
+    }
+    return [...brokenWords].map((word) => `broken word: ${word}`);
+  });
+}
+
 export async function findAccessibilityViolations(page: Page): Promise<string[]> {
   if (await page.evaluate(() => !window.axe)) {
     await page.addScriptTag({ path: require.resolve('axe-core/axe.min.js') });

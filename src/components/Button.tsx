@@ -1,6 +1,7 @@
 import { clsx } from 'clsx';
 import { Pressable } from 'react-native';
 
+import { useIsNarrowLayout } from '~/hooks/useIsNarrowLayout';
 import type { ColorName } from '~/theme/colors';
 
 import { Icon, type IconName } from './Icon';
@@ -11,6 +12,7 @@ const VARIANTS = {
   primary: { className: 'bg-brand active:bg-brand-pressed', tone: 'on-brand' },
   tonal: { className: 'bg-brand-soft active:opacity-70', tone: 'brand' },
   outline: { className: 'border border-outline bg-surface active:bg-inset', tone: 'primary' },
+  plain: { className: 'active:opacity-60', tone: 'brand' },
   link: { className: 'active:opacity-60', tone: 'link' },
   danger: { className: 'border border-outline bg-surface active:bg-inset', tone: 'danger' },
 } satisfies Record<string, { className: string; tone: ColorName }>;
@@ -37,6 +39,7 @@ export function Button({
   className,
 }: Props) {
   const { className: variantClassName, tone } = VARIANTS[variant];
+  const isNarrow = useIsNarrowLayout();
   return (
     <Pressable
       role="button"
@@ -45,7 +48,9 @@ export function Button({
       disabled={isDisabled || isLoading}
       onPress={() => onPress()}
       className={clsx(
-        'max-w-full flex-row items-center justify-center gap-2 rounded-xl py-2',
+        'flex-row items-center justify-center gap-2 rounded-xl py-2',
+        // Tailwind's order would let this class override the caller's limit.
+        !className?.includes('max-w-') && 'max-w-full',
         isCompact ? 'min-h-11 px-3' : 'min-h-12 px-4',
         variantClassName,
         isDisabled && 'opacity-50',
@@ -53,7 +58,9 @@ export function Button({
       )}
     >
       {isLoading && <Spinner tone={tone} />}
-      {!isLoading && icon && <Icon name={icon} size={isCompact ? 18 : 20} tone={tone} />}
+      {!isLoading && !isNarrow && icon && (
+        <Icon name={icon} size={isCompact ? 18 : 20} tone={tone} />
+      )}
       <Text
         variant={isCompact ? 'small' : 'body'}
         weight="semibold"

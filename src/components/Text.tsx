@@ -4,8 +4,8 @@ import { Text as NativeText, type TextProps as NativeTextProps } from 'react-nat
 import type { ColorName } from '~/theme/colors';
 import { useTheme } from '~/theme/ThemeProvider';
 import {
-  FONT_SIZES,
   getFontFamily,
+  getFontSize,
   LINE_HEIGHT_RATIO,
   MAX_SYSTEM_FONT_SCALE,
   type FontWeight,
@@ -37,12 +37,13 @@ export function Text({
   ...props
 }: TextProps) {
   const { colors, textScale } = useTheme();
-  const scale = isFixedSize ? 1 : textScale;
-  const fontSize = Math.max(FONT_SIZES.caption, FONT_SIZES[variant] * scale);
-  const content = Children.toArray(children).filter((child) => typeof child === 'string');
+  const text = Children.toArray(children)
+    .filter((child) => typeof child === 'string')
+    .join('');
+  const fontSize = getFontSize(text, variant, isFixedSize ? 1 : textScale);
   const textStyle = {
     color: colors[tone],
-    fontFamily: getFontFamily(content.join(''), weight, isItalic),
+    fontFamily: getFontFamily(text, weight, isItalic),
     fontSize,
     lineHeight: Math.round(fontSize * LINE_HEIGHT_RATIO),
   };

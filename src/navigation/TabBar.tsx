@@ -30,15 +30,11 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const unreadAlertCount = useUnreadAlertCount();
 
   const renderTab = (name: keyof typeof TAB_ICONS, newItemCount = 0) => {
-    const title = t(`navigation.${name}`);
     const isSelected = state.routes[state.index]?.name === name;
     const tone = isSelected ? 'brand' : 'muted';
     return (
       <Pressable
         role="button"
-        aria-label={
-          newItemCount > 0 ? t('menu.withNewItems', { title, total: newItemCount }) : title
-        }
         accessibilityState={{ selected: isSelected }}
         onPress={() => {
           device.playHaptic('selection');
@@ -53,9 +49,6 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
           )}
         >
           <Icon name={TAB_ICONS[name][isSelected ? 'selected' : 'idle']} size={22} tone={tone} />
-          <View className="absolute -top-0.5 left-8">
-            <CountBadge count={newItemCount} />
-          </View>
         </View>
         <Text
           variant="caption"
@@ -64,8 +57,11 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
           numberOfLines={1}
           isFixedSize
         >
-          {title}
+          {t(`navigation.${name}`)}
         </Text>
+        <View className="absolute left-1/2 top-1 ml-1">
+          <CountBadge count={newItemCount} />
+        </View>
       </Pressable>
     );
   };

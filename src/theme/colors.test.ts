@@ -10,7 +10,7 @@ const AA_GRAPHIC_RATIO = 3;
 const TEXT_ON_FILL: [ColorName, ColorName[]][] = [
   ['primary', ['page', 'surface', 'inset', 'warm', 'brand-soft', 'warning-soft', 'danger-soft']],
   ['secondary', ['page', 'surface', 'inset', 'warm', 'brand-soft', 'link-soft', 'warning-soft']],
-  ['muted', ['page', 'surface', 'inset', 'warm', 'brand-soft']],
+  ['muted', ['page', 'surface', 'inset', 'warm', 'warm-surface', 'brand-soft']],
   ['brand', ['page', 'surface', 'warm', 'brand-soft']],
   ['link', ['page', 'surface', 'link-soft']],
   ['warning', ['page', 'surface', 'warning-soft']],

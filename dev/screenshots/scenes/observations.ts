@@ -141,6 +141,26 @@ export const scenes: Scene[] = [
       await app.tap('observations.photos.photo', { number: 1, total: 2 });
     },
   },
+  {
+    name: 'detail-facts',
+    user: 'contributor',
+    async steps(app) {
+      await openDetail(app, 'plants', ({ localKnowledge }) => localKnowledge !== null);
+      await app.scrollTo('observations.localKnowledge.label');
+    },
+  },
+  {
+    name: 'detail-loading',
+    route: 'ObservationDetail',
+    params: MISSING_RECORD,
+    apiFault: { mode: 'stalled', path: '/observations' },
+  },
+  {
+    name: 'detail-error',
+    route: 'ObservationDetail',
+    params: MISSING_RECORD,
+    apiFault: { mode: 'failing', path: '/observations' },
+  },
   { name: 'detail-unavailable', route: 'ObservationDetail', params: MISSING_RECORD },
   { name: 'detail-offline', route: 'ObservationDetail', params: MISSING_RECORD, isOffline: true },
 ];

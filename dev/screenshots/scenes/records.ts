@@ -151,6 +151,25 @@ export const scenes: Scene[] = [
     },
   },
   {
+    name: 'queue-wifi',
+    user: 'contributor',
+    settings: { uploadPhotosOnWifiOnly: true },
+    async steps(app) {
+      await app.switchToMobileData();
+      await saveSighting(app, 1);
+      await app.navigate('SyncQueue');
+    },
+  },
+  {
+    name: 'queue-expired',
+    user: 'contributor',
+    async steps(app) {
+      await app.expireSession();
+      await saveSighting(app, 0);
+      await app.navigate('SyncQueue');
+    },
+  },
+  {
     name: 'queue-signed-out',
     async steps(app) {
       await saveSighting(app, 0);

@@ -38,6 +38,9 @@ export const scenes: Scene[] = [
   createDetailScene('detail-names', 'azadirachta-indica', {
     steps: (app) => app.scrollTo('species.names'),
   }),
+  createDetailScene('detail-local-knowledge', 'pavo-cristatus', {
+    steps: (app) => app.scrollTo('observations.localKnowledge.label'),
+  }),
   createDetailScene('detail-unrecorded', 'liocichla-bugunorum'),
   createDetailScene('detail-offline', 'panthera-tigris', { isOffline: true }),
   createDetailScene('detail-loading', 'pavo-cristatus', {

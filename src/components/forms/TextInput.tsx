@@ -2,7 +2,7 @@ import type { Ref } from 'react';
 import { TextInput as NativeTextInput, type TextInputProps as NativeProps } from 'react-native';
 
 import { useTheme } from '~/theme/ThemeProvider';
-import { FONT_SIZES, getFontFamily, MAX_SYSTEM_FONT_SCALE } from '~/theme/typography';
+import { getFontFamily, getFontSize, MAX_SYSTEM_FONT_SCALE } from '~/theme/typography';
 
 export type TextInputHandle = NativeTextInput;
 
@@ -11,10 +11,11 @@ export type TextInputProps = NativeProps & { ref?: Ref<TextInputHandle> };
 /** An input in the app's font and colours, with no label or border. Forms use TextField. */
 export function TextInput({ style, ...props }: TextInputProps) {
   const { colors, scheme, textScale } = useTheme();
+  const text = props.value || (props.placeholder ?? '');
   const textStyle = {
     color: colors.primary,
-    fontFamily: getFontFamily(props.value || (props.placeholder ?? ''), 'regular'),
-    fontSize: FONT_SIZES.body * textScale,
+    fontFamily: getFontFamily(text, 'regular'),
+    fontSize: getFontSize(text, 'body', textScale),
     minWidth: 0,
     outlineWidth: 0,
     outlineStyle: 'solid' as const,

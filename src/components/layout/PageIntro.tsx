@@ -1,5 +1,7 @@
 import { View } from 'react-native';
 
+import { useIsNarrowLayout } from '~/hooks/useIsNarrowLayout';
+
 import { Icon, type IconName } from '../Icon';
 import { Text } from '../Text';
 
@@ -7,15 +9,20 @@ type Props = { icon: IconName; title: string; message: string };
 
 /** Opens a page that asks for one thing, and says why. */
 export function PageIntro({ icon, title, message }: Props) {
+  const isNarrow = useIsNarrowLayout();
   return (
     <View className="gap-1.5">
-      <View className="mb-3 h-16 w-16 items-center justify-center rounded-2xl bg-brand">
-        <Icon name={icon} size={32} tone="on-brand" />
-      </View>
-      <Text role="heading" variant="title">
+      {!isNarrow && (
+        <View className="mb-3 h-16 w-16 items-center justify-center rounded-2xl bg-brand">
+          <Icon name={icon} size={32} tone="on-brand" />
+        </View>
+      )}
+      <Text role="heading" variant={isNarrow ? 'heading' : 'title'}>
         {title}
       </Text>
-      <Text tone="secondary">{message}</Text>
+      <Text variant={isNarrow ? 'small' : 'body'} tone="secondary">
+        {message}
+      </Text>
     </View>
   );
 }

@@ -26,6 +26,8 @@ export function ScrollContent({ children, className, refresh, ref }: Props) {
   return (
     <KeyboardAwareScrollView
       ref={ref}
+      // A hardware keyboard can then scroll a screen that has no controls.
+      tabIndex={0}
       bottomOffset={FOCUSED_FIELD_CLEARANCE}
       keyboardShouldPersistTaps="handled"
       style={{ flex: 1 }}

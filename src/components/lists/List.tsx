@@ -16,6 +16,7 @@ export function List<Item>({ hasCards = false, ...props }: Props<Item>) {
     <FlatList
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
+      tabIndex={0}
       windowSize={7}
       contentContainerStyle={{
         flexGrow: 1,

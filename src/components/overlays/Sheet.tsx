@@ -9,11 +9,17 @@ import { useBackButton } from '~/hooks/useBackButton';
 
 import { IconButton } from '../IconButton';
 import { Text } from '../Text';
+import { useModalFocus } from './SheetHost';
 import { SheetBackdrop, SheetBackground, SheetHandle } from './SheetParts';
 
 const MAX_HEIGHT_FRACTION = 0.82;
 
-export type SheetProps = { isOpen: boolean; onClose: () => void; title?: string };
+export type SheetProps = {
+  isOpen: boolean;
+  onClose: () => void;
+  /** Without it, the content must leave the top right corner to the close button. */
+  title?: string;
+};
 
 type Props = SheetProps & { children: ReactNode; className?: string };
 
@@ -33,6 +39,7 @@ function OpenSheet({ onClose, title, children, className }: Omit<Props, 'isOpen'
   const modalRef = useRef<BottomSheetModal>(null);
   const isMountedRef = useRef(false);
   useBackButton(onClose);
+  useModalFocus();
 
   useEffect(() => {
     isMountedRef.current = true;
@@ -48,6 +55,8 @@ function OpenSheet({ onClose, title, children, className }: Omit<Props, 'isOpen'
     if (isMountedRef.current) onClose();
   };
 
+  const closeButton = <IconButton icon="close" label={t('common.close')} onPress={onClose} />;
+
   return (
     <BottomSheetModal
       ref={modalRef}
@@ -62,7 +71,7 @@ function OpenSheet({ onClose, title, children, className }: Omit<Props, 'isOpen'
       handleComponent={SheetHandle}
     >
       <BottomSheetScrollView
-        accessibilityViewIsModal
+        onAccessibilityEscape={onClose}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={{ paddingBottom: bottom + 12 }}
       >
@@ -71,10 +80,11 @@ function OpenSheet({ onClose, title, children, className }: Omit<Props, 'isOpen'
             <Text role="heading" variant="heading" className="flex-1">
               {title}
             </Text>
-            <IconButton icon="close" label={t('common.close')} onPress={onClose} />
+            {closeButton}
           </View>
         )}
         <View className={className}>{children}</View>
+        {title === undefined && <View className="absolute right-2 top-0">{closeButton}</View>}
       </BottomSheetScrollView>
     </BottomSheetModal>
   );

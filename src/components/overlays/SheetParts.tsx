@@ -3,22 +3,24 @@ import {
   type BottomSheetBackdropProps,
   type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 // The library's own parts carry English accessibility labels.
 
+/** Screen readers skip it, because every sheet has a close button. */
 export function SheetBackdrop(props: BottomSheetBackdropProps) {
-  const { t } = useTranslation();
   return (
-    <BottomSheetBackdrop
-      {...props}
-      appearsOnIndex={0}
-      disappearsOnIndex={-1}
-      opacity={0.4}
-      accessibilityLabel={t('common.close')}
-      accessibilityHint=""
-    />
+    <View aria-hidden pointerEvents="box-none" className="absolute inset-0">
+      <BottomSheetBackdrop
+        {...props}
+        appearsOnIndex={0}
+        disappearsOnIndex={-1}
+        opacity={0.4}
+        accessible={false}
+        accessibilityRole={null}
+        accessibilityLabel={null}
+      />
+    </View>
   );
 }
 

@@ -61,7 +61,7 @@ export function CodeStep({ email, onSignedIn, onChangeEmail }: Props) {
       />
       {resend.isSuccess && code === '' && <Notice tone="success" message={t('auth.codeResent')} />}
       {resend.isError && <Notice tone="danger" message={getErrorMessage(resend.error, t)} />}
-      <View className="gap-2">
+      <View className="gap-1">
         <Button
           label={t(verification.error instanceof NetworkError ? 'common.retry' : 'common.signIn')}
           isDisabled={code.length < CODE_LENGTH}
@@ -69,12 +69,13 @@ export function CodeStep({ email, onSignedIn, onChangeEmail }: Props) {
           onPress={() => verification.mutate(code)}
         />
         <Button
-          variant="outline"
+          variant="plain"
+          isCompact
           label={t('auth.resendCode')}
           isLoading={resend.isPending}
           onPress={resend.mutate}
         />
-        <Button variant="outline" label={t('auth.changeEmail')} onPress={onChangeEmail} />
+        <Button variant="plain" isCompact label={t('auth.changeEmail')} onPress={onChangeEmail} />
       </View>
     </View>
   );

@@ -10,16 +10,18 @@ import { Text } from '~/components/Text';
 import type { StatusTone } from '~/components/tones';
 import { useUnreadAlertCount } from '~/features/alerts/useUnreadAlertCount';
 import { useInvitations } from '~/features/projects/projectQueries';
+import { useIsNarrowLayout } from '~/hooks/useIsNarrowLayout';
 
 export function FeatureCards() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const unreadAlertCount = useUnreadAlertCount();
   const invitationCount = useInvitations().data?.items.length;
+  const pairClassName = useIsNarrowLayout() ? 'gap-2' : 'flex-row gap-2';
 
   return (
     <>
-      <View className="flex-row gap-2">
+      <View className={pairClassName}>
         <FeatureCard
           icon="stats-chart"
           tone="success"
@@ -35,7 +37,7 @@ export function FeatureCards() {
           onPress={() => navigation.navigate('Library')}
         />
       </View>
-      <View className="flex-row gap-2">
+      <View className={pairClassName}>
         <FeatureCard
           icon="notifications"
           tone="warning"
@@ -67,21 +69,22 @@ type Props = {
 };
 
 function FeatureCard({ icon, tone, title, hint, newItemCount = 0, onPress }: Props) {
-  const { t } = useTranslation();
+  const isNarrow = useIsNarrowLayout();
   return (
     <Card
-      label={newItemCount > 0 ? t('menu.withNewItems', { title, total: newItemCount }) : title}
       onPress={onPress}
-      className="flex-1 p-3"
+      className={isNarrow ? 'flex-row items-center gap-3 p-3' : 'flex-1 gap-2 p-3'}
     >
-      <View className="mb-2 flex-row items-start justify-between">
-        <IconTile icon={icon} tone={tone} size={40} />
+      <IconTile icon={icon} tone={tone} size={40} />
+      <View className={isNarrow ? 'flex-1 pr-4' : undefined}>
+        <Text weight="semibold">{title}</Text>
+        <Text variant="caption" tone="muted">
+          {hint}
+        </Text>
+      </View>
+      <View className="absolute right-3 top-3">
         <CountBadge count={newItemCount} />
       </View>
-      <Text weight="semibold">{title}</Text>
-      <Text variant="caption" tone="muted">
-        {hint}
-      </Text>
     </Card>
   );
 }

@@ -39,7 +39,7 @@ export function MenuScreen() {
           </RowGroup>
         )}
         <RowGroup title={t('menu.fieldwork')}>
-          <LinkRow label={t('menu.syncQueue')} onPress={() => navigation.navigate('SyncQueue')} />
+          <LinkRow label={t('sync.title')} onPress={() => navigation.navigate('SyncQueue')} />
           <OfflineAreasRow />
           <LinkRow
             label={t('identification.title')}

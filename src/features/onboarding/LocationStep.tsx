@@ -3,11 +3,11 @@ import { View } from 'react-native';
 
 import { Button } from '~/components/Button';
 import { IconTile } from '~/components/IconTile';
-import { Card } from '~/components/layout/Card';
 import { PageIntro } from '~/components/layout/PageIntro';
 import { ScrollContent } from '~/components/layout/ScrollContent';
 import { Text } from '~/components/Text';
 import { useAdapters } from '~/hooks/useAdapters';
+import { useTheme } from '~/theme/ThemeProvider';
 
 import { StepFooter } from './StepFooter';
 
@@ -20,6 +20,7 @@ const ASSURANCES = [
 export function LocationStep({ onDone }: { onDone: () => void }) {
   const { t } = useTranslation();
   const { location } = useAdapters();
+  const { colors } = useTheme();
   return (
     <>
       <ScrollContent className="gap-6 px-5 pt-6">
@@ -28,7 +29,7 @@ export function LocationStep({ onDone }: { onDone: () => void }) {
           title={t('onboarding.locationTitle')}
           message={t('onboarding.locationMessage')}
         />
-        <Card className="gap-4 p-4">
+        <View className="gap-4 rounded-2xl p-4" style={{ backgroundColor: colors['warm-surface'] }}>
           {ASSURANCES.map(({ icon, key }) => (
             <View key={key} className="flex-row items-center gap-3">
               <IconTile icon={icon} size={40} />
@@ -37,14 +38,14 @@ export function LocationStep({ onDone }: { onDone: () => void }) {
               </Text>
             </View>
           ))}
-        </Card>
+        </View>
       </ScrollContent>
       <StepFooter>
         <Button
           label={t('onboarding.allowLocation')}
           onPress={() => location.requestPermission().finally(onDone)}
         />
-        <Button variant="outline" label={t('common.skip')} onPress={onDone} className="mt-1" />
+        <Button variant="plain" label={t('common.skip')} onPress={onDone} className="mt-1" />
       </StepFooter>
     </>
   );

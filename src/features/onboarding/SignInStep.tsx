@@ -27,7 +27,7 @@ export function SignInStep({ onDone }: { onDone: () => void }) {
         <SignInForm onSignedIn={onDone} />
       </ScrollContent>
       <StepFooter>
-        <Button variant="outline" label={t('onboarding.skipSignIn')} onPress={onDone} />
+        <Button variant="plain" label={t('onboarding.skipSignIn')} onPress={onDone} />
       </StepFooter>
     </>
   );

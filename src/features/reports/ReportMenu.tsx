@@ -74,7 +74,12 @@ export function ReportMenu({ report }: { report: Schemas['Report'] }) {
         isDisabled={change.isPending || deletion.isPending}
         onPress={() => setIsOpen(true)}
       />
-      <ActionSheet isOpen={isOpen} onClose={() => setIsOpen(false)} actions={actions} />
+      <ActionSheet
+        title={t('common.more')}
+        isOpen={isOpen}
+        onClose={() => setIsOpen(false)}
+        actions={actions}
+      />
     </>
   );
 }

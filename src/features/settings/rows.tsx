@@ -24,9 +24,6 @@ export function OfflineAreasRow() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (
-    <LinkRow
-      label={t('settings.offlineAreas')}
-      onPress={() => navigation.navigate('OfflineAreas')}
-    />
+    <LinkRow label={t('offlineAreas.title')} onPress={() => navigation.navigate('OfflineAreas')} />
   );
 }

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { Schemas } from '~/api/schemas';
 import { useLanguage } from '~/hooks/useLanguage';
+import { getStateName } from '~/lib/stateNames';
 
 type AreaSummary = Schemas['AreaSummary'];
 
@@ -17,7 +18,7 @@ export function useAreaText() {
         const kindName = t(`map.kinds.${zoneType && zoneType !== 'other' ? zoneType : kind}`);
         // Designations exist in English only.
         const typeName = language === 'en' ? (designation ?? kindName) : kindName;
-        return stateName ? `${typeName} · ${stateName}` : typeName;
+        return stateName ? `${typeName} · ${getStateName(stateName, language)}` : typeName;
       },
     }),
     [t, language],

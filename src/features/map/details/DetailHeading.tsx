@@ -14,7 +14,7 @@ export function DetailHeading({ picture, title, subtitle, isItalic }: DetailHead
   return (
     <View className="flex-row items-center gap-3">
       {picture}
-      <View className="flex-1">
+      <View className="flex-1 pr-8">
         <Text role="heading" variant="heading" isItalic={isItalic}>
           {title}
         </Text>

@@ -29,7 +29,12 @@ export function RecordHeading({
     <View className="flex-row items-center gap-3">
       <TaxonThumbnail group={record.group} source={source} size={isLarge ? 104 : 56} />
       <View className="flex-1 items-start">
-        <Text variant={isLarge ? 'heading' : 'body'} weight="semibold" numberOfLines={2}>
+        <Text
+          variant={isLarge ? 'heading' : 'body'}
+          weight="semibold"
+          numberOfLines={2}
+          className={isLarge ? 'pr-8' : undefined}
+        >
           {name}
         </Text>
         {isLarge && species && species.scientificName !== name && (

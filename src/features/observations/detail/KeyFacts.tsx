@@ -1,9 +1,11 @@
+import { clsx } from 'clsx';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Icon, type IconName } from '~/components/Icon';
 import { Text } from '~/components/Text';
 import { useFormat } from '~/hooks/useFormat';
+import { useIsNarrowLayout } from '~/hooks/useIsNarrowLayout';
 import { getSeason, type Season } from '~/lib/dates';
 
 import type { ObservationView } from './observationView';
@@ -50,8 +52,12 @@ export function KeyFacts({ observation }: { observation: ObservationView }) {
 }
 
 function KeyFact({ icon, label, value }: { icon: IconName; label: string; value: string }) {
+  const isNarrow = useIsNarrowLayout();
   return (
-    <View accessible className="w-1/2 flex-row items-center gap-2.5 pr-2">
+    <View
+      accessible
+      className={clsx('flex-row items-center gap-2.5 pr-2', isNarrow ? 'w-full' : 'w-1/2')}
+    >
       <View className="h-10 w-10 items-center justify-center rounded-xl bg-inset">
         <Icon name={icon} />
       </View>

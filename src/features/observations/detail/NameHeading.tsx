@@ -1,16 +1,14 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { IconButton } from '~/components/IconButton';
 import { RedListBadge } from '~/components/RedListBadge';
 import { Text } from '~/components/Text';
 import { useSpeciesName } from '~/features/species/useSpeciesName';
 import type { NamedSpecies, Species } from '~/lib/species';
 
 type Props = {
-  species: (NamedSpecies & Pick<Species, 'id' | 'status'>) | null;
+  species: (NamedSpecies & Pick<Species, 'status'>) | null;
   freeTextName: string | null;
   /** Follow the Red List badge. */
   badges: ReactNode;
@@ -18,31 +16,19 @@ type Props = {
 
 export function NameHeading({ species, freeTextName, badges }: Props) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const name = useSpeciesName(species) ?? freeTextName;
   const isScientificName = name === species?.scientificName;
 
   return (
     <View className="gap-2.5">
-      <View className="flex-row items-center gap-3">
-        <View className="flex-1">
-          <Text role="heading" variant="title" isItalic={isScientificName}>
-            {name}
+      <View>
+        <Text role="heading" variant="title" isItalic={isScientificName}>
+          {name}
+        </Text>
+        {!isScientificName && name !== null && (
+          <Text tone="muted" isItalic={species !== null}>
+            {species?.scientificName ?? t('observations.species.unidentified')}
           </Text>
-          {!isScientificName && name !== null && (
-            <Text tone="muted" isItalic={species !== null}>
-              {species?.scientificName ?? t('observations.species.unidentified')}
-            </Text>
-          )}
-        </View>
-        {species && (
-          <IconButton
-            variant="outline"
-            tone="brand"
-            icon="book-outline"
-            label={t('observations.detail.aboutSpecies')}
-            onPress={() => navigation.navigate('SpeciesDetail', { speciesId: species.id })}
-          />
         )}
       </View>
       <View className="flex-row flex-wrap items-center gap-2">

@@ -1,9 +1,12 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Badge } from '~/components/Badge';
+import { Icon } from '~/components/Icon';
 import { ScrollContent } from '~/components/layout/ScrollContent';
 import { Section } from '~/components/layout/Section';
+import { LinkRow } from '~/components/lists/LinkRow';
 import { LocalKnowledgeQuote } from '~/components/LocalKnowledgeQuote';
 import { Text } from '~/components/Text';
 import type { OwnObservation } from '~/db/recordTypes';
@@ -28,6 +31,7 @@ type Props = { observation: ObservationView; ownRecord?: OwnObservation };
 
 export function ObservationContent({ observation, ownRecord }: Props) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const { notes, localKnowledge } = observation;
   const species = useSpecies(observation.speciesId) ?? observation.species;
   const name = useSpeciesName(species) ?? observation.freeTextName ?? '';
@@ -45,6 +49,9 @@ export function ObservationContent({ observation, ownRecord }: Props) {
     </>
   );
 
+  // It comes first on a record that still needs a name.
+  const identification = isOnServer && <IdentificationSection observation={observation} />;
+
   return (
     <ScrollContent>
       <PhotoCarousel photos={observation.photos} group={species?.group} />
@@ -54,7 +61,14 @@ export function ObservationContent({ observation, ownRecord }: Props) {
         {ownRecord && <ReviewOutcomeNotice record={ownRecord} />}
         <KeyFacts observation={observation} />
       </View>
-      {isOnServer && <IdentificationSection observation={observation} />}
+      {species && (
+        <LinkRow
+          label={t('observations.detail.aboutSpecies')}
+          leading={<Icon name="book-outline" size={22} tone="brand" />}
+          onPress={() => navigation.navigate('SpeciesDetail', { speciesId: species.id })}
+        />
+      )}
+      {!species && identification}
       <PlaceSection
         observation={observation}
         obscuringReason={getObscuringReason(observation, species)}
@@ -80,6 +94,7 @@ export function ObservationContent({ observation, ownRecord }: Props) {
           )}
         </Section>
       ) : null}
+      {species && identification}
       <ProvenanceSection observation={observation} />
       {!observation.isOwner && (
         <FlagButton

@@ -51,7 +51,12 @@ function ProgressivePhoto({ photo, group, height }: PhotoProps) {
   return (
     <>
       <TaxonThumbnail group={group} source={thumbnailSource} style={{ height }} />
-      <Image alt="" source={fullSource} transition={120} style={StyleSheet.absoluteFill} />
+      <Image
+        accessibilityLabel=""
+        source={fullSource}
+        transition={120}
+        style={StyleSheet.absoluteFill}
+      />
     </>
   );
 }

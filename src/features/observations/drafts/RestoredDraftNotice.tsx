@@ -1,3 +1,4 @@
+import { clsx } from 'clsx';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -6,6 +7,7 @@ import { Icon } from '~/components/Icon';
 import { Text } from '~/components/Text';
 import { useReportedAction } from '~/features/records/useReportedAction';
 import { useAdapters } from '~/hooks/useAdapters';
+import { useIsNarrowLayout } from '~/hooks/useIsNarrowLayout';
 
 import type { FormDraft } from './useFormDraft';
 
@@ -13,6 +15,7 @@ type Props = { draft: FormDraft; onRestart: () => void };
 
 export function RestoredDraftNotice({ draft, onRestart }: Props) {
   const { t } = useTranslation();
+  const isNarrow = useIsNarrowLayout();
   const { dialogs } = useAdapters();
   const runAction = useReportedAction();
 
@@ -30,9 +33,14 @@ export function RestoredDraftNotice({ draft, onRestart }: Props) {
   }
 
   return (
-    <View className="flex-row items-center gap-2.5 bg-link-soft py-1.5 pl-4 pr-1">
-      <Icon name="create-outline" tone="link" />
-      <Text variant="small" tone="secondary" className="flex-1">
+    <View
+      className={clsx(
+        'bg-link-soft py-1.5 pl-4 pr-1',
+        !isNarrow && 'flex-row items-center gap-2.5',
+      )}
+    >
+      {!isNarrow && <Icon name="create-outline" tone="link" />}
+      <Text variant="small" tone="secondary" className="shrink grow">
         {t('observations.form.draftRestored')}
       </Text>
       <Button
@@ -40,7 +48,7 @@ export function RestoredDraftNotice({ draft, onRestart }: Props) {
         variant="link"
         label={t('observations.form.startOver')}
         onPress={() => runAction(restartForm)}
-        className="max-w-[40%]"
+        className={isNarrow ? 'self-end' : 'max-w-[40%]'}
       />
     </View>
   );

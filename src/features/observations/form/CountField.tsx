@@ -29,9 +29,9 @@ export function CountField() {
 
   return (
     <Field error={error} className="mt-3 border-y border-divider bg-surface px-4 py-2.5">
-      <View className="flex-row items-center gap-3">
+      <View className="flex-row flex-wrap items-center justify-end gap-x-3 gap-y-1">
         <Icon name="apps-outline" size={22} tone="muted" />
-        <Text weight="semibold" className="flex-1">
+        <Text weight="semibold" className="grow">
           {t('observations.count.label')}
         </Text>
         <View className="flex-row items-center">

@@ -1,3 +1,4 @@
+import { clsx } from 'clsx';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -7,6 +8,7 @@ import { Section } from '~/components/layout/Section';
 import { Notice } from '~/components/Notice';
 import { Text } from '~/components/Text';
 import { EmbeddedMap } from '~/features/map/EmbeddedMap';
+import { useIsNarrowLayout } from '~/hooks/useIsNarrowLayout';
 
 import { LocateButton } from '../location/LocateButton';
 import { OutsideIndiaNotice } from '../location/OutsideIndiaNotice';
@@ -19,6 +21,7 @@ const COARSE_ACCURACY_M = 200;
 
 export function LocationSection({ field }: { field: PinField }) {
   const { t } = useTranslation();
+  const isNarrow = useIsNarrowLayout();
   const { pin, error, tracking, placePin, openPicker } = field;
   const isSearching = tracking.status === 'searching';
   const isCoarse = pin !== null && pin.accuracyM > COARSE_ACCURACY_M;
@@ -39,11 +42,11 @@ export function LocationSection({ field }: { field: PinField }) {
             <LocateButton tracking={tracking} />
           </View>
         </View>
-        <View className="mt-1.5 flex-row items-center gap-3">
+        <View className={clsx('mt-1.5', isNarrow ? 'gap-2' : 'flex-row items-center gap-3')}>
           {pin ? (
             <PositionSummary pin={pin} />
           ) : (
-            <Text variant="small" tone="muted" className="flex-1">
+            <Text variant="small" tone="muted" className="shrink grow">
               {t(isSearching ? 'observations.location.searching' : 'observations.location.none')}
             </Text>
           )}
@@ -53,7 +56,7 @@ export function LocationSection({ field }: { field: PinField }) {
             icon="location-outline"
             label={t(pin ? 'observations.location.move' : 'observations.location.place')}
             onPress={openPicker}
-            className="max-w-[50%]"
+            className={isNarrow ? undefined : 'max-w-[50%]'}
           />
         </View>
       </Field>

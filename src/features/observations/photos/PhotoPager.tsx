@@ -39,6 +39,7 @@ export function PhotoPager({
       <FlatList
         horizontal
         pagingEnabled
+        tabIndex={0}
         scrollEnabled={isScrollEnabled}
         showsHorizontalScrollIndicator={false}
         data={photos}

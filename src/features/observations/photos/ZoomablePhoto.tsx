@@ -68,7 +68,8 @@ export function ZoomablePhoto({ photo, label, onZoomChange }: Props) {
     <GestureDetector gesture={Gesture.Simultaneous(pinch, doubleTap, pan)}>
       <Animated.View style={[{ flex: 1 }, zoomStyle]}>
         <Image
-          alt={label}
+          accessible
+          accessibilityLabel={label}
           source={source}
           placeholder={thumbnailSource}
           contentFit="contain"

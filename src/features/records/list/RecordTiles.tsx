@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { Card } from '~/components/layout/Card';
 import { Text } from '~/components/Text';
 import type { OwnRecord } from '~/db/recordTypes';
+import { useIsNarrowLayout } from '~/hooks/useIsNarrowLayout';
 
 import { RecordStatusBadge } from '../RecordStatusBadge';
 import { RecordThumbnail } from '../RecordThumbnail';
@@ -13,13 +14,19 @@ import { GRID_COLUMN_COUNT } from './buildListItems';
 
 const RecordTile = memo(function RecordTile({ record }: { record: OwnRecord }) {
   const { openDetail } = useRecordNavigation();
+  const isNarrow = useIsNarrowLayout();
   const { title, isTitleItalic, facts, group } = useRecordDescription(record);
 
   return (
     <Card onPress={() => openDetail(record)} className="grow">
       <RecordThumbnail record={record} group={group} />
       <View className="px-2.5 py-2">
-        <Text variant="small" weight="semibold" isItalic={isTitleItalic} numberOfLines={2}>
+        <Text
+          variant={isNarrow ? 'caption' : 'small'}
+          weight="semibold"
+          isItalic={isTitleItalic}
+          numberOfLines={2}
+        >
           {title}
         </Text>
         <Text variant="caption" tone="muted" numberOfLines={2}>

@@ -1,6 +1,7 @@
 import { apiLimits } from '~/api/generated/limits';
 import type { Schemas } from '~/api/schemas';
 import { formatDate } from '~/lib/dates';
+import { getStateName } from '~/lib/stateNames';
 
 import type { DocumentLocale } from './types';
 
@@ -11,11 +12,16 @@ export function getAreaName({ name, localNames }: Area, { t, language }: Documen
 }
 
 /** The area's kind, state and size. */
-export function describeArea({ kind, stateName, areaKm2 }: Area, { t }: DocumentLocale): string {
+export function describeArea(
+  { kind, stateName, areaKm2 }: Area,
+  { t, language }: DocumentLocale,
+): string {
   const kindName =
     kind !== 'drawn' && t(kind === 'project' ? 'insights.projectArea' : `map.kinds.${kind}`);
   const size = t('map.squareKilometres', { value: Number(areaKm2.toPrecision(3)) });
-  return [kindName, stateName, size].filter(Boolean).join(' · ');
+  return [kindName, stateName && getStateName(stateName, language), size]
+    .filter(Boolean)
+    .join(' · ');
 }
 
 /** "All years" is sent as the earliest day that a record can have. */
