@@ -11,7 +11,7 @@ import { LOCALE_LOADERS } from './localeLoaders';
 const bundledLocales: BackendModule = {
   type: 'backend',
   init: () => undefined,
-  read: (language, _namespace, callback) => callback(null, LOCALE_LOADERS[language]?.() ?? {}),
+  read: (language: Language, _namespace, callback) => callback(null, LOCALE_LOADERS[language]()),
 };
 
 /** Loads `language` and the English fallback. Other locales load on `changeLanguage`. */

@@ -83,6 +83,27 @@ test('a renamed and published report is listed for a visitor', async () => {
   expect(await visitorApp.findByText('Final')).toBeOnTheScreen();
 });
 
+test("a curator withdraws another account's published report", async () => {
+  const author = await server.createAccount();
+  const body = {
+    title: 'Advertisement',
+    selection: { areaId, from: '2025-01-01', to: '2025-07-15' },
+  };
+  const { id } = await getResponseBody(author.api.POST('/reports', { body }));
+  await author.api.PATCH('/reports/{id}', {
+    params: { path: { id } },
+    body: { isPublished: true },
+  });
+  const account = await server.signIn('curator@example.org');
+  const app = await renderApp({ server, account, route: 'Report', params: { reportId: id } });
+
+  await pressButton(app, 'Unpublish');
+
+  await waitFor(async () =>
+    expect(await listOwnReports(author)).toMatchObject([{ isWithdrawn: true }]),
+  );
+});
+
 test('a deleted report leaves the list', async () => {
   const app = await openOwnReport('Old');
   await app.navigate('Reports');

@@ -116,7 +116,7 @@ describe('photos', () => {
 
     await pressButton(app, 'Take a photo');
 
-    expect(await app.findByText(/may not use the camera/)).toBeOnTheScreen();
+    expect(await app.findByText(/not allowed to use the camera/)).toBeOnTheScreen();
     expect(app.getByRole('button', { name: 'Open phone settings' })).toBeOnTheScreen();
   });
 
@@ -146,7 +146,7 @@ describe('photos', () => {
 
     await pressButton(app, 'Take the photo');
 
-    expect(await app.findByText(/could not be added/)).toBeOnTheScreen();
+    expect(await app.findByText(app.t('errors.phone_storage_full'))).toBeOnTheScreen();
     expect(app.getByText('Pavo cristatus')).toBeOnTheScreen();
   });
 });

@@ -61,13 +61,11 @@ export const nameRowSchema = z
     isPreferred: row.is_preferred,
   }));
 
-export const modelNameRowSchema = z
-  .object(nameColumns)
-  .transform((row): IncomingName => ({
-    ...toNameFields(row),
-    ...MODEL_PROVENANCE,
-    isPreferred: true,
-  }));
+export const modelNameRowSchema = z.object(nameColumns).transform((row): IncomingName => ({
+  ...toNameFields(row),
+  ...MODEL_PROVENANCE,
+  isPreferred: true,
+}));
 
 export const synonymRowSchema = z
   .object({ synonym: requiredTextSchema, scientific_name: binomialSchema, ...provenanceColumns })
