@@ -28,7 +28,7 @@ export function AreaChooser({ onChooseArea, onChooseRecent }: Props) {
   const { t } = useTranslation();
   const locale = useDocumentLocale();
   const navigation = useNavigation();
-  const projects = useOwnProjects();
+  const projects = useOwnProjects().filter(({ hasArea }) => hasArea);
   const recentInsights = useRecentInsights();
   const chooseAreaId = (areaId: string) => onChooseArea({ areaId });
   const callerKey = useScreenResult(FOUND_AREA_ID, chooseAreaId);

@@ -10,7 +10,7 @@ export const termColumns = sql`
   consented_on AS "consentedOn"`;
 
 const summaryColumns = sql`
-  id, ${termColumns}, owner_id = user_id AS "isLead",
+  id, ${termColumns}, owner_id = user_id AS "isLead", area IS NOT NULL AS "hasArea",
   (SELECT count(*) FROM project_members WHERE project_id = projects.id) AS "memberCount"`;
 
 const memberships = sql`projects JOIN project_members ON project_id = projects.id`;

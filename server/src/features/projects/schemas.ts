@@ -51,7 +51,13 @@ const termFields = {
 };
 
 export const projectSummarySchema = z
-  .object({ id: uuidSchema, ...termFields, isLead: z.boolean(), memberCount: z.int() })
+  .object({
+    id: uuidSchema,
+    ...termFields,
+    isLead: z.boolean(),
+    hasArea: z.boolean(),
+    memberCount: z.int(),
+  })
   .meta({ id: 'ProjectSummary' });
 export type ProjectSummary = z.infer<typeof projectSummarySchema>;
 
