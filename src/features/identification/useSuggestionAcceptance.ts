@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 
 import type { Schemas } from '~/api/schemas';
 import type { ObservationView } from '~/features/observations/detail/observationView';
-import { useReportedAction } from '~/features/records/useReportedAction';
 import { useSpeciesName } from '~/features/species/useSpeciesName';
 import { useAdapters } from '~/hooks/useAdapters';
+import { useReportedAction } from '~/hooks/useReportedAction';
 import { isObscuredSpecies } from '~/lib/species';
 import { useOwnObservation } from '~/services/useOwnObservation';
 import { useServices } from '~/services/useServices';

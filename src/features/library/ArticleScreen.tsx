@@ -12,7 +12,7 @@ import { useToast } from '~/components/overlays/ToastProvider';
 import { EmptyState } from '~/components/states/EmptyState';
 import { ErrorState } from '~/components/states/ErrorState';
 import { SkeletonDocument } from '~/components/states/Skeleton';
-import { useReportedAction } from '~/features/records/useReportedAction';
+import { useReportedAction } from '~/hooks/useReportedAction';
 
 import { ArticleView } from './reading/ArticleView';
 import { useArticle } from './reading/useArticle';

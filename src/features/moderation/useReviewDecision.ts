@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { Schemas } from '~/api/schemas';
 import { useToast } from '~/components/overlays/ToastProvider';
-import { useReportedAction } from '~/features/records/useReportedAction';
+import { useReportedAction } from '~/hooks/useReportedAction';
 import { useServices } from '~/services/useServices';
 
 type Decision = Schemas['ReviewDecisionInput'];

@@ -9,6 +9,7 @@ import { EmptyState } from '~/components/states/EmptyState';
 import { QueryContent } from '~/components/states/QueryContent';
 import { RECORD_TABLES } from '~/db/recordQueries';
 import { listQueueEntries, type QueueEntry } from '~/db/syncQueue';
+import { useReportedAction } from '~/hooks/useReportedAction';
 import { useDatabaseQuery } from '~/services/useDatabaseQuery';
 import { useServices } from '~/services/useServices';
 import { getResolution } from '~/sync/createQueueActions';
@@ -17,7 +18,6 @@ import { ListHeading } from './ListHeading';
 import { QueueEntryCard } from './queue/QueueEntryCard';
 import { QueueNotice } from './queue/QueueNotice';
 import { usePageLimit } from './usePageLimit';
-import { useReportedAction } from './useReportedAction';
 
 function getSectionKey(entry: QueueEntry | undefined) {
   return entry && (entry.dueAt === null ? 'sync.needsAttention' : 'sync.waiting');

@@ -1,10 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
 import { useToast } from '~/components/overlays/ToastProvider';
+import { useReportedAction } from '~/hooks/useReportedAction';
 import { useServices } from '~/services/useServices';
 import { UNDO_DURATION_MS } from '~/sync/createRecordStore';
-
-import { useReportedAction } from './useReportedAction';
 
 /** Returns a function that deletes an own record and offers Undo. It never rejects. */
 export function useDeleteRecord(): (id: string) => Promise<void> {

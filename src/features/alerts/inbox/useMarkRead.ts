@@ -1,4 +1,4 @@
-import { useReportedAction } from '~/features/records/useReportedAction';
+import { useReportedAction } from '~/hooks/useReportedAction';
 import { useServices } from '~/services/useServices';
 
 import { NOTIFICATIONS_QUERY_KEY } from '../queryKeys';

@@ -14,8 +14,8 @@ import { Text } from '~/components/Text';
 import { TOPIC_ICONS } from '~/features/library/topics';
 import { AreaIcon } from '~/features/map/areas/AreaIcon';
 import { useAreaText } from '~/features/map/areas/useAreaText';
-import { useReportedAction } from '~/features/records/useReportedAction';
 import { useSpeciesName } from '~/features/species/useSpeciesName';
+import { useReportedAction } from '~/hooks/useReportedAction';
 
 import { toRuleValues } from './ruleValues';
 import { useRuleActions } from './useRuleActions';

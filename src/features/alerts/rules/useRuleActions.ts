@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { useToast } from '~/components/overlays/ToastProvider';
-import { useReportedAction } from '~/features/records/useReportedAction';
+import { useReportedAction } from '~/hooks/useReportedAction';
 import { useServices } from '~/services/useServices';
 
 import { RULES_QUERY_KEY } from '../queryKeys';

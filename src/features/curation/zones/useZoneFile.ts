@@ -6,8 +6,8 @@ import type { PickedDocument } from '~/adapters/document-picker/types';
 import { getUploadTimeoutMs } from '~/api/createApi';
 import { apiLimits } from '~/api/generated/limits';
 import type { Schemas } from '~/api/schemas';
-import { useReportedAction } from '~/features/records/useReportedAction';
 import { useAdapters } from '~/hooks/useAdapters';
+import { useReportedAction } from '~/hooks/useReportedAction';
 import { useServices } from '~/services/useServices';
 
 type Outline = Schemas['ZoneOutline'];

@@ -6,9 +6,9 @@ import { Card } from '~/components/layout/Card';
 import { ProgressBar } from '~/components/ProgressBar';
 import { QueryContent } from '~/components/states/QueryContent';
 import { Text } from '~/components/Text';
-import { useReportedAction } from '~/features/records/useReportedAction';
 import { SpeciesSearchBar } from '~/features/species/SpeciesSearchBar';
 import { useAdapters } from '~/hooks/useAdapters';
+import { useReportedAction } from '~/hooks/useReportedAction';
 import { useServices } from '~/services/useServices';
 import { enqueueImport } from '~/sync/importQueue';
 

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { Icon } from '~/components/Icon';
 import { Row } from '~/components/lists/Row';
 import type { OwnImport, SkippedRows } from '~/db/imports';
-import { useReportedAction } from '~/features/records/useReportedAction';
 import { useAdapters } from '~/hooks/useAdapters';
+import { useReportedAction } from '~/hooks/useReportedAction';
 import { useServices } from '~/services/useServices';
 import { enqueueImportUndo } from '~/sync/importQueue';
 

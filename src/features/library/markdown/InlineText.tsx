@@ -1,8 +1,8 @@
 import type { Token } from 'marked';
 
 import { Text, type TextProps } from '~/components/Text';
-import { useReportedAction } from '~/features/records/useReportedAction';
 import { useAdapters } from '~/hooks/useAdapters';
+import { useReportedAction } from '~/hooks/useReportedAction';
 import { useTheme } from '~/theme/ThemeProvider';
 
 import { listTextRuns, type TextRun } from './tokens';

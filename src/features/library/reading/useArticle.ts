@@ -3,8 +3,8 @@ import { useEffect, useEffectEvent } from 'react';
 
 import type { Schemas } from '~/api/schemas';
 import { deleteSavedArticle, getSavedArticle, saveArticle } from '~/db/savedArticles';
-import { useReportedAction } from '~/features/records/useReportedAction';
 import { useAdapters } from '~/hooks/useAdapters';
+import { useReportedAction } from '~/hooks/useReportedAction';
 import { useDatabaseQuery } from '~/services/useDatabaseQuery';
 import { useServices } from '~/services/useServices';
 

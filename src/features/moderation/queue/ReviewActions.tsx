@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import type { Schemas } from '~/api/schemas';
 import { Button } from '~/components/Button';
-import { useReportedAction } from '~/features/records/useReportedAction';
+import { useReportedAction } from '~/hooks/useReportedAction';
 
 import { useReviewDecision } from '../useReviewDecision';
 

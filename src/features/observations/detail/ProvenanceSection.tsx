@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '~/components/Button';
 import { Section } from '~/components/layout/Section';
 import { FactRow } from '~/components/lists/FactRow';
-import { useReportedAction } from '~/features/records/useReportedAction';
 import { useAdapters } from '~/hooks/useAdapters';
+import { useReportedAction } from '~/hooks/useReportedAction';
 
 import { formatLicence, type ObservationView } from './observationView';
 import { SharingFacts } from './SharingFacts';

@@ -5,9 +5,9 @@ import { View } from 'react-native';
 import { Button } from '~/components/Button';
 import { Icon } from '~/components/Icon';
 import { Text } from '~/components/Text';
-import { useReportedAction } from '~/features/records/useReportedAction';
 import { useAdapters } from '~/hooks/useAdapters';
 import { useIsNarrowLayout } from '~/hooks/useIsNarrowLayout';
+import { useReportedAction } from '~/hooks/useReportedAction';
 
 import type { FormDraft } from './useFormDraft';
 

@@ -4,8 +4,8 @@ import type { FieldValues, UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { useToast } from '~/components/overlays/ToastProvider';
-import { useReportedAction } from '~/features/records/useReportedAction';
 import { useAdapters } from '~/hooks/useAdapters';
+import { useReportedAction } from '~/hooks/useReportedAction';
 import { useServices } from '~/services/useServices';
 
 import { createDraftWriter } from './createDraftWriter';

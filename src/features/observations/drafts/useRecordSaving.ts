@@ -1,8 +1,8 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { Keyboard } from 'react-native';
 
-import { useReportedAction } from '~/features/records/useReportedAction';
 import { useAdapters } from '~/hooks/useAdapters';
+import { useReportedAction } from '~/hooks/useReportedAction';
 
 import type { FormDraft } from './useFormDraft';
 

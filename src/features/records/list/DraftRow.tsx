@@ -9,12 +9,12 @@ import { Text } from '~/components/Text';
 import { type Draft, parseDraftKey } from '~/db/drafts';
 import { useAdapters } from '~/hooks/useAdapters';
 import { useFormat } from '~/hooks/useFormat';
+import { useReportedAction } from '~/hooks/useReportedAction';
 import { usePhotoSource } from '~/services/usePhotoSource';
 import { useServices } from '~/services/useServices';
 
 import { RecordStatusBadge } from '../RecordStatusBadge';
 import { useRecordNavigation } from '../useRecordNavigation';
-import { useReportedAction } from '../useReportedAction';
 import { CARD_RADIUS, ROW_THUMBNAIL_SIZE } from './RecordRow';
 
 export function DraftRow({ draft }: { draft: Draft }) {

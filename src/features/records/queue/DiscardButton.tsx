@@ -3,9 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { IconButton } from '~/components/IconButton';
 import type { QueueEntry } from '~/db/syncQueue';
 import { useAdapters } from '~/hooks/useAdapters';
+import { useReportedAction } from '~/hooks/useReportedAction';
 import { useServices } from '~/services/useServices';
-
-import { useReportedAction } from '../useReportedAction';
 
 /** Discarding a deletion loses nothing. Anything else first names what is lost. */
 export function DiscardButton({ entry }: { entry: QueueEntry }) {

@@ -3,11 +3,11 @@ import { View } from 'react-native';
 
 import { Button } from '~/components/Button';
 import type { QueueEntry } from '~/db/syncQueue';
+import { useReportedAction } from '~/hooks/useReportedAction';
 import { useServices } from '~/services/useServices';
 import { getResolution } from '~/sync/createQueueActions';
 
 import { useRecordNavigation } from '../useRecordNavigation';
-import { useReportedAction } from '../useReportedAction';
 
 /** Sending the same content again cannot succeed after these errors. */
 const EDITABLE_ERROR_CODES = [
