@@ -45,7 +45,7 @@ export function ProjectOverview({ project }: { project: Project }) {
           {figures.map(({ label, value, route }) => (
             <Card
               key={route}
-              className="min-w-[28%] grow items-center px-1 py-2.5"
+              className="min-w-[30%] grow items-center px-1 py-2.5"
               onPress={() => navigation.navigate(route, { projectId })}
             >
               <Text variant="title" tone="brand">

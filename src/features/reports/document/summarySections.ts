@@ -40,7 +40,7 @@ export function buildTotalsSection(
     blocks.push({ kind: 'tiles', figures });
   }
   if (!insights.hasEnoughData) {
-    blocks.push({
+    blocks.unshift({
       kind: 'warning',
       title: t('insights.tooLittleData'),
       text: t('insights.tooLittleDataHint'),

@@ -18,7 +18,7 @@ export function FigureTiles({ figures, isPrimary }: { figures: Figure[]; isPrima
           accessible
           aria-label={`${label}: ${text}`}
           className={clsx(
-            'min-w-[30%] grow rounded-xl px-3 py-2',
+            'min-w-[31.4%] grow rounded-xl px-3 py-2',
             isPrimary ? 'bg-brand-soft' : 'bg-inset',
           )}
         >
