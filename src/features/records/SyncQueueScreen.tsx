@@ -5,6 +5,7 @@ import { Button } from '~/components/Button';
 import { BottomBar } from '~/components/layout/BottomBar';
 import { Screen } from '~/components/layout/Screen';
 import { List } from '~/components/lists/List';
+import { ListHeading } from '~/components/lists/ListHeading';
 import { EmptyState } from '~/components/states/EmptyState';
 import { QueryContent } from '~/components/states/QueryContent';
 import { RECORD_TABLES } from '~/db/recordQueries';
@@ -14,7 +15,6 @@ import { useDatabaseQuery } from '~/services/useDatabaseQuery';
 import { useServices } from '~/services/useServices';
 import { getResolution } from '~/sync/createQueueActions';
 
-import { ListHeading } from './ListHeading';
 import { QueueEntryCard } from './queue/QueueEntryCard';
 import { QueueNotice } from './queue/QueueNotice';
 import { usePageLimit } from './usePageLimit';

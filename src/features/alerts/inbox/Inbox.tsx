@@ -3,12 +3,12 @@ import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { DayHeading } from '~/components/lists/DayHeading';
 import { List } from '~/components/lists/List';
 import { EmptyState } from '~/components/states/EmptyState';
 import { QueryContent } from '~/components/states/QueryContent';
 import { SkeletonRows } from '~/components/states/Skeleton';
 import { usePagedQuery } from '~/features/library/usePagedQuery';
-import { DayHeading } from '~/features/records/list/DayHeading';
 import { useServices } from '~/services/useServices';
 
 import { INBOX_QUERY_KEY, NOTIFICATIONS_QUERY_KEY } from '../queryKeys';

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { enumValues, fieldLimits } from '~/api/generated/limits';
+import { ChoiceField } from '~/components/forms/ChoiceField';
 import { ControlledTextField } from '~/components/forms/ControlledTextField';
 import { SegmentedControl } from '~/components/forms/SegmentedControl';
 import { Icon } from '~/components/Icon';
@@ -11,7 +12,6 @@ import { SwitchRow } from '~/components/lists/SwitchRow';
 import { TOPIC_ICONS } from '~/features/library/topics';
 import { LANGUAGE_NAMES, LANGUAGES } from '~/lib/languages';
 
-import { ChoiceField } from '../ChoiceField';
 import type { ArticleValues } from './articleValues';
 
 const LANGUAGE_CHOICES = LANGUAGES.map((value) => ({

@@ -3,12 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { enumValues, fieldLimits } from '~/api/generated/limits';
+import { ChoiceField } from '~/components/forms/ChoiceField';
 import { ControlledTextField } from '~/components/forms/ControlledTextField';
 import { Section } from '~/components/layout/Section';
 import { TaxonSilhouette } from '~/components/TaxonSilhouette';
 import { TAXON_GROUPS, type TaxonGroup } from '~/lib/taxonGroups';
 
-import { ChoiceField } from '../ChoiceField';
 import { getUsualKingdom, type SpeciesValues } from './speciesValues';
 
 export function ClassificationSection() {

@@ -2,13 +2,13 @@ import { useController, useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { enumValues } from '~/api/generated/limits';
+import { ChoiceField } from '~/components/forms/ChoiceField';
 import { Card } from '~/components/layout/Card';
 import { Section } from '~/components/layout/Section';
 import { SwitchRow } from '~/components/lists/SwitchRow';
 import { Notice } from '~/components/Notice';
 import { isObscuredSpecies } from '~/lib/species';
 
-import { ChoiceField } from '../ChoiceField';
 import type { SpeciesValues } from './speciesValues';
 
 export function ProtectionSection({ wasObscured }: { wasObscured: boolean }) {

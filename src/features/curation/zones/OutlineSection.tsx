@@ -5,6 +5,7 @@ import { hasStatus } from '~/api/errors';
 import { getErrorMessage } from '~/api/getErrorMessage';
 import type { Schemas } from '~/api/schemas';
 import { Button } from '~/components/Button';
+import { ChoiceField } from '~/components/forms/ChoiceField';
 import { Field } from '~/components/forms/Field';
 import { IconTile } from '~/components/IconTile';
 import { Section } from '~/components/layout/Section';
@@ -13,7 +14,6 @@ import { Text } from '~/components/Text';
 import { roundArea } from '~/features/map/areas/roundArea';
 import { EmbeddedMap } from '~/features/map/EmbeddedMap';
 
-import { ChoiceField } from '../ChoiceField';
 import type { ZoneFile } from './useZoneFile';
 
 type Props = { file: ZoneFile; zone: Schemas['Area'] | undefined; error: string | undefined };

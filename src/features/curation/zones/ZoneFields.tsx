@@ -2,11 +2,11 @@ import { useController, useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { fieldLimits } from '~/api/generated/limits';
+import { ChoiceField } from '~/components/forms/ChoiceField';
 import { ControlledTextField } from '~/components/forms/ControlledTextField';
 import { Section } from '~/components/layout/Section';
 import { DEFAULT_LANGUAGE, LANGUAGES } from '~/lib/languages';
 
-import { ChoiceField } from '../ChoiceField';
 import { LocalNameFields } from '../LocalNameFields';
 import { ZONE_TYPES, type ZoneValues } from './zoneValues';
 

@@ -3,12 +3,12 @@ import { View } from 'react-native';
 
 import { Card } from '~/components/layout/Card';
 import { List } from '~/components/lists/List';
+import { ListHeading } from '~/components/lists/ListHeading';
 import { EmptyState } from '~/components/states/EmptyState';
 import { ErrorState } from '~/components/states/ErrorState';
 import { QueryContent } from '~/components/states/QueryContent';
 import type { OwnImport } from '~/db/imports';
 import { useOwnProjects } from '~/features/observations/sharing/useOwnProjects';
-import { ListHeading } from '~/features/records/ListHeading';
 import { useFormat } from '~/hooks/useFormat';
 
 import { FileHeading } from '../FileHeading';

@@ -1,18 +1,18 @@
 import { type ReactElement, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { DayHeading } from '~/components/lists/DayHeading';
 import { List } from '~/components/lists/List';
+import { ListHeading } from '~/components/lists/ListHeading';
 import { ImportRow } from '~/features/imports/ImportRow';
 import { useServices } from '~/services/useServices';
 
-import { ListHeading } from '../ListHeading';
 import {
   buildImportItems,
   buildListItems,
   type RecordListItem,
   type RecordsLayout,
 } from './buildListItems';
-import { DayHeading } from './DayHeading';
 import { DraftRow } from './DraftRow';
 import type { RecordList } from './loadRecordList';
 import { RecordRow } from './RecordRow';

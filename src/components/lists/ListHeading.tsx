@@ -1,4 +1,4 @@
-import { Text } from '~/components/Text';
+import { Text } from '../Text';
 
 export function ListHeading({ title }: { title: string }) {
   return (

@@ -5,7 +5,7 @@ import { useAdapters } from '~/hooks/useAdapters';
 import { useFormat } from '~/hooks/useFormat';
 import { getIndiaDay } from '~/lib/dates';
 
-import { ListHeading } from '../ListHeading';
+import { ListHeading } from './ListHeading';
 
 export function DayHeading({ day }: { day: string }) {
   const { t } = useTranslation();

@@ -1,8 +1,8 @@
 import { useState } from 'react';
 
-import type { FieldProps } from '~/components/forms/Field';
-import { PickerField } from '~/components/forms/PickerField';
-import { ChoiceSheet, type Choice } from '~/components/overlays/ChoiceSheet';
+import { ChoiceSheet, type Choice } from '../overlays/ChoiceSheet';
+import type { FieldProps } from './Field';
+import { PickerField } from './PickerField';
 
 type Props<Value> = FieldProps & {
   label: string;
