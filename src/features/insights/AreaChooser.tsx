@@ -8,10 +8,10 @@ import { ScrollContent } from '~/components/layout/ScrollContent';
 import { LinkRow } from '~/components/lists/LinkRow';
 import { RowGroup } from '~/components/lists/RowGroup';
 import { useAreaDrawing } from '~/features/annotations/useAreaDrawing';
-import { useOwnProjects } from '~/features/observations/sharing/useOwnProjects';
 import { formatPeriod, getAreaName } from '~/features/reports/document/scopeText';
 import { useDocumentLocale } from '~/features/reports/document/useDocumentLocale';
 import { OutlineThumbnail } from '~/features/reports/view/OutlineThumbnail';
+import { useOwnProjects } from '~/features/sharing/useOwnProjects';
 import { useScreenResult } from '~/hooks/screenResults';
 
 import { CurrentAreaRow } from './CurrentAreaRow';

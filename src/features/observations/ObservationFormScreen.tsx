@@ -6,6 +6,7 @@ import { QueryContent } from '~/components/states/QueryContent';
 import { SkeletonDocument } from '~/components/states/Skeleton';
 import type { SqlExecutor } from '~/db/connection';
 import { getOwnObservation } from '~/db/recordQueries';
+import type { SharingSettings } from '~/features/sharing/sharingSettings';
 import { useAdapters } from '~/hooks/useAdapters';
 
 import { RecordUnavailableState } from './detail/RecordUnavailableState';
@@ -17,7 +18,6 @@ import {
   observationValuesSchema,
   toObservationValues,
 } from './form/observationValues';
-import type { SharingSettings } from './sharing/sharingSettings';
 
 type Params = {
   /** The own record to edit. */

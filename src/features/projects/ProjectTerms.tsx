@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import type { Schemas } from '~/api/schemas';
 import { Icon, type IconName } from '~/components/Icon';
 import { Text } from '~/components/Text';
-import { SHARING_ICONS } from '~/features/observations/sharing/sharingSettings';
+import { SHARING_ICONS } from '~/features/sharing/sharingSettings';
 import { useFormat } from '~/hooks/useFormat';
 import { toIndiaInstant } from '~/lib/dates';
 

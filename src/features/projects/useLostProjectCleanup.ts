@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 
 import { deleteKnownProject, updateKnownProjects } from '~/db/knownProjects';
-import { useOwnProjectsQuery } from '~/features/observations/sharing/useOwnProjects';
+import { useOwnProjectsQuery } from '~/features/sharing/useOwnProjects';
 import { getStorageKey } from '~/services/createQueryClient';
 import type { Services } from '~/services/createServices';
 import { useServices } from '~/services/useServices';

@@ -9,7 +9,7 @@ import { FactRow } from '~/components/lists/FactRow';
 import { RowGroup } from '~/components/lists/RowGroup';
 import { SwitchRow } from '~/components/lists/SwitchRow';
 import { SignedOutState } from '~/components/states/SignedOutState';
-import { useOwnProjects } from '~/features/observations/sharing/useOwnProjects';
+import { useOwnProjects } from '~/features/sharing/useOwnProjects';
 import { useAdapters } from '~/hooks/useAdapters';
 import { useSession } from '~/services/useSession';
 

@@ -9,8 +9,8 @@ import { Field } from '~/components/forms/Field';
 import { Section } from '~/components/layout/Section';
 import { RowGroup } from '~/components/lists/RowGroup';
 import { ErrorAnchor } from '~/features/observations/form/ErrorScrollContent';
-import { ProjectRow } from '~/features/observations/sharing/ProjectRow';
-import { SharingFields } from '~/features/observations/sharing/SharingFields';
+import { ProjectRow } from '~/features/sharing/ProjectRow';
+import { SharingFields } from '~/features/sharing/SharingFields';
 
 import { CATEGORY_ICONS } from '../annotationIcons';
 import { applyDefaultBlur, type AnnotationValues, type Classification } from './annotationValues';

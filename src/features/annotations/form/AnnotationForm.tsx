@@ -11,7 +11,7 @@ import { useFormDraft } from '~/features/observations/drafts/useFormDraft';
 import type { FormStart } from '~/features/observations/drafts/useFormStart';
 import { useRecordSaving } from '~/features/observations/drafts/useRecordSaving';
 import { ErrorScrollContent } from '~/features/observations/form/ErrorScrollContent';
-import { SaveBar } from '~/features/observations/sharing/SaveBar';
+import { SaveBar } from '~/features/sharing/SaveBar';
 import { useServices } from '~/services/useServices';
 
 import { DrawingEditor } from '../drawing/DrawingEditor';

@@ -5,7 +5,7 @@ import { z } from 'zod';
 import { enumValues, fieldLimits } from '~/api/generated/limits';
 import type { OwnAnnotation } from '~/db/recordTypes';
 import { createTextSchema } from '~/features/observations/form/textSchema';
-import { sharingSettingsSchema } from '~/features/observations/sharing/sharingSettings';
+import { sharingSettingsSchema } from '~/features/sharing/sharingSettings';
 
 import { drawnGeometrySchema, unfinishedShapeSchema } from '../drawing/geometrySchemas';
 

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Icon } from '~/components/Icon';
 import { Row } from '~/components/lists/Row';
 import { SelectRow } from '~/components/lists/SelectRow';
-import { useOwnProjects } from '~/features/observations/sharing/useOwnProjects';
+import { useOwnProjects } from '~/features/sharing/useOwnProjects';
 
 export interface Destination {
   projectId: string | null;

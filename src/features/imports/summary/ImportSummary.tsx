@@ -8,7 +8,7 @@ import { EmptyState } from '~/components/states/EmptyState';
 import { ErrorState } from '~/components/states/ErrorState';
 import { QueryContent } from '~/components/states/QueryContent';
 import type { OwnImport } from '~/db/imports';
-import { useOwnProjects } from '~/features/observations/sharing/useOwnProjects';
+import { useOwnProjects } from '~/features/sharing/useOwnProjects';
 import { useFormat } from '~/hooks/useFormat';
 
 import { FileHeading } from '../FileHeading';

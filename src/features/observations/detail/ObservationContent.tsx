@@ -14,11 +14,11 @@ import { IdentificationSection } from '~/features/identification/IdentificationS
 import { FlagButton } from '~/features/moderation/FlagButton';
 import { ReviewOutcomeNotice } from '~/features/moderation/ReviewOutcomeNotice';
 import { RecordStatusBadge } from '~/features/records/RecordStatusBadge';
+import { getObscuringReason } from '~/features/sharing/obscuringReason';
+import { useLocalKnowledgeAudience } from '~/features/sharing/useLocalKnowledgeAudience';
 import { useSpecies } from '~/features/species/useSpecies';
 import { useSpeciesName } from '~/features/species/useSpeciesName';
 
-import { getObscuringReason } from '../sharing/obscuringReason';
-import { useLocalKnowledgeAudience } from '../sharing/useLocalKnowledgeAudience';
 import { KeyFacts } from './KeyFacts';
 import { NameHeading } from './NameHeading';
 import type { ObservationView } from './observationView';

@@ -5,10 +5,10 @@ import { View } from 'react-native';
 import { Section } from '~/components/layout/Section';
 import { Notice } from '~/components/Notice';
 import { EmbeddedMap } from '~/features/map/EmbeddedMap';
+import type { ObscuringReason } from '~/features/sharing/obscuringReason';
 
 import { UNKNOWN_ACCURACY_M } from '../location/coordinates';
 import { PositionSummary } from '../location/PositionSummary';
-import type { ObscuringReason } from '../sharing/obscuringReason';
 import type { ObservationView } from './observationView';
 
 type Props = { observation: ObservationView; obscuringReason: ObscuringReason | null };

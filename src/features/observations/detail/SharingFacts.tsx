@@ -1,9 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
 import { FactRow } from '~/components/lists/FactRow';
-
-import type { SharingSettings } from '../sharing/sharingSettings';
-import { useOwnProjects } from '../sharing/useOwnProjects';
+import type { SharingSettings } from '~/features/sharing/sharingSettings';
+import { useOwnProjects } from '~/features/sharing/useOwnProjects';
 
 type Props = Pick<SharingSettings, 'sharing' | 'projectId'> & {
   /** The server's name for the project. An unsent record has none. */

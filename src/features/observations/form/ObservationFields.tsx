@@ -3,11 +3,11 @@ import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Pressable } from 'react-native';
 
+import { getObscuringReason } from '~/features/sharing/obscuringReason';
+import { SaveBar } from '~/features/sharing/SaveBar';
 import { SpeciesSearchBar } from '~/features/species/SpeciesSearchBar';
 
 import type { FormDraft } from '../drafts/useFormDraft';
-import { getObscuringReason } from '../sharing/obscuringReason';
-import { SaveBar } from '../sharing/SaveBar';
 import { CountField } from './CountField';
 import { DateSection } from './DateSection';
 import { ErrorAnchor, ErrorScrollContent } from './ErrorScrollContent';

@@ -1,8 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { ProjectRow } from '../sharing/ProjectRow';
-import { SharingFields } from '../sharing/SharingFields';
+import { ProjectRow } from '~/features/sharing/ProjectRow';
+import { SharingFields } from '~/features/sharing/SharingFields';
+
 import { OptionalSection } from './OptionalSection';
 import { useObservationField } from './useObservationField';
 

@@ -2,8 +2,8 @@ import { useTranslation } from 'react-i18next';
 
 import { TextField } from '~/components/forms/TextField';
 import type { IconName } from '~/components/Icon';
+import { useLocalKnowledgeAudience } from '~/features/sharing/useLocalKnowledgeAudience';
 
-import { useLocalKnowledgeAudience } from '../sharing/useLocalKnowledgeAudience';
 import { OptionalSection } from './OptionalSection';
 import { useObservationField } from './useObservationField';
 

@@ -3,6 +3,7 @@ import { z } from 'zod';
 
 import { enumValues } from '~/api/generated/limits';
 import type { OwnObservation } from '~/db/recordTypes';
+import { sharingSettingsSchema } from '~/features/sharing/sharingSettings';
 
 import {
   coordinatesSchema,
@@ -10,7 +11,6 @@ import {
   UNKNOWN_ACCURACY_M,
   type Pin,
 } from '../location/coordinates';
-import { sharingSettingsSchema } from '../sharing/sharingSettings';
 
 /** What the form holds, valid or not. It is plain JSON, and a draft stores it unchanged. */
 export const observationValuesSchema = z.object({

@@ -9,7 +9,7 @@ import { Icon } from '~/components/Icon';
 import { ChoiceRow } from '~/components/lists/ChoiceRow';
 import { RowGroup } from '~/components/lists/RowGroup';
 import { SwitchRow } from '~/components/lists/SwitchRow';
-import { SHARING_ICONS } from '~/features/observations/sharing/sharingSettings';
+import { SHARING_ICONS } from '~/features/sharing/sharingSettings';
 import { useAdapters } from '~/hooks/useAdapters';
 import { getIndiaDay, toIndiaInstant } from '~/lib/dates';
 

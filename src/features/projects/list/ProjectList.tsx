@@ -6,7 +6,7 @@ import { BottomBar } from '~/components/layout/BottomBar';
 import { List } from '~/components/lists/List';
 import { EmptyState } from '~/components/states/EmptyState';
 import { QueryContent } from '~/components/states/QueryContent';
-import { useOwnProjectsQuery } from '~/features/observations/sharing/useOwnProjects';
+import { useOwnProjectsQuery } from '~/features/sharing/useOwnProjects';
 
 import { useInvitations } from '../projectQueries';
 import { InvitationCard } from './InvitationCard';
