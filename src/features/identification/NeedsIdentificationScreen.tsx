@@ -8,7 +8,7 @@ import { Screen } from '~/components/layout/Screen';
 import { List } from '~/components/lists/List';
 import { EmptyState } from '~/components/states/EmptyState';
 import { QueryContent } from '~/components/states/QueryContent';
-import { usePagedList } from '~/services/usePagedList';
+import { useRefreshableList } from '~/services/useRefreshableList';
 import { useServices } from '~/services/useServices';
 
 import { UnidentifiedTile } from './UnidentifiedTile';
@@ -17,7 +17,7 @@ export function NeedsIdentificationScreen() {
   const { t } = useTranslation();
   const { api } = useServices();
   const [photos, setPhotos] = useState<'required' | 'optional'>('required');
-  const { query, listProps } = usePagedList(['unidentified', photos], (cursor, signal) =>
+  const { query, listProps } = useRefreshableList(['unidentified', photos], (cursor, signal) =>
     api.request(
       (client) =>
         client.GET('/observations/unidentified', { params: { query: { photos, cursor } } }),

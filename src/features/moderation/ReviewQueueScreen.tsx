@@ -11,7 +11,7 @@ import { List } from '~/components/lists/List';
 import { EmptyState } from '~/components/states/EmptyState';
 import { QueryContent } from '~/components/states/QueryContent';
 import { SignedOutState } from '~/components/states/SignedOutState';
-import { usePagedList } from '~/services/usePagedList';
+import { useRefreshableList } from '~/services/useRefreshableList';
 import { useServices } from '~/services/useServices';
 import { useSession } from '~/services/useSession';
 
@@ -35,7 +35,7 @@ function ReviewList() {
   const { t } = useTranslation();
   const { api } = useServices();
   const [queue, setQueue] = useState<Schemas['ReviewQueue']>('pending');
-  const { query, listProps } = usePagedList(['reviews', queue], (cursor, signal) =>
+  const { query, listProps } = useRefreshableList(['reviews', queue], (cursor, signal) =>
     api.request((client) => client.GET('/reviews', { params: { query: { queue, cursor } } }), {
       signal,
     }),

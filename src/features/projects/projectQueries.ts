@@ -2,7 +2,7 @@ import { useMutation, useQuery } from '@tanstack/react-query';
 
 import type { Api } from '~/api/createApi';
 import type { Schemas } from '~/api/schemas';
-import { usePagedList } from '~/services/usePagedList';
+import { useRefreshableList } from '~/services/useRefreshableList';
 import { useServices } from '~/services/useServices';
 import { useSession } from '~/services/useSession';
 
@@ -38,7 +38,7 @@ export function useInvitations() {
 
 export function useProjectRecords(projectId: string) {
   const { api } = useServices();
-  return usePagedList(['project', projectId, 'records'], (cursor, signal) => {
+  return useRefreshableList(['project', projectId, 'records'], (cursor, signal) => {
     const query = { projectId, limit: PAGE_SIZE, cursor };
     return api.request((client) => client.GET('/observations', { params: { query } }), { signal });
   });
@@ -46,7 +46,7 @@ export function useProjectRecords(projectId: string) {
 
 export function useProjectSpecies(id: string) {
   const { api } = useServices();
-  return usePagedList(['project', id, 'species'], (cursor, signal) => {
+  return useRefreshableList(['project', id, 'species'], (cursor, signal) => {
     const params = { path: { id }, query: { limit: PAGE_SIZE, cursor } };
     return api.request((client) => client.GET('/projects/{id}/species', { params }), { signal });
   });

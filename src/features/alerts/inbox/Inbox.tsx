@@ -8,7 +8,7 @@ import { List } from '~/components/lists/List';
 import { EmptyState } from '~/components/states/EmptyState';
 import { QueryContent } from '~/components/states/QueryContent';
 import { SkeletonRows } from '~/components/states/Skeleton';
-import { usePagedQuery } from '~/features/library/usePagedQuery';
+import { usePagedItems } from '~/services/usePagedItems';
 import { useServices } from '~/services/useServices';
 
 import { INBOX_QUERY_KEY, NOTIFICATIONS_QUERY_KEY } from '../queryKeys';
@@ -18,7 +18,7 @@ import { NotificationCard } from './NotificationCard';
 function useInbox() {
   const { api, queryClient } = useServices();
   const [isRefreshing, setIsRefreshing] = useState(false);
-  const pages = usePagedQuery({
+  const pages = usePagedItems({
     queryKey: INBOX_QUERY_KEY,
     fetchPage: (cursor, signal) =>
       api.request((client) => client.GET('/notifications', { params: { query: { cursor } } }), {

@@ -6,9 +6,9 @@ import type { Schemas } from '~/api/schemas';
 import { Badge } from '~/components/Badge';
 import { Text } from '~/components/Text';
 import { ArticleCover } from '~/features/library/ArticleCover';
-import { usePagedQuery } from '~/features/library/usePagedQuery';
 import { useFormat } from '~/hooks/useFormat';
 import { LANGUAGE_NAMES } from '~/lib/languages';
+import { usePagedItems } from '~/services/usePagedItems';
 import { useServices } from '~/services/useServices';
 
 import { EditableList, type EditableListProps } from '../EditableList';
@@ -19,7 +19,7 @@ export function EditableArticles(props: EditableListProps) {
   const { t } = useTranslation();
   const { api } = useServices();
   const q = props.searchText || undefined;
-  const { query, loadNextPage } = usePagedQuery({
+  const { query, loadNextPage } = usePagedItems({
     queryKey: ['editable-articles', q],
     fetchPage: (cursor, signal) =>
       api.request(

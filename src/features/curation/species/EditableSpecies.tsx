@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { usePagedQuery } from '~/features/library/usePagedQuery';
 import { SpeciesRow } from '~/features/species/SpeciesRow';
+import { usePagedItems } from '~/services/usePagedItems';
 import { useServices } from '~/services/useServices';
 
 import { EditableList, type EditableListProps } from '../EditableList';
@@ -13,7 +13,7 @@ export function EditableSpecies(props: EditableListProps) {
   const navigation = useNavigation();
   const { api } = useServices();
   const q = props.searchText || undefined;
-  const { query, loadNextPage } = usePagedQuery({
+  const { query, loadNextPage } = usePagedItems({
     queryKey: ['editable-species', q],
     fetchPage: (cursor, signal) =>
       api.request((client) => client.GET('/species', { params: { query: { q, cursor } } }), {

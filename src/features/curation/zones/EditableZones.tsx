@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { usePagedQuery } from '~/features/library/usePagedQuery';
 import { AreaRow } from '~/features/map/areas/AreaRow';
+import { usePagedItems } from '~/services/usePagedItems';
 import { useServices } from '~/services/useServices';
 
 import { EditableList, type EditableListProps } from '../EditableList';
@@ -12,7 +12,7 @@ export function EditableZones(props: EditableListProps) {
   const navigation = useNavigation();
   const { api } = useServices();
   const q = props.searchText || undefined;
-  const { query, loadNextPage } = usePagedQuery({
+  const { query, loadNextPage } = usePagedItems({
     queryKey: ['zones', q],
     fetchPage: (cursor, signal) =>
       api.request((client) => client.GET('/zones', { params: { query: { q, cursor } } }), {

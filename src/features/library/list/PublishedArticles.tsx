@@ -5,10 +5,10 @@ import type { Schemas } from '~/api/schemas';
 import { EmptyState } from '~/components/states/EmptyState';
 import { QueryContent } from '~/components/states/QueryContent';
 import { SkeletonDocument } from '~/components/states/Skeleton';
+import { usePagedItems } from '~/services/usePagedItems';
 import { useServices } from '~/services/useServices';
 
 import { NoResultsState } from '../NoResultsState';
-import { usePagedQuery } from '../usePagedQuery';
 import { ArticleCards } from './ArticleCards';
 import type { ArticleFilter } from './articleFilter';
 
@@ -29,7 +29,7 @@ export function PublishedArticles({ kind, filter, isFiltered, onClearFilter }: P
     topic: filter.topic ?? undefined,
     lang: filter.languages.join() || undefined,
   };
-  const { query, loadNextPage } = usePagedQuery({
+  const { query, loadNextPage } = usePagedItems({
     queryKey: ['articles', search],
     fetchPage: (cursor, signal) =>
       api.request(

@@ -4,6 +4,7 @@ import { useState } from 'react';
 
 import { listOfflineObservations, OFFLINE_OBSERVATION_TABLES } from '~/db/offlineAreaData';
 import type { Bounds } from '~/lib/mercator';
+import { createPagingOptions, loadNextPage } from '~/services/paging';
 import { useDatabaseQuery } from '~/services/useDatabaseQuery';
 import { useIsOnline } from '~/services/useIsOnline';
 import { useServices } from '~/services/useServices';
@@ -22,17 +23,12 @@ export function useRecordList(bounds: Bounds, filters: MapFilters) {
   const query = { bbox: bounds.join(), limit: PAGE_SIZE, ...toFilterQuery(filters) };
 
   const serverQuery = useInfiniteQuery({
-    queryKey: ['map', 'record-list', query],
-    queryFn: ({ signal, pageParam }) =>
+    ...createPagingOptions(['map', 'record-list', query], (cursor, signal) =>
       api.request(
-        (client) =>
-          client.GET('/observations', {
-            params: { query: { ...query, cursor: pageParam || undefined } },
-          }),
+        (client) => client.GET('/observations', { params: { query: { ...query, cursor } } }),
         { signal },
       ),
-    initialPageParam: '',
-    getNextPageParam: ({ nextCursor }) => nextCursor,
+    ),
     enabled: isOnline,
     meta: { isPersisted: false },
   });
@@ -60,7 +56,7 @@ export function useRecordList(bounds: Bounds, filters: MapFilters) {
     refetch: serverQuery.refetch,
     loadMore() {
       if (!isServerAvailable) setStoredLimit(downloadedIds.length + PAGE_SIZE);
-      else if (serverQuery.hasNextPage && !serverQuery.isFetching) void serverQuery.fetchNextPage();
+      else loadNextPage(serverQuery);
     },
   };
 }

@@ -5,10 +5,11 @@ import { List } from '~/components/lists/List';
 import { EmptyState } from '~/components/states/EmptyState';
 import { QueryContent } from '~/components/states/QueryContent';
 import { SkeletonRows } from '~/components/states/Skeleton';
-import type { usePagedList } from '~/services/usePagedList';
+import type { Page } from '~/services/paging';
+import type { useRefreshableList } from '~/services/useRefreshableList';
 
 type Props<Item> = {
-  list: ReturnType<typeof usePagedList<{ items: Item[]; nextCursor: string | null }>>;
+  list: ReturnType<typeof useRefreshableList<Page<Item>>>;
   renderRow: (item: Item) => ReactElement;
 };
 

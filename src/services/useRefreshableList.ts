@@ -1,20 +1,19 @@
 import { type QueryKey, useInfiniteQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 
+import { createPagingOptions, type FetchPage, loadNextPage, type Page } from './paging';
+
 /**
  * Pages through a server list that other people change, so it is neither saved nor reused without a
  * refetch. `listProps` gives a `List` pull-to-refresh and loading at its end.
  */
-export function usePagedList<Page extends { nextCursor: string | null }>(
+export function useRefreshableList<Result extends Page>(
   queryKey: QueryKey,
-  fetchPage: (cursor: string | undefined, signal: AbortSignal) => Promise<Page>,
+  fetchPage: FetchPage<Result>,
 ) {
   const [isRefreshing, setIsRefreshing] = useState(false);
   const query = useInfiniteQuery({
-    queryKey,
-    queryFn: ({ pageParam, signal }) => fetchPage(pageParam || undefined, signal),
-    initialPageParam: '',
-    getNextPageParam: ({ nextCursor }) => nextCursor,
+    ...createPagingOptions(queryKey, fetchPage),
     staleTime: 0,
     meta: { isPersisted: false },
   });
@@ -25,12 +24,12 @@ export function usePagedList<Page extends { nextCursor: string | null }>(
     setIsRefreshing(false);
   }
 
-  function loadNextPage() {
-    if (query.hasNextPage && !query.isFetching) void query.fetchNextPage();
-  }
-
   return {
     query,
-    listProps: { refreshing: isRefreshing, onRefresh: refreshList, onEndReached: loadNextPage },
+    listProps: {
+      refreshing: isRefreshing,
+      onRefresh: refreshList,
+      onEndReached: () => loadNextPage(query),
+    },
   };
 }
