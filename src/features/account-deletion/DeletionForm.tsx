@@ -4,13 +4,13 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { getErrorMessage } from '~/api/getErrorMessage';
 import type { Schemas } from '~/api/schemas';
 import { Button } from '~/components/Button';
 import { BottomBar } from '~/components/layout/BottomBar';
 import { ScrollContent } from '~/components/layout/ScrollContent';
 import { Section } from '~/components/layout/Section';
 import { Notice } from '~/components/Notice';
+import { ErrorNotice } from '~/components/states/ErrorNotice';
 import { useAdapters } from '~/hooks/useAdapters';
 import { useServices } from '~/services/useServices';
 import { useSession } from '~/services/useSession';
@@ -107,7 +107,7 @@ export function DeletionForm({ preview, onFailure }: Props) {
         ))}
       </ScrollContent>
       <BottomBar>
-        {deletion.isError && <Notice tone="danger" message={getErrorMessage(deletion.error, t)} />}
+        <ErrorNotice error={deletion.error} />
         <Button
           variant="danger"
           icon="trash-outline"

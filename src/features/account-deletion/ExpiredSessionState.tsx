@@ -1,10 +1,9 @@
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
-import { getErrorMessage } from '~/api/getErrorMessage';
 import { Button } from '~/components/Button';
 import { BottomBar } from '~/components/layout/BottomBar';
-import { Notice } from '~/components/Notice';
+import { ErrorNotice } from '~/components/states/ErrorNotice';
 import { SignedOutState } from '~/components/states/SignedOutState';
 import { useAdapters } from '~/hooks/useAdapters';
 
@@ -32,7 +31,7 @@ export function ExpiredSessionState() {
     <>
       <SignedOutState icon="person-outline" message={t('accountDeletion.expired')} />
       <BottomBar>
-        {erasure.isError && <Notice tone="danger" message={getErrorMessage(erasure.error, t)} />}
+        <ErrorNotice error={erasure.error} />
         <Button variant="danger" label={t('accountDeletion.erasePhone')} onPress={erasure.mutate} />
       </BottomBar>
     </>

@@ -10,6 +10,7 @@ import { Button } from '~/components/Button';
 import { TextField } from '~/components/forms/TextField';
 import { PageIntro } from '~/components/layout/PageIntro';
 import { Notice } from '~/components/Notice';
+import { ErrorNotice } from '~/components/states/ErrorNotice';
 import { normalizeDigits } from '~/lib/numbers';
 import { useSession } from '~/services/useSession';
 
@@ -60,7 +61,7 @@ export function CodeStep({ email, onSignedIn, onChangeEmail }: Props) {
         style={{ fontSize: 26, letterSpacing: 10, textAlign: 'center' }}
       />
       {resend.isSuccess && code === '' && <Notice tone="success" message={t('auth.codeResent')} />}
-      {resend.isError && <Notice tone="danger" message={getErrorMessage(resend.error, t)} />}
+      <ErrorNotice error={resend.error} />
       <View className="gap-1">
         <Button
           label={t(verification.error instanceof NetworkError ? 'common.retry' : 'common.signIn')}

@@ -5,11 +5,10 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { z } from 'zod';
 
-import { getErrorMessage } from '~/api/getErrorMessage';
 import { Button } from '~/components/Button';
 import { ControlledTextField } from '~/components/forms/ControlledTextField';
 import { PageIntro } from '~/components/layout/PageIntro';
-import { Notice } from '~/components/Notice';
+import { ErrorNotice } from '~/components/states/ErrorNotice';
 import { useSession } from '~/services/useSession';
 
 type Props = { initialEmail: string; onCodeSent: (email: string) => void };
@@ -52,9 +51,7 @@ export function EmailStep({ initialEmail, onCodeSent }: Props) {
         returnKeyType="send"
         onSubmitEditing={() => submit()}
       />
-      {codeRequest.isError && (
-        <Notice tone="danger" message={getErrorMessage(codeRequest.error, t)} />
-      )}
+      <ErrorNotice error={codeRequest.error} />
       <Button
         label={t(codeRequest.isError ? 'common.retry' : 'auth.sendCode')}
         isLoading={codeRequest.isPending}

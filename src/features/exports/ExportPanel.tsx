@@ -3,13 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { enumValues } from '~/api/generated/limits';
-import { getErrorMessage } from '~/api/getErrorMessage';
 import { Button } from '~/components/Button';
 import { IconTile } from '~/components/IconTile';
 import { ChoiceRow } from '~/components/lists/ChoiceRow';
 import { Notice } from '~/components/Notice';
 import { ProgressBar } from '~/components/ProgressBar';
 import { Spinner } from '~/components/Spinner';
+import { ErrorNotice } from '~/components/states/ErrorNotice';
 import { Text } from '~/components/Text';
 import { useFormatSize } from '~/features/offline-areas/useFormatSize';
 
@@ -38,7 +38,7 @@ export function ExportPanel({ selection, onShared }: Props) {
 
   function renderNotice() {
     const error = summary.error ?? download.error;
-    if (error) return <Notice tone="danger" message={getErrorMessage(error, t)} />;
+    if (error) return <ErrorNotice error={error} />;
     if (count === 0) return <Notice icon="leaf-outline" message={t('exports.noRecords')} />;
     if (isExact) return <Notice tone="warning" message={t('exports.exactNote')} />;
     return <Notice icon="shield-checkmark-outline" message={t('exports.roundedNote')} />;

@@ -5,15 +5,14 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { fieldLimits } from '~/api/generated/limits';
-import { getErrorMessage } from '~/api/getErrorMessage';
 import { Button } from '~/components/Button';
 import { TextField } from '~/components/forms/TextField';
 import { BottomBar } from '~/components/layout/BottomBar';
 import { Card } from '~/components/layout/Card';
 import { Screen } from '~/components/layout/Screen';
 import { ScrollContent } from '~/components/layout/ScrollContent';
-import { Notice } from '~/components/Notice';
 import { useToast } from '~/components/overlays/ToastProvider';
+import { ErrorNotice } from '~/components/states/ErrorNotice';
 import { SignedOutState } from '~/components/states/SignedOutState';
 import { Text } from '~/components/Text';
 import { useFormExit } from '~/features/moderation/useFormExit';
@@ -93,9 +92,7 @@ function SuggestionForm({ id }: { id: string }) {
       </ScrollContent>
       {species ? (
         <BottomBar>
-          {suggestion.isError && (
-            <Notice tone="danger" message={getErrorMessage(suggestion.error, t)} />
-          )}
+          <ErrorNotice error={suggestion.error} />
           <Button
             label={t('identification.send')}
             isLoading={suggestion.isPending}

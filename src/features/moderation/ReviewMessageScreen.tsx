@@ -6,14 +6,13 @@ import { View } from 'react-native';
 import { z } from 'zod';
 
 import { fieldLimits } from '~/api/generated/limits';
-import { getErrorMessage } from '~/api/getErrorMessage';
 import { Button } from '~/components/Button';
 import { ControlledTextField } from '~/components/forms/ControlledTextField';
 import { IconTile } from '~/components/IconTile';
 import { BottomBar } from '~/components/layout/BottomBar';
 import { Screen } from '~/components/layout/Screen';
 import { ScrollContent } from '~/components/layout/ScrollContent';
-import { Notice } from '~/components/Notice';
+import { ErrorNotice } from '~/components/states/ErrorNotice';
 import { Text } from '~/components/Text';
 
 import { useFormExit } from './useFormExit';
@@ -62,7 +61,7 @@ export function ReviewMessageScreen({ route }: Props) {
         />
       </ScrollContent>
       <BottomBar>
-        {decision.isError && <Notice tone="danger" message={getErrorMessage(decision.error, t)} />}
+        <ErrorNotice error={decision.error} />
         <Button
           icon={icon}
           variant={action === 'hide' ? 'danger' : 'primary'}

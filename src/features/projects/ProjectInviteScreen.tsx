@@ -5,7 +5,6 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import { fieldLimits } from '~/api/generated/limits';
-import { getErrorMessage } from '~/api/getErrorMessage';
 import type { Schemas } from '~/api/schemas';
 import { Button } from '~/components/Button';
 import { ControlledTextField } from '~/components/forms/ControlledTextField';
@@ -13,8 +12,8 @@ import { BottomBar } from '~/components/layout/BottomBar';
 import { PageIntro } from '~/components/layout/PageIntro';
 import { Screen } from '~/components/layout/Screen';
 import { ScrollContent } from '~/components/layout/ScrollContent';
-import { Notice } from '~/components/Notice';
 import { useToast } from '~/components/overlays/ToastProvider';
+import { ErrorNotice } from '~/components/states/ErrorNotice';
 
 import { useProjectMutation } from './projectQueries';
 
@@ -67,9 +66,7 @@ export function ProjectInviteScreen({ route }: StaticScreenProps<{ projectId: st
         />
       </ScrollContent>
       <BottomBar>
-        {invitation.isError && (
-          <Notice tone="danger" message={getErrorMessage(invitation.error, t)} />
-        )}
+        <ErrorNotice error={invitation.error} />
         <Button
           label={t('projects.invite.send')}
           isLoading={invitation.isPending}

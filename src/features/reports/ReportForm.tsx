@@ -6,14 +6,13 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import { fieldLimits } from '~/api/generated/limits';
-import { getErrorMessage } from '~/api/getErrorMessage';
 import type { Schemas } from '~/api/schemas';
 import { Button } from '~/components/Button';
 import { ControlledTextField } from '~/components/forms/ControlledTextField';
 import { BottomBar } from '~/components/layout/BottomBar';
 import { ScrollContent } from '~/components/layout/ScrollContent';
 import { Section } from '~/components/layout/Section';
-import { Notice } from '~/components/Notice';
+import { ErrorNotice } from '~/components/states/ErrorNotice';
 import { useDiscardConfirmation } from '~/hooks/useDiscardConfirmation';
 
 const LIMITS = fieldLimits.ReportInput;
@@ -79,7 +78,7 @@ export function ReportForm({
         {children}
       </ScrollContent>
       <BottomBar>
-        {request.error && <Notice tone="danger" message={getErrorMessage(request.error, t)} />}
+        <ErrorNotice error={request.error} />
         <Button
           label={submitLabel}
           isLoading={request.isPending}

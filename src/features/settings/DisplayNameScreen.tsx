@@ -5,13 +5,12 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import { fieldLimits } from '~/api/generated/limits';
-import { getErrorMessage } from '~/api/getErrorMessage';
 import { Button } from '~/components/Button';
 import { ControlledTextField } from '~/components/forms/ControlledTextField';
 import { Screen } from '~/components/layout/Screen';
 import { ScrollContent } from '~/components/layout/ScrollContent';
-import { Notice } from '~/components/Notice';
 import { useToast } from '~/components/overlays/ToastProvider';
+import { ErrorNotice } from '~/components/states/ErrorNotice';
 import { useUpdateProfile } from '~/features/auth/useUpdateProfile';
 import { useSession } from '~/services/useSession';
 
@@ -51,9 +50,7 @@ export function DisplayNameScreen() {
           autoCapitalize="words"
           onSubmitEditing={() => save()}
         />
-        {profileUpdate.isError && (
-          <Notice tone="danger" message={getErrorMessage(profileUpdate.error, t)} />
-        )}
+        <ErrorNotice error={profileUpdate.error} />
         <Button label={t('common.save')} isLoading={profileUpdate.isPending} onPress={save} />
       </ScrollContent>
     </Screen>

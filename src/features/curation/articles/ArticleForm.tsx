@@ -12,12 +12,12 @@ import { IconButton } from '~/components/IconButton';
 import { BottomBar } from '~/components/layout/BottomBar';
 import { Screen } from '~/components/layout/Screen';
 import { ScrollContent } from '~/components/layout/ScrollContent';
+import { ErrorNotice } from '~/components/states/ErrorNotice';
 import { ArticleView } from '~/features/library/reading/ArticleView';
 import { RestoredDraftNotice } from '~/features/observations/drafts/RestoredDraftNotice';
 import { useFormDraft } from '~/features/observations/drafts/useFormDraft';
 import type { FormStart } from '~/features/observations/drafts/useFormStart';
 
-import { ActionError } from '../ActionError';
 import { ArticleDetailFields } from './ArticleDetailFields';
 import { createArticleSchema, hasUserInput, type ArticleValues } from './articleValues';
 import { FormattingToolbar } from './FormattingToolbar';
@@ -106,7 +106,7 @@ export function ArticleForm({ title, start, isNew, onRestart }: Props) {
         {!isPreviewing && <FormattingToolbar onFormat={body.formatSelection} />}
         {!isKeyboardOpen && (
           <View className="gap-2 pb-2 pt-1.5">
-            <ActionError error={actions.error} />
+            <ErrorNotice error={actions.error} />
             <View className="flex-row flex-wrap gap-2">
               <Button
                 variant="outline"

@@ -9,11 +9,11 @@ import { BottomBar } from '~/components/layout/BottomBar';
 import { Screen } from '~/components/layout/Screen';
 import { ScrollContent } from '~/components/layout/ScrollContent';
 import { Section } from '~/components/layout/Section';
+import { ErrorNotice } from '~/components/states/ErrorNotice';
 import { LANGUAGES } from '~/lib/languages';
 import { isObscuredSpecies } from '~/lib/species';
 import { useServices } from '~/services/useServices';
 
-import { ActionError } from '../ActionError';
 import { LocalNameFields } from '../LocalNameFields';
 import { useEditorAction } from '../useEditorAction';
 import { ClassificationSection } from './ClassificationSection';
@@ -66,7 +66,7 @@ export function SpeciesForm({ title, species }: { title: string; species?: Schem
         </FormProvider>
       </ScrollContent>
       <BottomBar>
-        <ActionError error={editor.error} />
+        <ErrorNotice error={editor.error} />
         <Button label={t('common.save')} isLoading={editor.isPending} onPress={saveSpecies} />
       </BottomBar>
     </Screen>

@@ -11,10 +11,10 @@ import { BottomBar } from '~/components/layout/BottomBar';
 import { Screen } from '~/components/layout/Screen';
 import { ScrollContent } from '~/components/layout/ScrollContent';
 import { useToast } from '~/components/overlays/ToastProvider';
+import { ErrorNotice } from '~/components/states/ErrorNotice';
 import { useAdapters } from '~/hooks/useAdapters';
 import { useServices } from '~/services/useServices';
 
-import { ActionError } from '../ActionError';
 import { useEditorAction } from '../useEditorAction';
 import { OutlineSection } from './OutlineSection';
 import { useZoneFile } from './useZoneFile';
@@ -79,7 +79,7 @@ export function ZoneForm({ title, zone }: { title: string; zone?: Schemas['Area'
         </FormProvider>
       </ScrollContent>
       <BottomBar>
-        <ActionError error={editor.error} />
+        <ErrorNotice error={editor.error} />
         <Button
           label={t('common.save')}
           isLoading={editor.isPending}

@@ -6,12 +6,11 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { fieldLimits } from '~/api/generated/limits';
-import { getErrorMessage } from '~/api/getErrorMessage';
 import { Button } from '~/components/Button';
 import { ControlledTextField } from '~/components/forms/ControlledTextField';
 import { BottomBar } from '~/components/layout/BottomBar';
 import { ScrollContent } from '~/components/layout/ScrollContent';
-import { Notice } from '~/components/Notice';
+import { ErrorNotice } from '~/components/states/ErrorNotice';
 import { useAdapters } from '~/hooks/useAdapters';
 import { useDiscardConfirmation } from '~/hooks/useDiscardConfirmation';
 import { getIndiaDay } from '~/lib/dates';
@@ -66,7 +65,7 @@ export function ProjectForm({ project }: { project?: Project }) {
         <TermsFields control={control} />
       </ScrollContent>
       <BottomBar>
-        {saving.isError && <Notice tone="danger" message={getErrorMessage(saving.error, t)} />}
+        <ErrorNotice error={saving.error} />
         <Button
           label={t('common.save')}
           isLoading={saving.isPending}

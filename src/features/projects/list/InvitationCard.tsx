@@ -1,13 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { getErrorMessage } from '~/api/getErrorMessage';
 import type { Schemas } from '~/api/schemas';
 import { Button } from '~/components/Button';
 import { IconTile } from '~/components/IconTile';
 import { Card } from '~/components/layout/Card';
-import { Notice } from '~/components/Notice';
 import { useToast } from '~/components/overlays/ToastProvider';
+import { ErrorNotice } from '~/components/states/ErrorNotice';
 import { Text } from '~/components/Text';
 
 import { useProjectMutation } from '../projectQueries';
@@ -49,7 +48,7 @@ export function InvitationCard({ invitation }: { invitation: Schemas['Invitation
         </Text>
       )}
       <ProjectTerms terms={invitation} />
-      {answer.isError && <Notice tone="danger" message={getErrorMessage(answer.error, t)} />}
+      <ErrorNotice error={answer.error} />
       <View className="flex-row gap-2">
         {(['decline', 'accept'] as const).map((choice) => (
           <Button
