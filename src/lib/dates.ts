@@ -9,6 +9,9 @@ export const SEASONS = ['winter', 'summer', 'monsoon', 'post_monsoon'] as const;
 
 export type Season = (typeof SEASONS)[number];
 
+/** Month numbers from December, which keeps winter in one band of a chart. */
+export const MONTHS_IN_SEASON_ORDER = [12, 1, 2, 3, 4, 5, 6, 7, 8, 9, 10, 11];
+
 /** India Standard Time is UTC+05:30 all year. */
 export const INDIA_UTC_OFFSET_MINUTES = 330;
 

@@ -4,7 +4,13 @@ import { View } from 'react-native';
 
 import { useFormat } from '~/hooks/useFormat';
 import { useLanguage } from '~/hooks/useLanguage';
-import { formatMonthName, getSeasonOfMonth, SEASONS, type Season } from '~/lib/dates';
+import {
+  formatMonthName,
+  getSeasonOfMonth,
+  MONTHS_IN_SEASON_ORDER,
+  SEASONS,
+  type Season,
+} from '~/lib/dates';
 import { SEASON_TINTS } from '~/theme/chartColors';
 import { useTheme } from '~/theme/ThemeProvider';
 
@@ -12,9 +18,6 @@ import { Icon, type IconName } from '../Icon';
 import { Text } from '../Text';
 import { BarChart, type ChartSeries } from './BarChart';
 import { ChartLegend } from './ChartLegend';
-
-/** December starts the year, which keeps winter in one band. */
-const MONTHS = [12, 1, 2, 3, 4, 5, 6, 7, 8, 9, 10, 11];
 
 const SEASON_ICONS: Record<Season, IconName> = {
   winter: 'snow-outline',
@@ -47,7 +50,7 @@ export function MonthChart({ series, hasLegend = series.length > 1 }: Props) {
   }
 
   const seasons = SEASONS.map((season) => {
-    const months = MONTHS.filter((month) => getSeasonOfMonth(month) === season);
+    const months = MONTHS_IN_SEASON_ORDER.filter((month) => getSeasonOfMonth(month) === season);
     return {
       season,
       columnCount: months.length,
@@ -60,13 +63,15 @@ export function MonthChart({ series, hasLegend = series.length > 1 }: Props) {
   return (
     <View className="gap-3">
       <BarChart
-        columnLabels={MONTHS.map((month) => formatMonthName(month, language, 'narrowMonth'))}
+        columnLabels={MONTHS_IN_SEASON_ORDER.map((month) =>
+          formatMonthName(month, language, 'narrowMonth'),
+        )}
         series={series.map((entry) => ({
           ...entry,
-          values: MONTHS.map((month) => entry.values[month - 1] ?? 0),
+          values: MONTHS_IN_SEASON_ORDER.map((month) => entry.values[month - 1] ?? 0),
         }))}
         bands={seasons}
-        accessibilityLabel={MONTHS.map(describeMonth).join('; ')}
+        accessibilityLabel={MONTHS_IN_SEASON_ORDER.map(describeMonth).join('; ')}
       />
       {hasLegend && <ChartLegend series={series} />}
       <View className="flex-row flex-wrap gap-2">

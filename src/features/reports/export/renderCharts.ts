@@ -1,7 +1,5 @@
-import range from 'lodash/range';
-
 import { getAxisMaximum } from '~/components/charts/getAxisMaximum';
-import { formatMonthName, getSeasonOfMonth, SEASONS } from '~/lib/dates';
+import { formatMonthName, getSeasonOfMonth, MONTHS_IN_SEASON_ORDER, SEASONS } from '~/lib/dates';
 import { formatNumber } from '~/lib/numbers';
 import { SEASON_TINTS } from '~/theme/chartColors';
 
@@ -15,9 +13,6 @@ const HEIGHT = 160;
 const PLOT = { left: 48, right: 676, top: 24, bottom: 136 };
 const PLOT_WIDTH = PLOT.right - PLOT.left;
 const LABEL_BASELINE = PLOT.bottom + 17;
-
-/** December starts the year, which keeps winter in one band. */
-const MONTHS = [12, ...range(1, 12)];
 
 const { brand, muted, outline, warning } = PRINT_COLORS;
 
@@ -66,17 +61,17 @@ export function renderMonthChart({ values }: CalendarRow, locale: DocumentLocale
   const { t, language } = locale;
   // The margin keeps a bar's value below the season's name.
   const maximum = getAxisMaximum(Math.max(...values) * 1.15);
-  const columnWidth = PLOT_WIDTH / MONTHS.length;
+  const columnWidth = PLOT_WIDTH / MONTHS_IN_SEASON_ORDER.length;
 
   // Aligned to the right, a long name of the last, narrow season extends into the chart.
   const bands = SEASONS.map((season) => {
     const isInSeason = (month: number) => getSeasonOfMonth(month) === season;
-    const x = PLOT.left + MONTHS.findIndex(isInSeason) * columnWidth;
-    const width = MONTHS.filter(isInSeason).length * columnWidth;
+    const x = PLOT.left + MONTHS_IN_SEASON_ORDER.findIndex(isInSeason) * columnWidth;
+    const width = MONTHS_IN_SEASON_ORDER.filter(isInSeason).length * columnWidth;
     return markup`<rect x="${x}" width="${width}" height="${PLOT.bottom}" fill="${SEASON_TINTS[season].light}"/>
       ${renderLabel(t(`common.seasons.${season}`), x + width - 8, 16, 'end')}`;
   });
-  const columns = MONTHS.map((month, index) => {
+  const columns = MONTHS_IN_SEASON_ORDER.map((month, index) => {
     const value = values[month - 1] ?? 0;
     const x = PLOT.left + (index + 0.5) * columnWidth;
     const y = scaleY(value, maximum);
