@@ -4,27 +4,15 @@ import { View } from 'react-native';
 
 import { useFormat } from '~/hooks/useFormat';
 import { useLanguage } from '~/hooks/useLanguage';
-import {
-  formatMonthName,
-  getSeasonOfMonth,
-  MONTHS_IN_SEASON_ORDER,
-  SEASONS,
-  type Season,
-} from '~/lib/dates';
+import { formatMonthName, getSeasonOfMonth, MONTHS_IN_SEASON_ORDER, SEASONS } from '~/lib/dates';
 import { SEASON_TINTS } from '~/theme/chartColors';
 import { useTheme } from '~/theme/ThemeProvider';
 
-import { Icon, type IconName } from '../Icon';
+import { Icon } from '../Icon';
+import { SEASON_ICONS } from '../seasonIcons';
 import { Text } from '../Text';
 import { BarChart, type ChartSeries } from './BarChart';
 import { ChartLegend } from './ChartLegend';
-
-const SEASON_ICONS: Record<Season, IconName> = {
-  winter: 'snow-outline',
-  summer: 'sunny-outline',
-  monsoon: 'rainy-outline',
-  post_monsoon: 'partly-sunny-outline',
-};
 
 type Props = {
   /** Each has twelve values, January first. */

@@ -3,19 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Icon, type IconName } from '~/components/Icon';
+import { SEASON_ICONS } from '~/components/seasonIcons';
 import { Text } from '~/components/Text';
 import { useFormat } from '~/hooks/useFormat';
 import { useIsNarrowLayout } from '~/hooks/useIsNarrowLayout';
-import { getSeason, type Season } from '~/lib/dates';
+import { getSeason } from '~/lib/dates';
 
 import type { ObservationView } from './observationView';
-
-const SEASON_ICONS: Record<Season, IconName> = {
-  winter: 'snow-outline',
-  summer: 'sunny-outline',
-  monsoon: 'rainy-outline',
-  post_monsoon: 'partly-sunny-outline',
-};
 
 export function KeyFacts({ observation }: { observation: ObservationView }) {
   const { t } = useTranslation();
