@@ -21,7 +21,3 @@ export const TAXON_GROUPS = [
 ] as const;
 
 export type TaxonGroup = (typeof TAXON_GROUPS)[number];
-
-export function isTaxonGroup(value: string): value is TaxonGroup {
-  return TAXON_GROUPS.some((group) => group === value);
-}

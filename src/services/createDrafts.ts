@@ -3,8 +3,6 @@ import { getCurrentAccountId } from '~/db/accounts';
 import type { Database } from '~/db/connection';
 import { deleteDraft, getDraft, saveDraft } from '~/db/drafts';
 
-export type Drafts = ReturnType<typeof createDrafts>;
-
 /** The current account's unfinished forms, keyed `<record kind>:new` or `<record kind>:<id>`. */
 export function createDrafts(database: Database, clock: Clock) {
   return {

@@ -5,7 +5,7 @@ import type { Adapters } from '~/adapters/types';
 import { DEFAULT_LANGUAGE, isLanguage, type Language } from '~/lib/languages';
 import type { ColorScheme } from '~/theme/colors';
 
-export const SETTINGS_STORAGE_KEY = 'settings';
+const SETTINGS_STORAGE_KEY = 'settings';
 
 /** Preferences of this phone, whoever is signed in. */
 export type Settings = {

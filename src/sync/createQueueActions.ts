@@ -24,8 +24,6 @@ export function getResolution({ errorCode }: Pick<OutboxItem, 'errorCode'>): Res
   return RESOLUTIONS_BY_ERROR_CODE[errorCode ?? ''] ?? 'retry';
 }
 
-export type QueueActions = ReturnType<typeof createQueueActions>;
-
 /** The Sync Queue's actions. Each does nothing if its item has been sent or replaced meanwhile. */
 export function createQueueActions(files: Files, runWrite: RunWrite) {
   function writeRecord(

@@ -31,8 +31,6 @@ interface SyncEngineOptions {
   onServerChange(): void;
 }
 
-export type SyncEngine = ReturnType<typeof createSyncEngine>;
-
 /** Decides when the outbox is sent and the change feed is read. It runs until `stop`. */
 export function createSyncEngine(options: SyncEngineOptions) {
   const { database, sessionStore, settingsStore, onServerChange } = options;

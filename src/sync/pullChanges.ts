@@ -5,7 +5,7 @@ import { storeServerCopy, storeTombstone } from '~/db/recordWrites';
 
 import type { SyncContext } from './types';
 
-export const CHANGE_PAGE_SIZE = 200;
+const CHANGE_PAGE_SIZE = 200;
 
 /** A page is about 250 KB before compression, which takes most of a minute at 40 kbit/s. */
 const CHANGE_PAGE_TIMEOUT_MS = 90_000;

@@ -31,7 +31,7 @@ const SCRIPT_FONTS = [
   { family: 'NotoSansMalayalam', pattern: /[\u0D05-\u0D6F]/, sizeRatio: 0.9 },
 ];
 
-export const ITALIC_FONT_FAMILY = 'NotoSans_400Regular_Italic';
+const ITALIC_FONT_FAMILY = 'NotoSans_400Regular_Italic';
 
 function findScriptFont(text: string) {
   return SCRIPT_FONTS.find(({ pattern }) => pattern.test(text));

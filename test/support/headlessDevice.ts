@@ -26,7 +26,7 @@ export interface HeadlessDeviceOptions extends Pick<FakeAdapterOptions, 'send' |
 export type HeadlessDevice = Awaited<ReturnType<typeof startHeadlessDevice>>;
 
 /** Stores a new photo file the way that the form does. */
-export async function storePhoto({
+async function storePhoto({
   files,
   photos,
 }: Pick<HeadlessFakeAdapters, 'files' | 'photos'>): Promise<RecordPhoto & { path: string }> {

@@ -3,7 +3,7 @@ import type { Random } from '../samples/random.js';
 export const SCENE_WIDTH = 960;
 export const SCENE_HEIGHT = 720;
 
-export function repeatShape(count: number, drawShape: (index: number) => string): string {
+function repeatShape(count: number, drawShape: (index: number) => string): string {
   return Array.from({ length: count }, (_, index) => drawShape(index)).join('');
 }
 

@@ -22,7 +22,7 @@ export const habitatAttribution: Attribution = {
 };
 
 /** By the `source` property of a zone or a range. */
-export const attributionsBySource: Partial<Record<string, Attribution>> = {
+const attributionsBySource: Partial<Record<string, Attribution>> = {
   openstreetmap: {
     source: '© OpenStreetMap contributors (openstreetmap.org/copyright)',
     licence: 'ODbL 1.0',

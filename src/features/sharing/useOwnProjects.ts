@@ -5,7 +5,7 @@ import { useSession } from '~/services/useSession';
 
 import type { Project } from './sharingSettings';
 
-export const OWN_PROJECTS_QUERY_KEY = ['projects'] as const;
+const OWN_PROJECTS_QUERY_KEY = ['projects'] as const;
 
 /** The projects that the user belongs to. Offline it returns the saved list. */
 export function useOwnProjectsQuery() {

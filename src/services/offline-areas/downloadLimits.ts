@@ -6,7 +6,7 @@ import { projectToUnitSquare, type Bounds } from '~/lib/mercator';
 export const OFFLINE_MAX_ZOOM = 14;
 export const MAX_TOTAL_BYTES = 500_000_000;
 /** Mapbox's limit for all areas of an app together. */
-export const MAX_PACK_COUNT = 750;
+const MAX_PACK_COUNT = 750;
 
 /** Mapbox stores zooms 0-5, 6-10 and 11-14 as one pack per tile of the batch's first zoom. */
 const PACK_ZOOMS = [0, 6, 11];

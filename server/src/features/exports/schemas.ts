@@ -18,4 +18,3 @@ export const exportSummarySchema = z
     archiveRecordCount: z.int().meta({ description: 'In a Darwin Core Archive.' }),
   })
   .meta({ id: 'ExportSummary' });
-export type ExportSummary = z.infer<typeof exportSummarySchema>;

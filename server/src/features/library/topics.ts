@@ -13,5 +13,3 @@ export const articleTopicSchema = z
     'policy',
   ])
   .meta({ id: 'ArticleTopic' });
-
-export type ArticleTopic = z.infer<typeof articleTopicSchema>;

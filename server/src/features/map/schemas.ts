@@ -21,7 +21,6 @@ const mapClusterSchema = z
     isObscured: z.boolean().meta({ description: 'All are obscured, and lie in one 0.1° cell.' }),
   })
   .meta({ id: 'MapCluster', description: 'Several observations, at their mean position.' });
-export type MapCluster = z.infer<typeof mapClusterSchema>;
 
 const mapPointSchema = z
   .object({

@@ -4,7 +4,7 @@ import { createJSONStorage, persist } from 'zustand/middleware';
 
 import { useAdapters } from '~/hooks/useAdapters';
 
-export const LAYER_STORAGE_KEY = 'map-layers';
+const LAYER_STORAGE_KEY = 'map-layers';
 
 export const LAYER_NAMES = [
   'observations',
