@@ -1,10 +1,13 @@
+import { randomUUID } from 'node:crypto';
 import sql from 'sql-template-tag';
 import { describe, expect, it } from 'vitest';
+import { withTransaction } from '../../src/db/transaction.js';
 import { saveAreas } from '../../src/features/areas/saveAreas.js';
+import { insertObservations } from '../../src/features/observations/bulkInsert.js';
 import { putAnnotation } from '../factories/annotations.js';
 import { buildArea } from '../factories/areas.js';
 import { buildSelfIntersectingPolygon } from '../factories/geojson.js';
-import { insertProject, THREATENED_SPECIES_ID } from '../support/factories.js';
+import { buildObservation, insertProject, THREATENED_SPECIES_ID } from '../support/factories.js';
 import { createTestContext } from '../support/testContext.js';
 import {
   buildInput,
@@ -90,6 +93,20 @@ describe('POST /insights', () => {
     expect(
       (await getInsights(visitor, buildInput([lng - 0.3, lat - 0.3, lng, lat]))).recordCount,
     ).toBe(1);
+  });
+
+  it('counts each record and species once in an area that is read in parts', async () => {
+    const records = Array.from({ length: 600 }, (_, index) => ({
+      ...buildObservation({ lng: 20 + (index % 30) / 10, lat: 40 + Math.floor(index / 30) / 10 }),
+      id: randomUUID(),
+    }));
+    await withTransaction(database, (transaction) =>
+      insertObservations(transaction, owner.id, records, context.clock.now()),
+    );
+
+    const insights = await getInsights(visitor, buildInput([19, 39, 24, 43]));
+
+    expect(insights).toMatchObject({ recordCount: 600, richness: 1 });
   });
 
   it('counts records at negative coordinates', async () => {

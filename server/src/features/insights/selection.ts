@@ -1,12 +1,18 @@
-import sql, { join, type Sql } from 'sql-template-tag';
+import sql, { empty, join, type Sql } from 'sql-template-tag';
 import type { Queryable } from '../../db/pool.js';
 import { queryRow } from '../../db/queries.js';
 import { buildFilterCondition } from '../../visibility/filters.js';
+import { publicScope } from '../../visibility/scopes.js';
 import { listCountedScopes } from '../../visibility/statistics.js';
 import type { Viewer } from '../../visibility/viewer.js';
 import type { ResolvedArea } from './areas.js';
 import type { Period } from './periods.js';
 import type { InsightsInput } from './schemas.js';
+
+// By default a query has two workers besides its own process.
+const PARALLEL_PART_COUNT = 3;
+// About 25,000 km². In a smaller area, starting workers costs more than it saves.
+const MIN_PARALLEL_CELL_COUNT = 500;
 
 /** The `cell_id` of every grid cell of the area that has public records. */
 interface AreaCells {
@@ -56,24 +62,45 @@ export async function createSelection(
   return { viewer, area, from, to, taxon, cells: await classifyCells(database, area) };
 }
 
-/**
- * A query for `columns` of the selected records, which it calls `o`. A point on the boundary is
- * inside. Open records in interior cells need no geometry test.
- */
+/** A query for `columns` of the selected records, which it calls `o`. */
 export function selectRecords(selection: Selection, columns: Sql): Sql {
+  return sql`${selectInteriorRecords(selection, columns, selection.cells.interiorIds)}
+             UNION ALL ${selectTestedRecords(selection, columns)}`;
+}
+
+/** The same records, with the interior in parts that PostgreSQL can aggregate in parallel. */
+export function partitionRecords(selection: Selection, columns: Sql): Sql[][] {
+  const { interiorIds } = selection.cells;
+  const partCount = interiorIds.length < MIN_PARALLEL_CELL_COUNT ? 1 : PARALLEL_PART_COUNT;
+  const interiorParts = Array.from({ length: partCount }, (_, partIndex) => {
+    // Neighbouring cells go to different parts, which evens out the records.
+    const cellIds = interiorIds.filter((_id, index) => index % partCount === partIndex);
+    return selectInteriorRecords(selection, columns, cellIds);
+  });
+  return [interiorParts, [selectTestedRecords(selection, columns)]];
+}
+
+/** Open records in interior cells need no geometry test. */
+function selectInteriorRecords(selection: Selection, columns: Sql, cellIds: number[]): Sql {
+  const { viewer, from, to, taxon } = selection;
+  return sql`
+    SELECT ${columns} FROM observations AS o
+    WHERE ${buildFilterCondition(viewer, publicScope, { from, to, taxon })}
+      AND o.cell_id = ANY (${cellIds})`;
+}
+
+/** Open records in boundary cells, and project records. A point on the boundary is inside. */
+function selectTestedRecords(selection: Selection, columns: Sql): Sql {
   const { viewer, area, cells, from, to, taxon } = selection;
   const branches = listCountedScopes(viewer).map((scope) => {
     const filter = buildFilterCondition(viewer, scope, { from, to, taxon });
+    const inCells =
+      scope.name === 'public' ? sql`AND o.cell_id = ANY (${cells.boundaryIds})` : empty;
     // Without OFFSET 0, the planner pays for the geometry test by starting workers on the table.
-    const selectInside = (condition: Sql) => sql`
-      SELECT ${columns}
-      FROM (SELECT * FROM observations AS o WHERE ${condition} OFFSET 0) AS o
-      WHERE ST_Intersects(${area.geometry}, ${publicPoint})`;
-    if (scope.name !== 'public') return selectInside(filter);
     return sql`
-      SELECT ${columns} FROM observations AS o
-      WHERE ${filter} AND o.cell_id = ANY (${cells.interiorIds})
-      UNION ALL ${selectInside(sql`${filter} AND o.cell_id = ANY (${cells.boundaryIds})`)}`;
+      SELECT ${columns}
+      FROM (SELECT * FROM observations AS o WHERE ${filter} ${inCells} OFFSET 0) AS o
+      WHERE ST_Intersects(${area.geometry}, ${publicPoint})`;
   });
   return join(branches, ' UNION ALL ');
 }

@@ -1,4 +1,4 @@
-import sql from 'sql-template-tag';
+import sql, { join, type Sql } from 'sql-template-tag';
 import type { Queryable } from '../../db/pool.js';
 import { queryRow } from '../../db/queries.js';
 import { getSeason, SEASON_MONTHS, SEASONS, type Season } from '../../lib/dates.js';
@@ -6,7 +6,7 @@ import { describeSpeciesTotals, isThreatened, type SpeciesTotal } from './counts
 import { sum } from './diversity.js';
 import { listMonths, type Period } from './periods.js';
 import type { Insights } from './schemas.js';
-import { selectRecords, type Selection } from './selection.js';
+import { partitionRecords, type Selection } from './selection.js';
 
 /** Below this number of records, trends and diversity indices are not shown. */
 export const MIN_RECORD_COUNT = 10;
@@ -22,15 +22,27 @@ export interface RecordCounts {
   threatened: SpeciesTotal[];
 }
 
-/** Reads the records once. */
-export function countRecords(database: Queryable, selection: Selection) {
+/** OFFSET 0 has the parts planned apart from the costly geometry test, and so in parallel. */
+function selectPartialTotals(parts: Sql[]): Sql {
+  const totals = parts.map(
+    (records) => sql`
+      SELECT species_key, observed_month, count(*) AS record_count,
+             bit_or(1 << observed_month % 100) AS month_mask
+      FROM (${records}) AS records GROUP BY GROUPING SETS ((species_key), (observed_month))`,
+  );
+  return sql`(SELECT * FROM (${join(totals, ' UNION ALL ')}) AS parts OFFSET 0)`;
+}
+
+/** Reads the records once. Each part is a query for species_key and observed_month. */
+export function aggregateRecords(database: Queryable, partGroups: Sql[][]) {
+  const partialTotals = partGroups.map(selectPartialTotals);
   return queryRow<RecordCounts>(
     database,
     sql`WITH totals AS (
-          SELECT species_key, observed_month, count(*) AS record_count,
-                 bit_or(1 << observed_month % 100) AS month_mask
-          FROM (${selectRecords(selection, sql`o.species_key, o.observed_month`)}) AS records
-          GROUP BY GROUPING SETS ((species_key), (observed_month))),
+          SELECT species_key, observed_month, sum(record_count::integer) AS record_count,
+                 bit_or(month_mask) AS month_mask
+          FROM (${join(partialTotals, ' UNION ALL ')}) AS partial_totals
+          GROUP BY species_key, observed_month),
         species_totals AS (
           SELECT species_key, record_count, month_mask,
                  species_key IN (SELECT species_key FROM species WHERE ${isThreatened}) AS is_threatened
@@ -81,7 +93,8 @@ export async function computeInsights(
   now: Date,
 ): Promise<Insights> {
   const { area, from, to, taxon = null } = selection;
-  const counts = await countRecords(database, selection);
+  const partGroups = partitionRecords(selection, sql`o.species_key, o.observed_month`);
+  const counts = await aggregateRecords(database, partGroups);
   return {
     area: area.description,
     from,
