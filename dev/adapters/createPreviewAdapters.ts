@@ -44,6 +44,8 @@ export async function createPreviewAdapters(apiBaseUrl: string): Promise<Adapter
     http: createPreviewHttp(apiBaseUrl),
     ids: createNativeIds(),
     keyValueStorage: createNativeKeyValueStorage(),
+    // No URL scheme leads to a browser page.
+    links: { prefixes: [], consumePendingUrl: () => null, subscribe: () => () => {} },
     location: createPreviewLocation(),
     map: createPreviewMap(),
     notifications: createPreviewNotifications(),

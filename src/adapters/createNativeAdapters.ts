@@ -11,6 +11,7 @@ import { createNativeFiles } from './files/createNativeFiles';
 import { createNativeHttp } from './http/createNativeHttp';
 import { createNativeIds } from './ids/createNativeIds';
 import { createNativeKeyValueStorage } from './key-value-storage/createNativeKeyValueStorage';
+import { createNativeLinks } from './links/createNativeLinks';
 import { createNativeLocation } from './location/createNativeLocation';
 import { createNativeMap } from './map/createNativeMap';
 import type { MapboxConfig } from './map/mapboxConfig';
@@ -42,6 +43,7 @@ export function createNativeAdapters({ apiBaseUrl, mapbox }: NativeAdapterConfig
     http: createNativeHttp(apiBaseUrl),
     ids: createNativeIds(),
     keyValueStorage: createNativeKeyValueStorage(),
+    links: createNativeLinks(),
     location: createNativeLocation(),
     map: createNativeMap(mapbox),
     notifications: createNativeNotifications(),

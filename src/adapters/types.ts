@@ -11,6 +11,7 @@ import type { Files } from './files/types';
 import type { Http } from './http/types';
 import type { Ids } from './ids/types';
 import type { KeyValueStorage } from './key-value-storage/types';
+import type { Links } from './links/types';
 import type { Location } from './location/types';
 import type { MapAdapter } from './map/types';
 import type { Notifications } from './notifications/types';
@@ -35,6 +36,7 @@ export interface Adapters {
   http: Http;
   ids: Ids;
   keyValueStorage: KeyValueStorage;
+  links: Links;
   location: Location;
   map: MapAdapter;
   notifications: Notifications;

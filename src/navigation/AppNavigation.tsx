@@ -1,21 +1,25 @@
-import { createStaticNavigation, DefaultTheme } from '@react-navigation/native';
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { usePushes } from '~/features/alerts/push/usePushes';
 import { SyncStatusBanner } from '~/features/records/SyncStatusBanner';
+import { useAdapters } from '~/hooks/useAdapters';
 import { useTheme } from '~/theme/ThemeProvider';
 
+import { createLinkingOptions } from './createLinkingOptions';
 import { navigationRef } from './navigationRef';
 import { RootStack } from './RootStack';
 
-const Navigation = createStaticNavigation(RootStack);
+const RootNavigator = RootStack.getComponent();
 
 /** Owns the top inset and the status strip, so that no screen has to. */
 export function AppNavigation() {
   const { scheme, colors } = useTheme();
   const { top } = useSafeAreaInsets();
+  const { links } = useAdapters();
+  const linking = useMemo(() => createLinkingOptions(links), [links]);
   const [readyNavigator, setReadyNavigator] = useState<typeof navigationRef.current>(null);
   usePushes(readyNavigator);
   const theme = useMemo(
@@ -30,11 +34,14 @@ export function AppNavigation() {
   return (
     <View className="flex-1 bg-surface" style={{ paddingTop: top }}>
       <SyncStatusBanner onPress={() => navigationRef.navigate('SyncQueue')} />
-      <Navigation
+      <NavigationContainer
         ref={navigationRef}
         theme={theme}
+        linking={linking}
         onReady={() => setReadyNavigator(navigationRef.current)}
-      />
+      >
+        <RootNavigator />
+      </NavigationContainer>
     </View>
   );
 }

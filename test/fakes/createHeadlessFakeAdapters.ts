@@ -9,6 +9,7 @@ import { createFakeDialogs } from './createFakeDialogs';
 import { createFakeDocumentPicker } from './createFakeDocumentPicker';
 import { createFakeFiles } from './createFakeFiles';
 import { createFakeHttp } from './createFakeHttp';
+import { createFakeLinks } from './createFakeLinks';
 import { createFakeLocation } from './createFakeLocation';
 import { createFakeNotifications } from './createFakeNotifications';
 import { createFakeOfflinePacks } from './createFakeOfflinePacks';
@@ -41,6 +42,7 @@ export async function createHeadlessFakeAdapters(options: FakeAdapterOptions = {
   const database = await createFakeDatabase();
   const files = createFakeFiles(clock);
   const http = createFakeHttp({ apiBaseUrl, connectivity, files, send });
+  const links = createFakeLinks();
   const location = createFakeLocation(clock);
   const notifications = createFakeNotifications(connectivity);
 
@@ -56,6 +58,7 @@ export async function createHeadlessFakeAdapters(options: FakeAdapterOptions = {
     http,
     ids: { createUuid: (): string => randomUUID() },
     keyValueStorage: createFakeStorage(),
+    links,
     location,
     notifications,
     offlinePacks: createFakeOfflinePacks(),
@@ -72,7 +75,7 @@ export async function createHeadlessFakeAdapters(options: FakeAdapterOptions = {
       clock.cancelTimers();
       http.abandonRequests();
       database.reconnect();
-      for (const adapter of [appState, connectivity, location, notifications]) {
+      for (const adapter of [appState, connectivity, links, location, notifications]) {
         adapter.removeListeners();
       }
     },
