@@ -1,6 +1,7 @@
 // Valid values that a schema cannot supply. A new operation needs an entry here only when it refers
 // to a new kind of resource or has a field with a pattern.
 import { randomBytes } from 'node:crypto';
+import { buildRectangle } from '../factories/geojson.js';
 import type { Fixtures } from './fixtures.js';
 import type { FieldPath, Operation } from './operations.js';
 
@@ -68,6 +69,7 @@ function getExamplesByFieldName(fixtures: Fixtures): Record<string, unknown> {
     speciesId: fixtures.speciesId,
     targetId: fixtures.unidentifiedId,
     userId: fixtures.memberId,
+    contentBase64: btoa(JSON.stringify(buildRectangle([76, 10, 77, 11]))),
     bbox: '75,9,78,13',
     zoom: 7,
     lat: 10.5,
