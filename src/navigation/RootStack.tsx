@@ -1,5 +1,6 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+
+import { SheetHost } from '~/components/overlays/SheetHost';
 
 import { stackScreens } from './stackScreens';
 import { Tabs } from './Tabs';
@@ -8,8 +9,8 @@ export const RootStack = createNativeStackNavigator({
   initialRouteName: 'Tabs',
   // Screens draw their own headers, in the app's fonts and under the status strip.
   screenOptions: { headerShown: false },
-  // The one overlay host. It is inside the navigator so that a sheet's content can navigate.
-  layout: ({ children }) => <BottomSheetModalProvider>{children}</BottomSheetModalProvider>,
+  // The host is inside the navigator so that a sheet's content can navigate.
+  layout: ({ children }) => <SheetHost>{children}</SheetHost>,
   screens: { Tabs, ...stackScreens },
 });
 

@@ -4,15 +4,15 @@ export interface FakeDevice extends Device {
   playedHaptics: HapticFeedback[];
   setPreferredLanguages(languages: string[]): void;
   isSplashScreenVisible(): boolean;
-  /** Reaches only what intercepts the button, such as an open sheet, and not the navigator. */
-  pressBackButton(): void;
+  /** Returns whether something, such as an open sheet, took the press. The navigator gets none. */
+  pressBackButton(): boolean;
 }
 
 export function createFakeDevice(): FakeDevice {
   const playedHaptics: HapticFeedback[] = [];
   let preferredLanguages = ['en'];
   let isSplashScreenVisible = true;
-  let backButtonHandlers: (() => void)[] = [];
+  let backButtonHandlers: (() => boolean)[] = [];
   return {
     appVersion: '1.0.0',
     playedHaptics,
@@ -28,7 +28,7 @@ export function createFakeDevice(): FakeDevice {
         backButtonHandlers = backButtonHandlers.filter((handler) => handler !== onPress);
       };
     },
-    pressBackButton: () => backButtonHandlers.at(-1)?.(),
+    pressBackButton: () => [...backButtonHandlers].reverse().some((handler) => handler()),
     setPreferredLanguages(languages) {
       preferredLanguages = languages;
     },

@@ -27,10 +27,7 @@ export function createNativeDevice(): Device {
     setColorScheme: (scheme) =>
       Appearance.setColorScheme(scheme === 'system' ? 'unspecified' : scheme),
     interceptBackButton(onPress) {
-      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-        onPress();
-        return true;
-      });
+      const subscription = BackHandler.addEventListener('hardwareBackPress', onPress);
       return () => subscription.remove();
     },
   };

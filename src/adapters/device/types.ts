@@ -9,6 +9,9 @@ export interface Device {
   hideSplashScreen(): void;
   /** Makes the system's dialogs and pickers match the app's theme. */
   setColorScheme(scheme: 'system' | 'light' | 'dark'): void;
-  /** Takes over Android's back button until the returned function is called. The newest wins. */
-  interceptBackButton(onPress: () => void): () => void;
+  /**
+   * Offers presses of Android's back button to `onPress` until the returned function is called. The
+   * newest handler is first; one that returns false passes the press on.
+   */
+  interceptBackButton(onPress: () => boolean): () => void;
 }

@@ -1,6 +1,7 @@
 import Mapbox, { type MapState } from '@rnmapbox/maps';
 import { useEffect, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 
 import { toLngLat } from '~/lib/mercator';
 
@@ -61,6 +62,7 @@ function renderMarker({ id, position, anchor, content, onDragEnd, onPress }: Map
 export function MapboxMapView(props: MapViewProps) {
   const { camera, styleUrl, sources, isInteractive, onCameraChange, onPress } = props;
   const [initialCamera] = useState(camera);
+  const isMotionReduced = useReducedMotion();
   const cameraRef = useRef<Mapbox.Camera>(null);
   const debounceTimer = useRef<ReturnType<typeof setTimeout>>(undefined);
 
@@ -69,9 +71,9 @@ export function MapboxMapView(props: MapViewProps) {
     cameraRef.current?.setCamera({
       centerCoordinate: camera.center,
       zoomLevel: camera.zoom,
-      animationDuration: CAMERA_ANIMATION_MS,
+      animationDuration: isMotionReduced ? 0 : CAMERA_ANIMATION_MS,
     });
-  }, [camera, initialCamera]);
+  }, [camera, initialCamera, isMotionReduced]);
 
   useEffect(() => () => clearTimeout(debounceTimer.current), []);
 

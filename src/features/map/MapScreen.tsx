@@ -10,7 +10,6 @@ import { useOfflineAreas } from '~/features/offline-areas/useOfflineAreas';
 import { SpeciesSearchBar } from '~/features/species/SpeciesSearchBar';
 import { useSpecies } from '~/features/species/useSpecies';
 import { useSpeciesName } from '~/features/species/useSpeciesName';
-import { useBackButton } from '~/hooks/useBackButton';
 import { useIsOnline } from '~/services/useIsOnline';
 
 import { useAreaText } from './areas/useAreaText';
@@ -48,7 +47,6 @@ export function MapScreen({ route }: StaticScreenProps<MapFocus | undefined>) {
   const [panel, setPanel] = useState<'layers' | 'speciesSearch' | null>(null);
   const [selectedItem, setSelectedItem] = useState<MapItem | null>(null);
   const closePanel = () => setPanel(null);
-  useBackButton(closePanel, panel === 'speciesSearch');
 
   const viewport = useMapViewport(COUNTRY_VIEW_BOUNDS);
   const { camera, bounds } = viewport;

@@ -8,6 +8,7 @@ import { useToast } from '~/components/overlays/ToastProvider';
 import { Text } from '~/components/Text';
 import { useAreaText } from '~/features/map/areas/useAreaText';
 import type { MapViewport } from '~/features/map/useMapViewport';
+import { useAnnouncement } from '~/hooks/useAnnouncement';
 import { useBackButton } from '~/hooks/useBackButton';
 import { unprojectFromScreen, type Bounds } from '~/lib/mercator';
 import { estimateDownload } from '~/services/offline-areas/downloadLimits';
@@ -59,6 +60,11 @@ export function OfflineAreaSelector({
   const frame = getFrame(viewport);
   const { sizeBytes, verdict } = estimateDownload(frame.bounds, areas);
   const problem = isOnline ? verdict : 'needsSignal';
+  const statusText =
+    problem === 'fits'
+      ? t('offlineAreas.estimate', { size: formatSize(sizeBytes) })
+      : t(`offlineAreas.${problem}`);
+  useAnnouncement(statusText);
 
   async function findName(): Promise<string> {
     const [lng, lat] = viewport.camera.center;
@@ -111,15 +117,12 @@ export function OfflineAreaSelector({
         style={{ boxShadow: FLOATING_SHADOW }}
       >
         <Text
-          aria-live="polite"
           variant={problem === 'fits' ? 'body' : 'small'}
           weight="semibold"
           tone={problem === 'fits' ? 'primary' : 'warning'}
           className="text-center"
         >
-          {problem === 'fits'
-            ? t('offlineAreas.estimate', { size: formatSize(sizeBytes) })
-            : t(`offlineAreas.${problem}`)}
+          {statusText}
         </Text>
         <View className="flex-row gap-2">
           <Button

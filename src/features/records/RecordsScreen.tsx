@@ -8,6 +8,7 @@ import { TabScreen } from '~/components/layout/TabScreen';
 import { QueryContent } from '~/components/states/QueryContent';
 import { RECORD_TABLES } from '~/db/recordQueries';
 import { useImportRefresh } from '~/features/imports/useImportRefresh';
+import { useBackButton } from '~/hooks/useBackButton';
 import { useSettings, useUpdateSettings } from '~/hooks/useSettings';
 import { useDatabaseQuery } from '~/services/useDatabaseQuery';
 
@@ -44,6 +45,8 @@ export function RecordsScreen() {
     setTypedText(nextText);
     resetLimit();
   }
+
+  useBackButton(() => changeFilters(selection, null), typedText !== null);
 
   const actions = (
     <>

@@ -8,6 +8,7 @@ import { SearchField } from '~/components/forms/SearchField';
 import { IconButton } from '~/components/IconButton';
 import { BottomBar } from '~/components/layout/BottomBar';
 import { Text } from '~/components/Text';
+import { useBackButton } from '~/hooks/useBackButton';
 import type { Species } from '~/lib/species';
 
 import { useSpeciesResults, type SpeciesResult } from './search/useSpeciesResults';
@@ -26,7 +27,7 @@ type Props = {
   onSelect: (species: Species) => void;
   /** Offers the typed text as a name of the user's own. */
   onFreeText?: (text: string) => void;
-  /** Adds a close button. */
+  /** Adds a close button, and is also called for Android's back button. */
   onClose?: () => void;
   maxLength?: number;
 };
@@ -42,6 +43,7 @@ export function SpeciesSearchBar({ title, onSelect, onFreeText, onClose, maxLeng
   const searchText = text.trim();
   const { data: foundResults } = useSpeciesResults(text, null, RESULT_COUNT);
   const recentResults = useRecentSpecies().map((species) => ({ species }));
+  useBackButton(() => onClose?.(), onClose !== undefined);
 
   const results: SpeciesResult[] = uniqBy(
     [...(searchText ? [] : recentResults), ...(foundResults ?? [])],

@@ -1,12 +1,12 @@
 import { useQuery } from '@tanstack/react-query';
-import { useEffect } from 'react';
 
 import { useAdapters } from '~/hooks/useAdapters';
+import { useAppReturn } from '~/hooks/useAppReturn';
 import { useSettings, useUpdateSettings } from '~/hooks/useSettings';
 
 /** Pushes are on when both the user's setting and the system's permission allow them. */
 export function usePushSetting() {
-  const { appState, notifications } = useAdapters();
+  const { notifications } = useAdapters();
   const arePushesEnabled = useSettings((settings) => settings.arePushesEnabled);
   const updateSettings = useUpdateSettings();
   const { data: permission, refetch } = useQuery({
@@ -15,8 +15,7 @@ export function usePushSetting() {
     staleTime: 0,
     meta: { isPersisted: false },
   });
-  // The user may return from the phone's settings with another permission.
-  useEffect(() => appState.subscribe(() => void refetch()), [appState, refetch]);
+  useAppReturn(refetch);
 
   async function enablePushes() {
     await notifications.requestPermission();

@@ -94,7 +94,12 @@ type HandleProps = { label: string; color: string; outlineColor: string };
 
 function VertexHandle({ label, color, outlineColor }: HandleProps) {
   return (
-    <View role="img" aria-label={label} className="h-11 w-11 items-center justify-center">
+    <View
+      accessible
+      role="img"
+      aria-label={label}
+      className="h-11 w-11 items-center justify-center"
+    >
       <View
         className="h-5 w-5 rounded-full border-[3px]"
         style={{ backgroundColor: color, borderColor: outlineColor }}

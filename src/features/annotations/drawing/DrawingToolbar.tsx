@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { Button } from '~/components/Button';
 import { IconButton } from '~/components/IconButton';
 import { Text } from '~/components/Text';
+import { useAnnouncement } from '~/hooks/useAnnouncement';
 import { FLOATING_SHADOW } from '~/theme/colors';
 
 type Props = {
@@ -24,14 +25,16 @@ export function DrawingToolbar({
   onDone,
 }: Props) {
   const { t } = useTranslation();
+  const countText = t('annotations.drawing.vertexCount', { count: vertexCount });
+  useAnnouncement(countText);
   return (
     <View
       className="flex-row items-center gap-1 rounded-[20px] border border-outline bg-surface p-2"
       style={{ boxShadow: FLOATING_SHADOW }}
     >
       <IconButton icon="close" label={t('common.cancel')} onPress={onCancel} />
-      <Text aria-live="polite" variant="small" weight="semibold" className="flex-1 text-center">
-        {t('annotations.drawing.vertexCount', { count: vertexCount })}
+      <Text variant="small" weight="semibold" className="flex-1 text-center">
+        {countText}
       </Text>
       <IconButton
         icon="arrow-undo"

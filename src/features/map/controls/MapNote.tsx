@@ -2,6 +2,7 @@ import { Pressable, View } from 'react-native';
 
 import { Icon, type IconName } from '~/components/Icon';
 import { Text } from '~/components/Text';
+import { useAnnouncement } from '~/hooks/useAnnouncement';
 import { FLOATING_SHADOW } from '~/theme/colors';
 
 export interface MapNoteProps {
@@ -14,9 +15,9 @@ export interface MapNoteProps {
 /** One line about what the map shows or cannot show. */
 export function MapNote({ icon, message, isWarning = false, onPress }: MapNoteProps) {
   const tone = isWarning ? 'warning' : 'secondary';
+  useAnnouncement(isWarning ? message : undefined);
   const content = (
     <View
-      aria-live="polite"
       className={`flex-row items-center gap-1.5 rounded-2xl py-1.5 pl-2.5 pr-3 ${isWarning ? 'bg-warning-soft' : 'bg-surface'}`}
       style={{ boxShadow: FLOATING_SHADOW }}
     >

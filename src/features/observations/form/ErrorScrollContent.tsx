@@ -9,6 +9,7 @@ import {
 import { useFormState } from 'react-hook-form';
 import { View } from 'react-native';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
+import { useReducedMotion } from 'react-native-reanimated';
 
 import { ScrollContent } from '~/components/layout/ScrollContent';
 
@@ -22,12 +23,15 @@ type Props = { fieldOrder: readonly string[]; children: ReactNode };
 export function ErrorScrollContent({ fieldOrder, children }: Props) {
   const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
   const contentRef = useRef<View>(null);
+  const isMotionReduced = useReducedMotion();
   const { errors } = useFormState();
   const firstInvalidName = fieldOrder.find((name) => name in errors);
 
   const revealField: RevealField = (name, anchor) => {
     if (name !== firstInvalidName || !contentRef.current) return;
-    anchor.measureLayout(contentRef.current, (_x, y) => scrollRef.current?.scrollTo({ y }));
+    anchor.measureLayout(contentRef.current, (_x, y) =>
+      scrollRef.current?.scrollTo({ y, animated: !isMotionReduced }),
+    );
   };
 
   return (

@@ -63,6 +63,8 @@ export function PhotosSection({ picking, group }: Props) {
 
 function PhotoProblemNotice({ problem }: { problem: PhotoProblem }) {
   const { t } = useTranslation();
+  if (problem === 'storageFull')
+    return <Notice tone="danger" message={t('errors.phone_storage_full')} />;
   if (problem === 'failed')
     return <Notice tone="danger" message={t('observations.photos.failed')} />;
 

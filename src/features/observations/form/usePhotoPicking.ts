@@ -3,8 +3,10 @@ import { useEffect, useEffectEvent, useState } from 'react';
 import { useFormContext } from 'react-hook-form';
 
 import type { LibraryPhoto } from '~/adapters/photos/types';
+import { getErrorCode } from '~/api/errors';
 import { useScreenResult } from '~/hooks/screenResults';
 import { useAdapters } from '~/hooks/useAdapters';
+import { useAppReturn } from '~/hooks/useAppReturn';
 import { useSettings } from '~/hooks/useSettings';
 
 import type { FormDraft } from '../drafts/useFormDraft';
@@ -15,9 +17,14 @@ import type { ObservationValues } from './observationValues';
 
 export const MAX_PHOTO_COUNT = OBSERVATION_LIMITS.photoKeys.maxItems;
 
-export type PhotoProblem = 'cameraDenied' | 'cameraBlocked' | 'libraryDenied' | 'failed';
+export type PhotoProblem =
+  'cameraDenied' | 'cameraBlocked' | 'libraryDenied' | 'storageFull' | 'failed';
 
 export type PhotoPicking = ReturnType<typeof usePhotoPicking>;
+
+function getFailureProblem(error: unknown): PhotoProblem {
+  return getErrorCode(error) === 'phone_storage_full' ? 'storageFull' : 'failed';
+}
 
 function getPhotoOrigin(photos: LibraryPhoto[]): ObservationValues['photoOrigin'] {
   const photo = photos.find(({ position }) => position) ?? photos.find(({ takenAt }) => takenAt);
@@ -45,16 +52,16 @@ export function usePhotoPicking(draft: FormDraft) {
         const photo = await storePhoto(adapters, uri, photoSize);
         setValue('photos', [...getValues('photos'), photo]);
         await draft.flush();
-      } catch {
-        setProblem('failed');
+      } catch (error) {
+        setProblem(getFailureProblem(error));
       }
       setPendingCount((count) => count - 1);
     }
   }
 
   async function addLibraryPhotos(pickPhotos: () => Promise<LibraryPhoto[]>) {
-    const photos = await pickPhotos().catch(() => {
-      setProblem('failed');
+    const photos = await pickPhotos().catch((error: unknown) => {
+      setProblem(getFailureProblem(error));
       return [];
     });
     setValue('isLibraryOpen', false);
@@ -90,6 +97,11 @@ export function usePhotoPicking(draft: FormDraft) {
     setValue('photos', photos);
     if (photos.length === 0) setValue('photoOrigin', null);
   }
+
+  useAppReturn(async () => {
+    const isCameraRefused = problem === 'cameraBlocked' || problem === 'cameraDenied';
+    if (isCameraRefused && (await adapters.camera.getPermission()) === 'granted') setProblem(null);
+  });
 
   const recoverPendingPhotos = useEffectEvent(async () => {
     if (getValues('isLibraryOpen'))

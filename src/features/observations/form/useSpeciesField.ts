@@ -2,7 +2,6 @@ import { useState } from 'react';
 import { Keyboard } from 'react-native';
 
 import { useSpecies } from '~/features/species/useSpecies';
-import { useBackButton } from '~/hooks/useBackButton';
 import type { Species } from '~/lib/species';
 
 import { listLifeStages } from './lifeStages';
@@ -34,8 +33,6 @@ export function useSpeciesField() {
     freeTextName.setValue(text);
     closeSearch();
   }
-
-  useBackButton(closeSearch, isSearching);
 
   return {
     speciesId: speciesId.value,
