@@ -11,7 +11,7 @@ import { ProgressBar } from '~/components/ProgressBar';
 import { Spinner } from '~/components/Spinner';
 import { ErrorNotice } from '~/components/states/ErrorNotice';
 import { Text } from '~/components/Text';
-import { useFormatSize } from '~/features/offline-areas/useFormatSize';
+import { useFormatSize } from '~/hooks/useFormatSize';
 
 import {
   EXPORT_FORMATS,

@@ -20,12 +20,12 @@ import { Notice } from '~/components/Notice';
 import { useToast } from '~/components/overlays/ToastProvider';
 import { Text } from '~/components/Text';
 import type { RecordKind } from '~/db/recordTypes';
+import { useFormExit } from '~/hooks/useFormExit';
 import { useIsOnline } from '~/services/useIsOnline';
 import { useServices } from '~/services/useServices';
 import { enqueueFlag } from '~/sync/handlers/flagHandler';
 
 import { FLAG_REASON_ICONS, FLAG_REASONS } from './flagReasons';
-import { useFormExit } from './useFormExit';
 
 export type FlagTarget = { kind: RecordKind; id: string; title: string; isProjectOnly: boolean };
 

@@ -14,8 +14,8 @@ import { Screen } from '~/components/layout/Screen';
 import { ScrollContent } from '~/components/layout/ScrollContent';
 import { ErrorNotice } from '~/components/states/ErrorNotice';
 import { Text } from '~/components/Text';
+import { useFormExit } from '~/hooks/useFormExit';
 
-import { useFormExit } from './useFormExit';
 import { useReviewDecision } from './useReviewDecision';
 
 type Props = StaticScreenProps<{

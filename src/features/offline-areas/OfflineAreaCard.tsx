@@ -14,11 +14,10 @@ import type { OfflineArea } from '~/db/offlineAreas';
 import { useOpenMap } from '~/features/map/useOpenMap';
 import { useAdapters } from '~/hooks/useAdapters';
 import { useFormat } from '~/hooks/useFormat';
+import { useFormatSize } from '~/hooks/useFormatSize';
 import { STORAGE_LIMIT_CODE } from '~/services/offline-areas/createOfflineAreaDownloader';
 import { useIsOnline } from '~/services/useIsOnline';
 import { useServices } from '~/services/useServices';
-
-import { useFormatSize } from './useFormatSize';
 
 const STATE_TILES = {
   downloading: { icon: 'cloud-download-outline', tone: 'info' },

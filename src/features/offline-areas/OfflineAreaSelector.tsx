@@ -10,6 +10,7 @@ import { useAreaText } from '~/features/map/areas/useAreaText';
 import type { MapViewport } from '~/features/map/useMapViewport';
 import { useAnnouncement } from '~/hooks/useAnnouncement';
 import { useBackButton } from '~/hooks/useBackButton';
+import { useFormatSize } from '~/hooks/useFormatSize';
 import { unprojectFromScreen, type Bounds } from '~/lib/mercator';
 import { estimateDownload } from '~/services/offline-areas/downloadLimits';
 import { useIsOnline } from '~/services/useIsOnline';
@@ -17,7 +18,6 @@ import { useServices } from '~/services/useServices';
 import { FLOATING_SHADOW } from '~/theme/colors';
 import { FRAME_SCRIM } from '~/theme/mapColors';
 
-import { useFormatSize } from './useFormatSize';
 import { useOfflineAreas } from './useOfflineAreas';
 
 const FRAME_MARGIN = 24;

@@ -11,10 +11,10 @@ import { QueryContent } from '~/components/states/QueryContent';
 import { Text } from '~/components/Text';
 import type { OfflineArea } from '~/db/offlineAreas';
 import { useOpenMap } from '~/features/map/useOpenMap';
+import { useFormatSize } from '~/hooks/useFormatSize';
 import { getTotalBytes, MAX_TOTAL_BYTES } from '~/services/offline-areas/downloadLimits';
 
 import { OfflineAreaCard } from './OfflineAreaCard';
-import { useFormatSize } from './useFormatSize';
 import { useOfflineAreas } from './useOfflineAreas';
 
 function OfflineAreaList({ areas }: { areas: OfflineArea[] }) {

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { useFormat } from '~/hooks/useFormat';
+import { useFormat } from './useFormat';
 
 const BYTES_PER_MEGABYTE = 1_000_000;
 

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 
-import { useDiscardConfirmation } from '~/hooks/useDiscardConfirmation';
+import { useDiscardConfirmation } from './useDiscardConfirmation';
 
 /**
  * Guards a form's unsent text, and closes its screen once it is sent. Closing in an effect lets the
