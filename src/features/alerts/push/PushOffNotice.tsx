@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '~/components/Button';
 import { Notice } from '~/components/Notice';
-import { OpenSettingsButton } from '~/features/observations/OpenSettingsButton';
+import { OpenSettingsButton } from '~/components/OpenSettingsButton';
 
 import { usePushSetting } from './usePushSetting';
 

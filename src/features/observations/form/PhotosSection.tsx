@@ -5,9 +5,9 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Notice } from '~/components/Notice';
+import { OpenSettingsButton } from '~/components/OpenSettingsButton';
 import type { TaxonGroup } from '~/lib/taxonGroups';
 
-import { OpenSettingsButton } from '../OpenSettingsButton';
 import { AddPhotoTile, PendingPhotoTile, PhotoTile } from './PhotoTiles';
 import { useObservationField } from './useObservationField';
 import { MAX_PHOTO_COUNT, type PhotoPicking, type PhotoProblem } from './usePhotoPicking';

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
 import { Notice } from '~/components/Notice';
+import { OpenSettingsButton } from '~/components/OpenSettingsButton';
 
-import { OpenSettingsButton } from '../OpenSettingsButton';
 import type { TrackingStatus } from './usePositionTracking';
 
 /** Explains why GPS gave no position. Renders nothing for any other status. */

@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '~/components/Button';
 import { useAdapters } from '~/hooks/useAdapters';
+
+import { Button } from './Button';
 
 /** The only way to grant a permission that the user has refused permanently. */
 export function OpenSettingsButton() {
