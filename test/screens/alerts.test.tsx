@@ -43,7 +43,7 @@ test('an inbox row opens its record and is read afterwards', async () => {
   await app.findByText('Panthera tigris');
   await pressButton(app, 'Back');
 
-  expect(await app.findByRole('button', { name: /^Tiger, EN, Seen on/ })).toBeOnTheScreen();
+  expect(await app.findByRole('button', { name: /^Tiger, Endangered, Seen on/ })).toBeOnTheScreen();
 });
 
 test('the inbox follows the interface language', async () => {

@@ -40,6 +40,7 @@ function TargetCard({ id, isRead, target }: { id: string; isRead: boolean; targe
   const { title, details } = useTargetText(target);
   const status = target.kind === 'observation' ? target.species?.status : undefined;
   const shownStatus = status === 'NE' ? undefined : status;
+  const statusName = shownStatus && t(`common.redList.${shownStatus}`);
 
   function openTarget() {
     if (!isRead) markRead(id);
@@ -56,7 +57,7 @@ function TargetCard({ id, isRead, target }: { id: string; isRead: boolean; targe
   return (
     <Card
       className="flex-row items-center gap-3 p-3"
-      label={compact([!isRead && t('alerts.unread'), title, shownStatus, ...details]).join(', ')}
+      label={compact([!isRead && t('alerts.unread'), title, statusName, ...details]).join(', ')}
       onPress={openTarget}
     >
       <TargetPicture target={target} />
