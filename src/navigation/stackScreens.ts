@@ -1,6 +1,5 @@
 /* eslint-disable @typescript-eslint/no-require-imports -- Unlike an import, `require` in a function evaluates a screen and its libraries only when it opens. */
 import type { DeleteAccountScreen } from '~/features/account-deletion/DeleteAccountScreen';
-import type { AlertAreaSearchScreen } from '~/features/alerts/AlertAreaSearchScreen';
 import type { AlertRuleFormScreen } from '~/features/alerts/AlertRuleFormScreen';
 import type { AlertsScreen } from '~/features/alerts/AlertsScreen';
 import type { AnnotateScreen } from '~/features/annotations/AnnotateScreen';
@@ -16,10 +15,10 @@ import type { NeedsIdentificationScreen } from '~/features/identification/NeedsI
 import type { SuggestSpeciesScreen } from '~/features/identification/SuggestSpeciesScreen';
 import type { ImportDetailScreen } from '~/features/imports/ImportDetailScreen';
 import type { ImportScreen } from '~/features/imports/ImportScreen';
-import type { InsightsAreaSearchScreen } from '~/features/insights/InsightsAreaSearchScreen';
 import type { InsightsScreen } from '~/features/insights/InsightsScreen';
 import type { ArticleScreen } from '~/features/library/ArticleScreen';
 import type { LibraryScreen } from '~/features/library/LibraryScreen';
+import type { AreaPickerScreen } from '~/features/map/AreaPickerScreen';
 import type { MapListScreen } from '~/features/map/MapListScreen';
 import type { MapPlaceSearchScreen } from '~/features/map/MapPlaceSearchScreen';
 import type { FlagRecordScreen } from '~/features/moderation/FlagRecordScreen';
@@ -56,9 +55,6 @@ import { deferScreen } from './deferScreen';
 export const stackScreens = {
   DeleteAccount: deferScreen<typeof DeleteAccountScreen>(
     () => require('~/features/account-deletion/DeleteAccountScreen').DeleteAccountScreen,
-  ),
-  AlertAreaSearch: deferScreen<typeof AlertAreaSearchScreen>(
-    () => require('~/features/alerts/AlertAreaSearchScreen').AlertAreaSearchScreen,
   ),
   AlertRuleForm: deferScreen<typeof AlertRuleFormScreen>(
     () => require('~/features/alerts/AlertRuleFormScreen').AlertRuleFormScreen,
@@ -105,8 +101,8 @@ export const stackScreens = {
   Import: deferScreen<typeof ImportScreen>(
     () => require('~/features/imports/ImportScreen').ImportScreen,
   ),
-  InsightsAreaSearch: deferScreen<typeof InsightsAreaSearchScreen>(
-    () => require('~/features/insights/InsightsAreaSearchScreen').InsightsAreaSearchScreen,
+  AreaPicker: deferScreen<typeof AreaPickerScreen>(
+    () => require('~/features/map/AreaPickerScreen').AreaPickerScreen,
   ),
   Insights: deferScreen<typeof InsightsScreen>(
     () => require('~/features/insights/InsightsScreen').InsightsScreen,

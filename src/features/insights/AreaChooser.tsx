@@ -8,6 +8,7 @@ import { ScrollContent } from '~/components/layout/ScrollContent';
 import { LinkRow } from '~/components/lists/LinkRow';
 import { RowGroup } from '~/components/lists/RowGroup';
 import { useAreaDrawing } from '~/features/annotations/useAreaDrawing';
+import { PICKED_AREA_ID } from '~/features/map/areas/pickedArea';
 import { formatPeriod, getAreaName } from '~/features/reports/document/scopeText';
 import { useDocumentLocale } from '~/features/reports/document/useDocumentLocale';
 import { OutlineThumbnail } from '~/features/reports/view/OutlineThumbnail';
@@ -15,7 +16,6 @@ import { useOwnProjects } from '~/features/sharing/useOwnProjects';
 import { useScreenResult } from '~/hooks/screenResults';
 
 import { CurrentAreaRow } from './CurrentAreaRow';
-import { FOUND_AREA_ID } from './InsightsAreaSearchScreen';
 import { useRecentInsights } from './insightsQueries';
 import type { AreaChoice, InsightsSelection } from './selection';
 
@@ -31,7 +31,7 @@ export function AreaChooser({ onChooseArea, onChooseRecent }: Props) {
   const projects = useOwnProjects().filter(({ hasArea }) => hasArea);
   const recentInsights = useRecentInsights();
   const chooseAreaId = (areaId: string) => onChooseArea({ areaId });
-  const callerKey = useScreenResult(FOUND_AREA_ID, chooseAreaId);
+  const callerKey = useScreenResult(PICKED_AREA_ID, chooseAreaId);
   const drawArea = useAreaDrawing((areaGeo) => onChooseArea({ areaGeo }));
 
   return (
@@ -47,7 +47,9 @@ export function AreaChooser({ onChooseArea, onChooseRecent }: Props) {
         <LinkRow
           label={t('insights.searchArea')}
           leading={<IconTile icon="search" size={40} />}
-          onPress={() => navigation.navigate('InsightsAreaSearch', { callerKey })}
+          onPress={() =>
+            navigation.navigate('AreaPicker', { title: t('insights.searchArea'), callerKey })
+          }
         />
         <CurrentAreaRow onFound={chooseAreaId} />
         <LinkRow

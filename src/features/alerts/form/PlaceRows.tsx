@@ -7,13 +7,13 @@ import { Icon } from '~/components/Icon';
 import { ChoiceRow } from '~/components/lists/ChoiceRow';
 import { RowGroup } from '~/components/lists/RowGroup';
 import { useAreaDrawing } from '~/features/annotations/useAreaDrawing';
+import { PICKED_AREA_ID } from '~/features/map/areas/pickedArea';
 import { useArea } from '~/features/map/areas/useArea';
 import { useAreaText } from '~/features/map/areas/useAreaText';
 import { EmbeddedMap } from '~/features/map/EmbeddedMap';
 import { useScreenResult } from '~/hooks/screenResults';
 
 import type { RuleValues } from '../rules/ruleValues';
-import { CHOSEN_AREA_ID } from './chosenArea';
 
 const MAP_HEIGHT = 180;
 
@@ -24,7 +24,7 @@ export function PlaceRows({ values: { kind, areaId, areaGeo }, onChange }: Props
   const navigation = useNavigation();
   const { area, description } = useNamedArea(areaId);
   const drawArea = useAreaDrawing((polygon) => onChange({ areaId: null, areaGeo: polygon }));
-  const callerKey = useScreenResult(CHOSEN_AREA_ID, (id) =>
+  const callerKey = useScreenResult(PICKED_AREA_ID, (id) =>
     onChange({ areaId: id, areaGeo: null }),
   );
   const geometry = areaGeo ?? area?.geometry;
@@ -45,7 +45,9 @@ export function PlaceRows({ values: { kind, areaId, areaGeo }, onChange }: Props
         description={description}
         leading={<Icon name="map-outline" size={22} />}
         isSelected={areaId !== null}
-        onPress={() => navigation.navigate('AlertAreaSearch', { callerKey })}
+        onPress={() =>
+          navigation.navigate('AreaPicker', { title: t('alerts.namedArea'), callerKey })
+        }
       />
       <ChoiceRow
         label={t('alerts.drawnArea')}
