@@ -1,5 +1,6 @@
 import type { AppDriver } from '../../browser/AppDriver';
 import type { Scene } from '../scene';
+import { stubResponse } from '../stubResponse';
 
 const inbox = { user: 'contributor', route: 'Alerts' } as const;
 const form = { user: 'contributor', route: 'AlertRuleForm' } as const;
@@ -57,10 +58,7 @@ export const scenes: Scene[] = [
         read: index > 0,
         target,
       }));
-      // The samples hold no news and no withdrawn record, so this scene supplies the response.
-      await app.page.route('**/notifications', (route) => route.fulfill({ json: { items } }), {
-        times: 1,
-      });
+      await stubResponse(app, '/notifications', { items });
       await app.navigate('Alerts');
     },
   },
