@@ -1,3 +1,5 @@
+import { setImmediate as flushPromises } from 'node:timers/promises';
+
 import { createHeadlessFakeAdapters } from '../../test/fakes/createHeadlessFakeAdapters';
 import { createI18n } from '../i18n/createI18n';
 import { createApi, DEFAULT_TIMEOUT_MS } from './createApi';
@@ -49,6 +51,18 @@ test('a captive portal’s page is not taken for an acknowledged upload', async 
 test('a request without a response times out', async () => {
   const { adapters, getHealth } = await createTestApi(neverRespond);
   const outcome = getHealth().catch((error: unknown) => error);
+
+  await adapters.clock.advance(DEFAULT_TIMEOUT_MS);
+
+  expect(await outcome).toMatchObject({ name: 'NetworkError', code: 'timeout' });
+});
+
+test('a response whose body never ends times out', async () => {
+  const { adapters, getHealth } = await createTestApi(
+    async () => new Response(new ReadableStream()),
+  );
+  const outcome = getHealth().catch((error: unknown) => error);
+  await flushPromises();
 
   await adapters.clock.advance(DEFAULT_TIMEOUT_MS);
 

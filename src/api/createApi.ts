@@ -57,6 +57,19 @@ export function getAuthorizationHeaders(token: string | null): Record<string, st
 
 const uploadResultSchema = z.object({ key: z.string() });
 
+/**
+ * On Android, expo/fetch never settles the read of a body whose connection breaks or is aborted
+ * after the headers, so a timeout must not depend on it.
+ */
+function rejectOnAbort<Result>(work: Promise<Result>, signal: AbortSignal): Promise<Result> {
+  return new Promise((resolve, reject) => {
+    signal.addEventListener('abort', () =>
+      reject(signal.reason ?? new Error('signal was aborted')),
+    );
+    work.then(resolve, reject);
+  });
+}
+
 export function createApi(
   { http, clock, connectivity }: Pick<Adapters, 'http' | 'clock' | 'connectivity'>,
   credentials: Credentials,
@@ -82,7 +95,8 @@ export function createApi(
     callerSignal?.addEventListener('abort', abortRequest);
 
     try {
-      const result = await start(getAuthorizationHeaders(token), controller.signal, restartTimeout);
+      const work = start(getAuthorizationHeaders(token), controller.signal, restartTimeout);
+      const result = await rejectOnAbort(work, controller.signal);
       if (result.response.ok) return result;
       if (result.response.status === 401 && token) credentials.onTokenRejected(token);
       throw createApiError(result.response.status, result.error);
