@@ -1,3 +1,4 @@
+import clamp from 'lodash/clamp';
 import { View } from 'react-native';
 
 type Props = {
@@ -8,7 +9,7 @@ type Props = {
 };
 
 export function ProgressBar({ fraction, label }: Props) {
-  const percent = Math.round(Math.min(1, Math.max(0, fraction)) * 100);
+  const percent = Math.round(clamp(fraction, 0, 1) * 100);
   return (
     <View
       accessible

@@ -1,3 +1,5 @@
+import clamp from 'lodash/clamp';
+
 /** Longitude first, as in GeoJSON. */
 export type LngLat = [lng: number, lat: number];
 export type Bounds = [west: number, south: number, east: number, north: number];
@@ -23,7 +25,7 @@ const MAX_LATITUDE = 85;
 
 /** Projects to Web Mercator, with both axes from 0 to 1 and y growing southwards. */
 export function projectToUnitSquare([lng, lat]: LngLat): ScreenPoint {
-  const radians = (Math.max(-MAX_LATITUDE, Math.min(MAX_LATITUDE, lat)) * Math.PI) / 180;
+  const radians = (clamp(lat, -MAX_LATITUDE, MAX_LATITUDE) * Math.PI) / 180;
   return { x: (lng + 180) / 360, y: 0.5 - Math.asinh(Math.tan(radians)) / (2 * Math.PI) };
 }
 

@@ -1,3 +1,4 @@
+import clamp from 'lodash/clamp';
 import { memo, useState } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
@@ -58,7 +59,7 @@ export function FallbackMapView(props: MapViewProps) {
   function applyTransform({ x, y, scale }: typeof NO_TRANSFORM) {
     const nextCamera = {
       center: unprojectFromScreen({ x: size.width / 2 - x, y: size.height / 2 - y }, camera, size),
-      zoom: Math.max(MIN_MAP_ZOOM, Math.min(MAX_MAP_ZOOM, camera.zoom + Math.log2(scale))),
+      zoom: clamp(camera.zoom + Math.log2(scale), MIN_MAP_ZOOM, MAX_MAP_ZOOM),
     };
     setMoved({ from: props.camera, to: nextCamera });
     setTransform(NO_TRANSFORM);

@@ -1,3 +1,4 @@
+import sumBy from 'lodash/sumBy';
 import { View } from 'react-native';
 import { CartesianChart, StackedBar } from 'victory-native';
 
@@ -45,7 +46,7 @@ export function BarChart({ columnLabels, series, bands = [], accessibilityLabel 
     ),
   }));
   const columnTotals = columnLabels.map((_, column) =>
-    series.reduce((total, { values }) => total + (values[column] ?? 0), 0),
+    sumBy(series, ({ values }) => values[column] ?? 0),
   );
   const maximum = getAxisMaximum(Math.max(...columnTotals));
   const ticks = [maximum, maximum / 2, 0];

@@ -1,3 +1,4 @@
+import clamp from 'lodash/clamp';
 import { useCallback, useMemo, useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 
@@ -33,7 +34,7 @@ export interface MapViewport extends MapExtent {
 
 function resolveCamera(target: CameraTarget, size: Size): MapCamera {
   const { center, zoom } = Array.isArray(target) ? fitCamera(target, size, FIT_OPTIONS) : target;
-  return { center, zoom: Math.max(MIN_MAP_ZOOM, Math.min(MAX_MAP_ZOOM, zoom)) };
+  return { center, zoom: clamp(zoom, MIN_MAP_ZOOM, MAX_MAP_ZOOM) };
 }
 
 /** The camera of one `BaseMap`. Until it is laid out, the map counts as large as the window. */

@@ -1,3 +1,4 @@
+import sum from 'lodash/sum';
 import { useTranslation } from 'react-i18next';
 
 import { Chip } from '~/components/forms/Chip';
@@ -23,7 +24,7 @@ export function GroupChips({ selectedGroup, onChange }: Props) {
     <ChipRow>
       <Chip
         label={t('common.all')}
-        count={counts && Object.values(counts).reduce((sum, count) => sum + count, 0)}
+        count={counts && sum(Object.values(counts))}
         isSelected={selectedGroup === null}
         onPress={() => onChange(null)}
       />
