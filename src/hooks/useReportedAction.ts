@@ -1,18 +1,14 @@
-import { useTranslation } from 'react-i18next';
-
-import { getErrorMessage } from '~/api/getErrorMessage';
-import { useToast } from '~/components/overlays/ToastProvider';
+import { useErrorToast } from './useErrorToast';
 
 /** Returns a function that runs `action` and shows its failure, such as a full phone, in a toast. */
 export function useReportedAction() {
-  const { t } = useTranslation();
-  const showToast = useToast();
+  const showError = useErrorToast();
 
   return async (action: () => Promise<void>): Promise<void> => {
     try {
       await action();
     } catch (error) {
-      showToast({ message: getErrorMessage(error, t) });
+      showError(error);
     }
   };
 }

@@ -2,7 +2,6 @@ import { useMutation } from '@tanstack/react-query';
 import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { getErrorMessage } from '~/api/getErrorMessage';
 import { Icon } from '~/components/Icon';
 import { IconTile } from '~/components/IconTile';
 import { Row } from '~/components/lists/Row';
@@ -10,6 +9,7 @@ import { useToast } from '~/components/overlays/ToastProvider';
 import { Spinner } from '~/components/Spinner';
 import { useUserPosition } from '~/features/map/controls/useUserPosition';
 import type { Coordinates } from '~/features/map/geoJson';
+import { useErrorToast } from '~/hooks/useErrorToast';
 import { useServices } from '~/services/useServices';
 
 /** Finds the district at the user's position. A second tap cancels the search. */
@@ -17,6 +17,7 @@ export function CurrentAreaRow({ onFound }: { onFound: (areaId: string) => void 
   const { t } = useTranslation();
   const { api } = useServices();
   const showToast = useToast();
+  const showError = useErrorToast();
   const lookup = useMutation({
     mutationFn: ({ lat, lng }: Coordinates) =>
       api.request((client) => client.GET('/areas/at-point', { params: { query: { lat, lng } } })),
@@ -29,7 +30,7 @@ export function CurrentAreaRow({ onFound }: { onFound: (areaId: string) => void 
         if (district) onFound(district.id);
         else showToast({ message: t('insights.noAreaHere') });
       },
-      onError: (error) => showToast({ message: getErrorMessage(error, t) }),
+      onError: showError,
     });
   });
   // The first fix is accurate enough for a district.

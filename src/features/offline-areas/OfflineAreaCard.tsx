@@ -7,12 +7,12 @@ import { Button } from '~/components/Button';
 import { IconButton } from '~/components/IconButton';
 import { IconTile } from '~/components/IconTile';
 import { Card } from '~/components/layout/Card';
-import { useToast } from '~/components/overlays/ToastProvider';
 import { ProgressBar } from '~/components/ProgressBar';
 import { Text } from '~/components/Text';
 import type { OfflineArea } from '~/db/offlineAreas';
 import { useOpenMap } from '~/features/map/useOpenMap';
 import { useAdapters } from '~/hooks/useAdapters';
+import { useErrorToast } from '~/hooks/useErrorToast';
 import { useFormat } from '~/hooks/useFormat';
 import { useFormatSize } from '~/hooks/useFormatSize';
 import { STORAGE_LIMIT_CODE } from '~/services/offline-areas/createOfflineAreaDownloader';
@@ -31,7 +31,7 @@ export function OfflineAreaCard({ area }: { area: OfflineArea }) {
   const { offlineAreas } = useServices();
   const { formatDate, formatNumber } = useFormat();
   const formatSize = useFormatSize();
-  const showToast = useToast();
+  const showError = useErrorToast();
   const openMap = useOpenMap();
   const isOnline = useIsOnline();
   const { id, name, state, progress, errorCode } = area;
@@ -39,9 +39,7 @@ export function OfflineAreaCard({ area }: { area: OfflineArea }) {
   const size = formatSize(area.sizeBytes);
 
   async function deleteArea() {
-    await offlineAreas
-      .deleteArea(id)
-      .catch((error) => showToast({ message: getErrorMessage(error, t) }));
+    await offlineAreas.deleteArea(id).catch(showError);
   }
 
   async function confirmDeletion() {

@@ -2,14 +2,13 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { getErrorMessage } from '~/api/getErrorMessage';
 import { Button } from '~/components/Button';
-import { useToast } from '~/components/overlays/ToastProvider';
 import { Text } from '~/components/Text';
 import { useAreaText } from '~/features/map/areas/useAreaText';
 import type { MapViewport } from '~/features/map/useMapViewport';
 import { useAnnouncement } from '~/hooks/useAnnouncement';
 import { useBackButton } from '~/hooks/useBackButton';
+import { useErrorToast } from '~/hooks/useErrorToast';
 import { useFormatSize } from '~/hooks/useFormatSize';
 import { unprojectFromScreen, type Bounds } from '~/lib/mercator';
 import { estimateDownload } from '~/services/offline-areas/downloadLimits';
@@ -51,7 +50,7 @@ export function OfflineAreaSelector({
   const { api, offlineAreas } = useServices();
   const { getAreaName } = useAreaText();
   const formatSize = useFormatSize();
-  const showToast = useToast();
+  const showError = useErrorToast();
   const isOnline = useIsOnline();
   const { data: areas = [] } = useOfflineAreas();
   const [isStarting, setIsStarting] = useState(false);
@@ -87,7 +86,7 @@ export function OfflineAreaSelector({
       onClose();
     } catch (error) {
       setIsStarting(false);
-      showToast({ message: getErrorMessage(error, t) });
+      showError(error);
     }
   }
 

@@ -2,12 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { getErrorMessage } from '~/api/getErrorMessage';
 import type { Schemas } from '~/api/schemas';
 import { IconButton } from '~/components/IconButton';
 import { ActionSheet, type Action } from '~/components/overlays/ActionSheet';
-import { useToast } from '~/components/overlays/ToastProvider';
 import { useAdapters } from '~/hooks/useAdapters';
+import { useErrorToast } from '~/hooks/useErrorToast';
 
 import { useChangeReport, useDeleteReport } from './reportQueries';
 
@@ -16,11 +15,10 @@ export function ReportMenu({ report }: { report: Schemas['Report'] }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { dialogs } = useAdapters();
-  const showToast = useToast();
+  const showError = useErrorToast();
   const change = useChangeReport(report.id);
   const deletion = useDeleteReport(report.id);
   const [isOpen, setIsOpen] = useState(false);
-  const onError = (error: Error) => showToast({ message: getErrorMessage(error, t) });
 
   async function publishReport() {
     const isConfirmed = await dialogs.confirm({
@@ -29,7 +27,7 @@ export function ReportMenu({ report }: { report: Schemas['Report'] }) {
       confirmLabel: t('reports.publish'),
       cancelLabel: t('common.cancel'),
     });
-    if (isConfirmed) change.mutate({ isPublished: true }, { onError });
+    if (isConfirmed) change.mutate({ isPublished: true }, { onError: showError });
   }
 
   async function deleteReport() {
@@ -40,14 +38,15 @@ export function ReportMenu({ report }: { report: Schemas['Report'] }) {
       cancelLabel: t('common.cancel'),
       isDestructive: true,
     });
-    if (isConfirmed) deletion.mutate(undefined, { onError, onSuccess: () => navigation.goBack() });
+    if (isConfirmed)
+      deletion.mutate(undefined, { onError: showError, onSuccess: () => navigation.goBack() });
   }
 
   const publication: Action = report.isPublished
     ? {
         label: t('reports.unpublish'),
         icon: 'eye-off-outline',
-        onPress: () => change.mutate({ isPublished: false }, { onError }),
+        onPress: () => change.mutate({ isPublished: false }, { onError: showError }),
       }
     : { label: t('reports.publish'), icon: 'earth-outline', onPress: publishReport };
   const actions: Action[] = [

@@ -2,9 +2,8 @@ import { useTranslation } from 'react-i18next';
 
 import type { ConfirmOptions } from '~/adapters/dialogs/types';
 import type { Api } from '~/api/createApi';
-import { getErrorMessage } from '~/api/getErrorMessage';
-import { useToast } from '~/components/overlays/ToastProvider';
 import { useAdapters } from '~/hooks/useAdapters';
+import { useErrorToast } from '~/hooks/useErrorToast';
 
 import { useProjectMutation } from '../projectQueries';
 
@@ -14,7 +13,7 @@ type SendChange = (api: Api) => Promise<unknown>;
 export function useConfirmedChange() {
   const { t } = useTranslation();
   const { dialogs } = useAdapters();
-  const showToast = useToast();
+  const showError = useErrorToast();
   const change = useProjectMutation((api, send: SendChange) => send(api));
 
   return async (question: Omit<ConfirmOptions, 'cancelLabel'>, send: SendChange) => {
@@ -24,7 +23,7 @@ export function useConfirmedChange() {
       await change.mutateAsync(send);
       return true;
     } catch (error) {
-      showToast({ message: getErrorMessage(error, t) });
+      showError(error);
       return false;
     }
   };

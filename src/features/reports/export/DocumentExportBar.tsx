@@ -3,13 +3,12 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { getErrorMessage } from '~/api/getErrorMessage';
 import { Button } from '~/components/Button';
 import { Chip } from '~/components/forms/Chip';
 import { BottomBar } from '~/components/layout/BottomBar';
 import { Sheet } from '~/components/overlays/Sheet';
-import { useToast } from '~/components/overlays/ToastProvider';
 import { useAdapters } from '~/hooks/useAdapters';
+import { useErrorToast } from '~/hooks/useErrorToast';
 import { useLanguage } from '~/hooks/useLanguage';
 import { LANGUAGE_NAMES, LANGUAGES } from '~/lib/languages';
 
@@ -19,13 +18,13 @@ import { shareDocument, type DocumentBuilder, type ExportFormat } from './shareD
 export function DocumentExportBar({ buildDocument }: { buildDocument: DocumentBuilder }) {
   const { t } = useTranslation();
   const adapters = useAdapters();
-  const showToast = useToast();
+  const showError = useErrorToast();
   const [language, setLanguage] = useState(useLanguage());
   const [isOpen, setIsOpen] = useState(false);
   const share = useMutation({
     mutationFn: (format: ExportFormat) => shareDocument(adapters, buildDocument, language, format),
     onMutate: () => setIsOpen(false),
-    onError: (error) => showToast({ message: getErrorMessage(error, t) }),
+    onError: showError,
   });
 
   return (
