@@ -1,14 +1,11 @@
 import { subDays } from 'date-fns/subDays';
 import { subYears } from 'date-fns/subYears';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
-import { Button } from '~/components/Button';
-import { DateField } from '~/components/forms/DateField';
-import { ChoiceRow } from '~/components/lists/ChoiceRow';
-import { Sheet, type SheetProps } from '~/components/overlays/Sheet';
+import { DayRangeSheet } from '~/components/overlays/DayRangeSheet';
+import type { SheetProps } from '~/components/overlays/Sheet';
 import { useAdapters } from '~/hooks/useAdapters';
-import { getIndiaDay, toIndiaInstant } from '~/lib/dates';
+import { getIndiaDay } from '~/lib/dates';
 
 import type { MapFilters } from './mapFilters';
 
@@ -34,33 +31,17 @@ export function DateRangeSheet({ range: { from, to }, onChange, ...sheet }: Date
     onChange({ from: from && from <= day ? from : undefined, to: day });
 
   return (
-    <Sheet {...sheet} title={t('map.filters.dates')}>
-      {presets.map((preset) => (
-        <ChoiceRow
-          key={preset.label}
-          label={preset.label}
-          isSelected={from === preset.from && to === undefined}
-          onPress={() => {
-            onChange({ from: preset.from, to: undefined });
-            sheet.onClose();
-          }}
-        />
-      ))}
-      <View className="gap-3 px-4 pt-3">
-        <DateField
-          label={t('map.filters.from')}
-          value={from ? toIndiaInstant(from) : undefined}
-          maximumDate={now}
-          onChange={(date) => setFrom(getIndiaDay(date))}
-        />
-        <DateField
-          label={t('map.filters.to')}
-          value={to ? toIndiaInstant(to) : undefined}
-          maximumDate={now}
-          onChange={(date) => setTo(getIndiaDay(date))}
-        />
-        <Button label={t('common.done')} onPress={sheet.onClose} />
-      </View>
-    </Sheet>
+    <DayRangeSheet
+      {...sheet}
+      title={t('map.filters.dates')}
+      presets={presets.map((preset) => ({
+        label: preset.label,
+        isSelected: from === preset.from && to === undefined,
+        onSelect: () => onChange({ from: preset.from, to: undefined }),
+      }))}
+      range={{ from, to }}
+      onChangeFrom={setFrom}
+      onChangeTo={setTo}
+    />
   );
 }
