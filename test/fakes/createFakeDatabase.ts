@@ -28,8 +28,7 @@ export async function createFakeDatabase(): Promise<FakeDatabase> {
     exec: async (sql) => void database.exec(sql),
     async run(sql, parameters) {
       selectRows(sql, parameters);
-      const [row] = selectRows<{ id: number }>('SELECT last_insert_rowid() AS id');
-      return { changedRowCount: database.getRowsModified(), lastInsertRowId: row?.id ?? 0 };
+      return { changedRowCount: database.getRowsModified() };
     },
     getAll: async (sql, parameters) => selectRows(sql, parameters),
     getFirst: async <Row>(sql: string, parameters?: readonly SqlValue[]) =>

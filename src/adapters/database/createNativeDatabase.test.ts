@@ -29,5 +29,5 @@ test('run binds its parameters and reports the changed rows', async () => {
   const result = await createNativeDatabase().run('DELETE FROM notes WHERE text = ?', ['मोर']);
 
   expect(connection.runAsync).toHaveBeenCalledWith('DELETE FROM notes WHERE text = ?', ['मोर']);
-  expect(result).toEqual({ changedRowCount: 2, lastInsertRowId: 7 });
+  expect(result).toEqual({ changedRowCount: 2 });
 });

@@ -20,7 +20,7 @@ export function createNativeDatabase(): SqlDatabase {
     exec: async (sql) => (await getConnection()).execAsync(sql),
     async run(sql, parameters = []) {
       const result = await (await getConnection()).runAsync(sql, [...parameters]);
-      return { changedRowCount: result.changes, lastInsertRowId: result.lastInsertRowId };
+      return { changedRowCount: result.changes };
     },
     getAll: async (sql, parameters = []) =>
       (await getConnection()).getAllAsync(sql, [...parameters]),

@@ -2,7 +2,6 @@ export type SqlValue = string | number | null;
 
 export interface SqlRunResult {
   changedRowCount: number;
-  lastInsertRowId: number;
 }
 
 /**
