@@ -1,5 +1,5 @@
 import type { ReactNode, Ref } from 'react';
-import { RefreshControl, View } from 'react-native';
+import { View } from 'react-native';
 import {
   KeyboardAwareScrollView,
   type KeyboardAwareScrollViewRef,
@@ -15,13 +15,11 @@ const END_PADDING = 24;
 type Props = {
   children: ReactNode;
   className?: string;
-  /** Enables pull to refresh. */
-  refresh?: { isRefreshing: boolean; onRefresh: () => void };
   ref?: Ref<KeyboardAwareScrollViewRef>;
 };
 
 /** The scrolling body of a screen. It keeps the focused field above the keyboard. */
-export function ScrollContent({ children, className, refresh, ref }: Props) {
+export function ScrollContent({ children, className, ref }: Props) {
   const { bottomInset } = useBottomSpacing();
   return (
     <KeyboardAwareScrollView
@@ -32,11 +30,6 @@ export function ScrollContent({ children, className, refresh, ref }: Props) {
       keyboardShouldPersistTaps="handled"
       style={{ flex: 1 }}
       contentContainerStyle={{ flexGrow: 1, paddingBottom: bottomInset + END_PADDING }}
-      refreshControl={
-        refresh && (
-          <RefreshControl refreshing={refresh.isRefreshing} onRefresh={refresh.onRefresh} />
-        )
-      }
     >
       <View className={className}>{children}</View>
     </KeyboardAwareScrollView>
