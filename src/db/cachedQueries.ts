@@ -55,14 +55,6 @@ export function createQueryStorage(database: Database, accountId: string): KeyVa
   };
 }
 
-export async function listCachedQueryKeys(db: SqlExecutor, accountId: string): Promise<string[]> {
-  const rows = await db.getAll<{ key: string }>(
-    'SELECT key FROM cached_queries WHERE account_id = ?',
-    [accountId],
-  );
-  return rows.map((row) => row.key);
-}
-
 /** Lists the account's entries whose key starts with `keyPrefix`. */
 export function listCachedQueries(db: SqlExecutor, accountId: string, keyPrefix: string) {
   return db.getAll<{ key: string; value: string }>(

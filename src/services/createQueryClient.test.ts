@@ -1,15 +1,11 @@
 import { QueryObserver, type QueryObserverResult } from '@tanstack/react-query';
 
 import { ApiError, NetworkError } from '~/api/errors';
-import {
-  createQueryStorage,
-  listCachedQueryKeys,
-  MAX_CACHE_BYTES,
-  MAX_CACHE_ENTRY_BYTES,
-} from '~/db/cachedQueries';
+import { createQueryStorage, MAX_CACHE_BYTES, MAX_CACHE_ENTRY_BYTES } from '~/db/cachedQueries';
 
 import { buildCredentials } from '../../test/factories/buildCredentials';
 import { type HeadlessDevice, startHeadlessDevice } from '../../test/support/headlessDevice';
+import { listCachedQueryKeys } from '../../test/support/listCachedQueryKeys';
 
 const QUERY_KEY = ['insights'];
 

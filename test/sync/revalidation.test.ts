@@ -2,7 +2,6 @@ import { randomUUID } from 'node:crypto';
 
 import type { QueryKey } from '@tanstack/react-query';
 
-import { listCachedQueryKeys } from '~/db/cachedQueries';
 import { getOfflineObservation, saveOfflineAreaData } from '~/db/offlineAreaData';
 import { insertOfflineArea } from '~/db/offlineAreas';
 import {
@@ -13,6 +12,7 @@ import {
 import { revalidateOfflineObservations } from '~/services/offline-areas/revalidateOfflineObservations';
 
 import { type HeadlessDevice, startHeadlessDevice } from '../support/headlessDevice';
+import { listCachedQueryKeys } from '../support/listCachedQueryKeys';
 import { putServerObservation } from '../support/putServerObservation';
 import { getResponseBody, setUpTestServer } from '../support/testServer';
 
