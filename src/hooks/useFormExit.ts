@@ -4,13 +4,19 @@ import { useEffect } from 'react';
 import { useDiscardConfirmation } from './useDiscardConfirmation';
 
 /**
- * Guards a form's unsent text, and closes its screen once it is sent. Closing in an effect lets the
+ * Guards a form's unsaved changes, and closes its screen once they are saved. Closing in an effect lets the
  * guard be removed first.
  */
-export function useFormExit({ hasText, isSent }: { hasText: boolean; isSent: boolean }): void {
+export function useFormExit({
+  hasUnsavedChanges,
+  isSaved,
+}: {
+  hasUnsavedChanges: boolean;
+  isSaved: boolean;
+}): void {
   const navigation = useNavigation();
-  useDiscardConfirmation(hasText && !isSent);
+  useDiscardConfirmation(hasUnsavedChanges && !isSaved);
   useEffect(() => {
-    if (isSent) navigation.goBack();
-  }, [isSent, navigation]);
+    if (isSaved) navigation.goBack();
+  }, [isSaved, navigation]);
 }

@@ -1,11 +1,9 @@
-import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
-import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useToast } from '~/components/overlays/ToastProvider';
 import { useAdapters } from '~/hooks/useAdapters';
-import { useDiscardConfirmation } from '~/hooks/useDiscardConfirmation';
+import { useFormExit } from '~/hooks/useFormExit';
 import { useServices } from '~/services/useServices';
 
 interface EditorAction {
@@ -19,7 +17,6 @@ interface EditorAction {
  */
 export function useEditorAction({ hasUnsavedChanges }: { hasUnsavedChanges: boolean }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const { dialogs } = useAdapters();
   const { queryClient } = useServices();
   const showToast = useToast();
@@ -32,11 +29,7 @@ export function useEditorAction({ hasUnsavedChanges }: { hasUnsavedChanges: bool
     },
   });
 
-  // The screen closes one render after the success, when the question is no longer armed.
-  useDiscardConfirmation(hasUnsavedChanges && !isSuccess);
-  useEffect(() => {
-    if (isSuccess) navigation.goBack();
-  }, [isSuccess, navigation]);
+  useFormExit({ hasUnsavedChanges, isSaved: isSuccess });
 
   async function confirmDeletion(name: string, run: EditorAction['run']) {
     const isConfirmed = await dialogs.confirm({

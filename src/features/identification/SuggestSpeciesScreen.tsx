@@ -56,7 +56,7 @@ function SuggestionForm({ id }: { id: string }) {
       void queryClient.invalidateQueries({ queryKey: ['unidentified'] });
     },
   });
-  useFormExit({ hasText: note !== '', isSent: suggestion.isSuccess });
+  useFormExit({ hasUnsavedChanges: note !== '', isSaved: suggestion.isSuccess });
 
   return (
     <>

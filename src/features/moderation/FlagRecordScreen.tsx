@@ -59,7 +59,10 @@ export function FlagRecordScreen({ route: { params: target } }: StaticScreenProp
     onSuccess: () =>
       showToast({ message: t(`moderation.flag.${isOnline ? 'saved' : 'savedOffline'}`) }),
   });
-  useFormExit({ hasText: formState.dirtyFields.note === true, isSent: flagging.isSuccess });
+  useFormExit({
+    hasUnsavedChanges: formState.dirtyFields.note === true,
+    isSaved: flagging.isSuccess,
+  });
 
   const reasons = FLAG_REASONS.filter(
     (reason) => target.kind === 'observation' || reason !== 'wrong_species',

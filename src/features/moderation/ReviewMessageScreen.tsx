@@ -34,7 +34,7 @@ export function ReviewMessageScreen({ route }: Props) {
     resolver: zodResolver(schema),
     defaultValues: { message: '' },
   });
-  useFormExit({ hasText: formState.isDirty, isSent: decision.isSuccess });
+  useFormExit({ hasUnsavedChanges: formState.isDirty, isSaved: decision.isSuccess });
   const icon = action === 'hide' ? 'eye-off-outline' : 'chatbubble-ellipses-outline';
 
   return (
