@@ -11,7 +11,7 @@ interface CachedResponse {
   body: Buffer;
 }
 
-async function download(url: string): Promise<CachedResponse> {
+async function downloadResponse(url: string): Promise<CachedResponse> {
   const response = await fetch(url);
   return {
     status: response.status,
@@ -28,7 +28,7 @@ export async function startPreviewCache(bundlerUrl: string) {
   const responsesByPath = new Map<string, Promise<CachedResponse>>();
 
   function getResponse(path: string): Promise<CachedResponse> {
-    const response = responsesByPath.get(path) ?? download(bundlerUrl + path);
+    const response = responsesByPath.get(path) ?? downloadResponse(bundlerUrl + path);
     responsesByPath.set(path, response);
     return response;
   }

@@ -14,7 +14,7 @@ import { RootStack } from './RootStack';
 
 const RootNavigator = RootStack.getComponent();
 
-/** Owns the top inset and the status strip, so that no screen has to. */
+/** Owns the top inset and the sync status banner, so that no screen has to. */
 export function AppNavigation() {
   const { scheme, colors } = useTheme();
   const { top } = useSafeAreaInsets();

@@ -7,7 +7,7 @@ import { Tabs } from './Tabs';
 
 export const RootStack = createNativeStackNavigator({
   initialRouteName: 'Tabs',
-  // Screens draw their own headers, in the app's fonts and under the status strip.
+  // Screens draw their own headers, in the app's fonts and under the status banner.
   screenOptions: { headerShown: false },
   // The host is inside the navigator so that a sheet's content can navigate.
   layout: ({ children }) => <SheetHost>{children}</SheetHost>,

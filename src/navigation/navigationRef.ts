@@ -1,4 +1,4 @@
 import { createNavigationContainerRef, type ParamListBase } from '@react-navigation/native';
 
-/** Navigates from outside a screen: the status strip and a tapped notification. */
+/** Navigates from outside a screen: the sync status banner and a tapped notification. */
 export const navigationRef = createNavigationContainerRef<ParamListBase>();

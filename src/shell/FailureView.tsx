@@ -6,7 +6,7 @@ import { getErrorCode } from '~/api/errors';
 import { getErrorMessage } from '~/api/getErrorMessage';
 import { EmptyState } from '~/components/states/EmptyState';
 
-/** Takes the place of the app when it cannot start or a screen throws. */
+/** Replaces the app when it cannot start or a screen throws. */
 export function FailureView({ error, resetErrorBoundary }: FallbackProps) {
   const { t } = useTranslation();
   const isStorageFull = getErrorCode(error) === 'phone_storage_full';

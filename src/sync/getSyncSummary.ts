@@ -13,7 +13,7 @@ export type SyncSummary =
   | { kind: 'expired' }
   | { kind: 'paused'; code: string };
 
-/** Returns the one thing that the user most needs to know about syncing, or null if all is well. */
+/** Returns the sync state with the highest priority, or null when there is none to report. */
 export function getSyncSummary(conditions: SyncConditions): SyncSummary | null {
   const { totalCount, failedCount, retryCount, uploadCount, sessionStatus, pauseCode } = conditions;
   const pendingCount = totalCount - failedCount;

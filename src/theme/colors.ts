@@ -73,5 +73,5 @@ export type ColorScheme = 'light' | 'dark';
 /** The semantic colours. Each is also a Tailwind colour: `bg-surface`, `border-outline`. */
 export const COLORS: Record<ColorScheme, Colors> = { light: lightColors, dark: darkColors };
 
-/** For the `boxShadow` style. Only floating things cast a shadow. */
+/** For the `boxShadow` style. Only floating elements cast a shadow. */
 export const FLOATING_SHADOW = '0 2px 10px rgba(3, 7, 18, 0.2)';

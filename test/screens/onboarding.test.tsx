@@ -1,6 +1,7 @@
-import { act, fireEventAsync } from '@testing-library/react-native';
+import { act } from '@testing-library/react-native';
 
-import { renderApp, type RenderedApp } from '../support/renderApp';
+import { pressButton } from '../support/observationForm';
+import { renderApp } from '../support/renderApp';
 
 function renderFreshInstall() {
   return renderApp({
@@ -8,10 +9,6 @@ function renderFreshInstall() {
     settings: { hasFinishedOnboarding: false },
     prepareAdapters: ({ location }) => location.setPermission('undetermined', 'denied'),
   });
-}
-
-async function pressButton(app: RenderedApp, name: string) {
-  await fireEventAsync.press(await app.findByRole('button', { name }));
 }
 
 test('a visitor who refuses location still reaches the map, and onboarding does not return', async () => {

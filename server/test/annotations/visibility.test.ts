@@ -39,7 +39,7 @@ describe.each([
   );
 });
 
-describe('a blurred annotation', () => {
+describe('an obscured annotation', () => {
   const putGrove = () =>
     putAnnotation(owner, { category: 'sacred_grove', sharing: 'open', projectId });
   const EXACT_BOX = 'bbox=76.969,10.338,76.972,10.341';

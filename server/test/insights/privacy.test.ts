@@ -48,7 +48,7 @@ describe('an obscured record', () => {
     ['a project member', member],
     ['another user', nonMember],
   ])(
-    'gives %s the same figures around it as around an empty spot of its cell',
+    'gives %s the same figures around it as around an empty position in its cell',
     async (_name, viewer) => {
       await putObservation(owner, { ...tiger, ...EXACT_POSITION });
       await putObservation(owner, { ...tiger, ...EXACT_POSITION, sharing: 'project', projectId });

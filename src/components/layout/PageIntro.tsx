@@ -7,7 +7,7 @@ import { Text } from '../Text';
 
 type Props = { icon: IconName; title: string; message: string };
 
-/** Opens a page that asks for one thing, and says why. */
+/** The heading and explanation of a screen that asks for a single input. */
 export function PageIntro({ icon, title, message }: Props) {
   const isNarrow = useIsNarrowLayout();
   return (

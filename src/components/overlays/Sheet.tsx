@@ -25,7 +25,7 @@ type Props = SheetProps & { children: ReactNode; className?: string };
 
 /**
  * A draggable bottom sheet as tall as its content, which scrolls when it is long. It is hidden while
- * another screen is on top. Typing belongs on a screen, where the keyboard has room.
+ * another screen is on top. Text input belongs on a screen, where the keyboard has room.
  */
 export function Sheet({ isOpen, ...props }: Props) {
   const isFocused = useIsFocused();

@@ -4,14 +4,14 @@ import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, Pressable } from 'react-native';
 
 import { Icon } from '~/components/Icon';
-import { STATUS_TONES } from '~/components/tones';
 import { Text } from '~/components/Text';
+import { STATUS_TONES } from '~/components/tones';
 import type { SyncSummary } from '~/sync/getSyncSummary';
 
 import { describeSyncSummary } from './describeSyncSummary';
 import { useSyncSummary } from './useSyncSummary';
 
-/** Extends the slim strip to a 44 px target. */
+/** Extends the slim banner to a 44 px target. */
 const HIT_SLOP = { top: 6, bottom: 6 };
 
 /** Announces each change of state, but not the count while it falls during sending. */
@@ -28,7 +28,7 @@ function useSyncAnnouncement(summary: SyncSummary | null) {
   }, [summary, t]);
 }
 
-/** The strip under the status bar. It renders nothing while there is nothing to report. */
+/** The banner under the status bar. It renders nothing while there is nothing to report. */
 export function SyncStatusBanner({ onPress }: { onPress: () => void }) {
   const { t } = useTranslation();
   const summary = useSyncSummary();
