@@ -12,7 +12,7 @@ export type Pin = z.infer<typeof pinSchema>;
 /** The `accuracyM` of a position that GPS did not measure. */
 export const UNKNOWN_ACCURACY_M = -1;
 
-const INDIA_BOUNDS = { west: 68, south: 6, east: 98, north: 38 };
+const PLAUSIBLE_INDIA_BOUNDS = { west: 68, south: 6, east: 98, north: 38 };
 
 export function createManualPin({ lat, lng }: Coordinates): Pin {
   return { lat, lng, accuracyM: UNKNOWN_ACCURACY_M };
@@ -24,7 +24,7 @@ export function isZeroPosition({ lat, lng }: Coordinates): boolean {
 }
 
 export function isInsideIndia({ lat, lng }: Coordinates): boolean {
-  const { west, south, east, north } = INDIA_BOUNDS;
+  const { west, south, east, north } = PLAUSIBLE_INDIA_BOUNDS;
   return lat >= south && lat <= north && lng >= west && lng <= east;
 }
 
