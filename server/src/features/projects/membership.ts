@@ -1,11 +1,12 @@
 // Every change of membership locks the project first, then the accounts whose records it rewrites.
-import sql, { raw } from 'sql-template-tag';
+import sql from 'sql-template-tag';
 import type { Queryable } from '../../db/pool.js';
 import { queryOptionalRow, queryRow, queryRows } from '../../db/queries.js';
 import { ApiError } from '../../http/problems.js';
 import { reserveChangeVersions } from '../../records/changeVersions.js';
+import { tablesByKind } from '../../records/ownership.js';
 
-export const RECORD_TABLES = [raw('observations'), raw('annotations')];
+export const RECORD_TABLES = Object.values(tablesByKind);
 
 export function createProjectNotFoundError(projectId: string): ApiError {
   return new ApiError('not_found', `The caller belongs to no project with the id ${projectId}`);
