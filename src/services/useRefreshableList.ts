@@ -1,5 +1,6 @@
 import { type QueryKey, useInfiniteQuery } from '@tanstack/react-query';
-import { useState } from 'react';
+
+import { usePullToRefresh } from '~/hooks/usePullToRefresh';
 
 import { createPagingOptions, type FetchPage, loadNextPage, type Page } from './paging';
 
@@ -11,24 +12,18 @@ export function useRefreshableList<Result extends Page>(
   queryKey: QueryKey,
   fetchPage: FetchPage<Result>,
 ) {
-  const [isRefreshing, setIsRefreshing] = useState(false);
   const query = useInfiniteQuery({
     ...createPagingOptions(queryKey, fetchPage),
     staleTime: 0,
     meta: { isPersisted: false },
   });
 
-  async function refreshList() {
-    setIsRefreshing(true);
-    await query.refetch();
-    setIsRefreshing(false);
-  }
+  const refreshProps = usePullToRefresh(() => query.refetch());
 
   return {
     query,
     listProps: {
-      refreshing: isRefreshing,
-      onRefresh: refreshList,
+      ...refreshProps,
       onEndReached: () => loadNextPage(query),
     },
   };

@@ -9,6 +9,7 @@ import { TabScreen } from '~/components/layout/TabScreen';
 import { List } from '~/components/lists/List';
 import { EmptyState } from '~/components/states/EmptyState';
 import { QueryContent } from '~/components/states/QueryContent';
+import { usePullToRefresh } from '~/hooks/usePullToRefresh';
 import type { TaxonGroup } from '~/lib/taxonGroups';
 import { useServices } from '~/services/useServices';
 
@@ -26,7 +27,6 @@ export function SpeciesListScreen() {
   const [text, setText] = useState('');
   const [group, setGroup] = useState<TaxonGroup | null>(null);
   const [limit, setLimit] = useState(PAGE_SIZE);
-  const [isRefreshing, setIsRefreshing] = useState(false);
   const resultsQuery = useSpeciesResults(text, group, limit);
 
   function changeText(nextText: string) {
@@ -44,11 +44,7 @@ export function SpeciesListScreen() {
     navigation.navigate('SpeciesDetail', { speciesId });
   }
 
-  async function refreshCatalogue() {
-    setIsRefreshing(true);
-    await catalogueUpdater.updateNow();
-    setIsRefreshing(false);
-  }
+  const refreshProps = usePullToRefresh(() => catalogueUpdater.updateNow());
 
   const emptyAction = group
     ? { label: t('species.searchAllGroups'), onPress: () => changeGroup(null) }
@@ -72,8 +68,7 @@ export function SpeciesListScreen() {
                 <SpeciesRow {...item} onPress={() => openSpecies(item.species.id)} />
               )}
               onEndReached={() => results.length === limit && setLimit(limit + PAGE_SIZE)}
-              refreshing={isRefreshing}
-              onRefresh={refreshCatalogue}
+              {...refreshProps}
               ListEmptyComponent={
                 <EmptyState
                   icon="search-outline"

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -8,6 +8,7 @@ import { List } from '~/components/lists/List';
 import { EmptyState } from '~/components/states/EmptyState';
 import { QueryContent } from '~/components/states/QueryContent';
 import { SkeletonRows } from '~/components/states/Skeleton';
+import { usePullToRefresh } from '~/hooks/usePullToRefresh';
 import { usePagedItems } from '~/services/usePagedItems';
 import { useServices } from '~/services/useServices';
 
@@ -17,7 +18,6 @@ import { NotificationCard } from './NotificationCard';
 /** Opening or refreshing the inbox reloads the unread count too, so that the two agree. */
 function useInbox() {
   const { api, queryClient } = useServices();
-  const [isRefreshing, setIsRefreshing] = useState(false);
   const pages = usePagedItems({
     queryKey: INBOX_QUERY_KEY,
     fetchPage: (cursor, signal) =>
@@ -32,20 +32,18 @@ function useInbox() {
     void queryClient.invalidateQueries(filters, { cancelRefetch: false });
   }, [queryClient]);
 
-  async function refreshInbox() {
-    setIsRefreshing(true);
-    await queryClient.invalidateQueries({ queryKey: NOTIFICATIONS_QUERY_KEY });
-    setIsRefreshing(false);
-  }
+  const refreshProps = usePullToRefresh(() =>
+    queryClient.invalidateQueries({ queryKey: NOTIFICATIONS_QUERY_KEY }),
+  );
 
-  return { ...pages, isRefreshing, refreshInbox };
+  return { ...pages, refreshProps };
 }
 
 /** `onAddRule` is called when the empty inbox opens the rule form. */
 export function Inbox({ onAddRule }: { onAddRule: () => void }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { query, loadNextPage, isRefreshing, refreshInbox } = useInbox();
+  const { query, loadNextPage, refreshProps } = useInbox();
 
   function addRule() {
     navigation.navigate('AlertRuleForm');
@@ -59,8 +57,7 @@ export function Inbox({ onAddRule }: { onAddRule: () => void }) {
           hasCards
           data={notifications}
           keyExtractor={({ id }) => id}
-          refreshing={isRefreshing}
-          onRefresh={refreshInbox}
+          {...refreshProps}
           onEndReached={loadNextPage}
           renderItem={({ item, index }) => (
             <View className="gap-2">

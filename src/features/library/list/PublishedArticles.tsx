@@ -1,10 +1,10 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Schemas } from '~/api/schemas';
 import { EmptyState } from '~/components/states/EmptyState';
 import { QueryContent } from '~/components/states/QueryContent';
 import { SkeletonDocument } from '~/components/states/Skeleton';
+import { usePullToRefresh } from '~/hooks/usePullToRefresh';
 import { usePagedItems } from '~/services/usePagedItems';
 import { useServices } from '~/services/useServices';
 
@@ -22,7 +22,6 @@ type Props = {
 export function PublishedArticles({ kind, filter, isFiltered, onClearFilter }: Props) {
   const { t } = useTranslation();
   const { api } = useServices();
-  const [isRefreshing, setIsRefreshing] = useState(false);
   const search = {
     kind,
     q: filter.text.trim() || undefined,
@@ -41,11 +40,7 @@ export function PublishedArticles({ kind, filter, isFiltered, onClearFilter }: P
     isPersisted: !search.q,
   });
 
-  async function refreshList() {
-    setIsRefreshing(true);
-    await query.refetch();
-    setIsRefreshing(false);
-  }
+  const refreshProps = usePullToRefresh(() => query.refetch());
 
   const emptyState = isFiltered ? (
     <NoResultsState onClear={onClearFilter} />
@@ -64,8 +59,7 @@ export function PublishedArticles({ kind, filter, isFiltered, onClearFilter }: P
           data={articles}
           hasLead={!search.q}
           onEndReached={loadNextPage}
-          refreshing={isRefreshing}
-          onRefresh={refreshList}
+          {...refreshProps}
           ListEmptyComponent={emptyState}
         />
       )}

@@ -1,10 +1,11 @@
-import { type ReactElement, useMemo, useState } from 'react';
+import { type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { DayHeading } from '~/components/lists/DayHeading';
 import { List } from '~/components/lists/List';
 import { ListHeading } from '~/components/lists/ListHeading';
 import { ImportRow } from '~/features/imports/ImportRow';
+import { usePullToRefresh } from '~/hooks/usePullToRefresh';
 import { useServices } from '~/services/useServices';
 
 import {
@@ -47,18 +48,15 @@ type Props = {
 
 export function RecordListBody({ list, layout, emptyState, onEndReached }: Props) {
   const { syncEngine } = useServices();
-  const [isRefreshing, setIsRefreshing] = useState(false);
   const items = useMemo(
     () => [...buildImportItems(list.imports), ...buildListItems(list.drafts, list.records, layout)],
     [list, layout],
   );
 
-  async function refreshRecords() {
-    setIsRefreshing(true);
+  const refreshProps = usePullToRefresh(async () => {
     syncEngine.startSending();
     await syncEngine.pullChanges();
-    setIsRefreshing(false);
-  }
+  });
 
   return (
     <List
@@ -66,8 +64,7 @@ export function RecordListBody({ list, layout, emptyState, onEndReached }: Props
       data={items}
       renderItem={({ item }) => <ListItem item={item} />}
       ListEmptyComponent={emptyState}
-      refreshing={isRefreshing}
-      onRefresh={() => void refreshRecords()}
+      {...refreshProps}
       onEndReached={onEndReached}
     />
   );
