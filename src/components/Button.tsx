@@ -23,6 +23,8 @@ type Props = {
   variant?: keyof typeof VARIANTS;
   icon?: IconName;
   isCompact?: boolean;
+  /** Shows only `icon` in a narrow layout, to leave the row to a main button. */
+  isCollapsible?: boolean;
   isLoading?: boolean;
   isDisabled?: boolean;
   className?: string;
@@ -34,12 +36,15 @@ export function Button({
   variant = 'primary',
   icon,
   isCompact = false,
+  isCollapsible = false,
   isLoading = false,
   isDisabled = false,
   className,
 }: Props) {
   const { className: variantClassName, tone } = VARIANTS[variant];
   const isNarrow = useIsNarrowLayout();
+  const hasIcon = !isNarrow || isCollapsible;
+  const hasText = !isNarrow || !isCollapsible;
   return (
     <Pressable
       role="button"
@@ -58,17 +63,17 @@ export function Button({
       )}
     >
       {isLoading && <Spinner tone={tone} />}
-      {!isLoading && !isNarrow && icon && (
-        <Icon name={icon} size={isCompact ? 18 : 20} tone={tone} />
+      {!isLoading && hasIcon && icon && <Icon name={icon} size={isCompact ? 18 : 20} tone={tone} />}
+      {hasText && (
+        <Text
+          variant={isCompact ? 'small' : 'body'}
+          weight="semibold"
+          tone={tone}
+          className="shrink text-center"
+        >
+          {label}
+        </Text>
       )}
-      <Text
-        variant={isCompact ? 'small' : 'body'}
-        weight="semibold"
-        tone={tone}
-        className="shrink text-center"
-      >
-        {label}
-      </Text>
     </Pressable>
   );
 }

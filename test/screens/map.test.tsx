@@ -48,6 +48,16 @@ test('a threatened record is drawn as its cell and never as a point', async () =
   await waitFor(() => expect(app.getByTestId('map-source-records')).toHaveProp('features', []));
 });
 
+test('marking a place starts in the view that the user has zoomed to', async () => {
+  const app = await renderApp({ server });
+  await moveMap(app, [78, 20], 13);
+  await pressButtons(app, 'Map tools', 'Mark a place');
+  expect(await app.findByLabelText('Tap the map to mark the spot.')).toHaveProp('camera', {
+    center: [78, 20],
+    zoom: 13,
+  });
+});
+
 test('records at one point open as a list', async () => {
   const app = await renderApp({ server });
   await moveMap(app, [76, 15], 12);

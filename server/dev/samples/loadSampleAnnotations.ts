@@ -1,6 +1,7 @@
 import sql from 'sql-template-tag';
 import { upsertAnnotation } from '../../src/features/annotations/queries.js';
 import type { AnnotationInput } from '../../src/features/annotations/schemas.js';
+import { DAY_MS } from '../../src/lib/dates.js';
 import { reserveChangeVersions } from '../../src/records/changeVersions.js';
 import type { DataContext } from '../loadDataSets.js';
 import { ensureAccount, testLogins } from '../testLogins.js';
@@ -78,7 +79,7 @@ const annotations: SampleAnnotation[] = [
 ];
 
 export async function loadSampleAnnotations({ dependencies, transaction }: DataContext) {
-  for (const { login, ...annotation } of annotations) {
+  for (const [index, { login, ...annotation }] of annotations.entries()) {
     const id = createRandom(annotation.title).getUuid();
     const userId = await ensureAccount(transaction, testLogins[login]);
     await upsertAnnotation(transaction, {
@@ -87,7 +88,7 @@ export async function loadSampleAnnotations({ dependencies, transaction }: DataC
       id,
       userId,
       projectId: null,
-      updatedAt: dependencies.clock.now(),
+      updatedAt: new Date(dependencies.clock.now().getTime() - (index + 1) * 3 * DAY_MS),
       appliedEditIds: [],
       changeVersion: await reserveChangeVersions(transaction, userId),
     });

@@ -1,3 +1,5 @@
+import { useIsNarrowLayout } from '~/hooks/useIsNarrowLayout';
+
 import { Icon } from '../Icon';
 import { Text } from '../Text';
 import { Row, type RowContent } from './Row';
@@ -5,9 +7,11 @@ import { Row, type RowContent } from './Row';
 type Props = RowContent & { value?: string; isDestructive?: boolean; onPress: () => void };
 
 export function LinkRow({ value, isDestructive = false, onPress, ...content }: Props) {
+  const isNarrow = useIsNarrowLayout();
+  const details = isNarrow ? [value, content.description] : [content.description];
   const trailing = (
     <>
-      {value !== undefined && (
+      {value !== undefined && !isNarrow && (
         <Text variant="small" tone="muted" numberOfLines={2} className="max-w-[45%] text-right">
           {value}
         </Text>
@@ -18,6 +22,7 @@ export function LinkRow({ value, isDestructive = false, onPress, ...content }: P
   return (
     <Row
       {...content}
+      description={details.filter(Boolean).join('\n')}
       labelTone={isDestructive ? 'danger' : 'primary'}
       trailing={!isDestructive && trailing}
       onPress={() => onPress()}

@@ -8,6 +8,7 @@ import { getOwnAnnotation } from '~/db/recordQueries';
 import { RecordUnavailableState } from '~/features/observations/detail/RecordUnavailableState';
 import { useFormStart } from '~/features/observations/drafts/useFormStart';
 import { useAdapters } from '~/hooks/useAdapters';
+import type { MapCamera } from '~/lib/mercator';
 
 import { AnnotationForm } from './form/AnnotationForm';
 import {
@@ -18,7 +19,7 @@ import {
 
 export function AnnotateScreen({
   route,
-}: StaticScreenProps<{ annotationId?: string } | undefined>) {
+}: StaticScreenProps<{ annotationId?: string; camera?: MapCamera } | undefined>) {
   const annotationId = route.params?.annotationId;
   const { t } = useTranslation();
   const { ids } = useAdapters();
@@ -37,7 +38,13 @@ export function AnnotateScreen({
 
   if (query.data)
     return (
-      <AnnotationForm title={title} start={query.data} isEdit={isEdit} onRestart={restartForm} />
+      <AnnotationForm
+        title={title}
+        start={query.data}
+        isEdit={isEdit}
+        initialCamera={route.params?.camera}
+        onRestart={restartForm}
+      />
     );
 
   return (

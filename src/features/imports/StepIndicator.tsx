@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { Text } from '~/components/Text';
 import { useAnnouncement } from '~/hooks/useAnnouncement';
+import { useIsNarrowLayout } from '~/hooks/useIsNarrowLayout';
 
 const STEPS = ['file', 'columns', 'preview', 'summary'] as const;
 
@@ -11,6 +12,7 @@ export type ImportStep = (typeof STEPS)[number];
 
 export function StepIndicator({ currentStep }: { currentStep: ImportStep }) {
   const { t } = useTranslation();
+  const isNarrow = useIsNarrowLayout();
   const currentIndex = STEPS.indexOf(currentStep);
   const label = t('imports.stepProgress', {
     step: currentIndex + 1,
@@ -27,18 +29,20 @@ export function StepIndicator({ currentStep }: { currentStep: ImportStep }) {
       className="flex-row gap-1.5 border-b border-divider bg-surface px-4 pb-2 pt-3"
     >
       {STEPS.map((step, index) => (
-        <View key={step} className="flex-1 gap-1">
+        <View key={step} className="grow gap-1">
           <View
             className={clsx('h-1 rounded-full', index <= currentIndex ? 'bg-brand' : 'bg-outline')}
           />
-          <Text
-            variant="caption"
-            tone={index === currentIndex ? 'brand' : 'muted'}
-            weight={index === currentIndex ? 'semibold' : undefined}
-            numberOfLines={1}
-          >
-            {t(`imports.steps.${step}`)}
-          </Text>
+          {(!isNarrow || index === currentIndex) && (
+            <Text
+              variant="caption"
+              tone={index === currentIndex ? 'brand' : 'muted'}
+              weight={index === currentIndex ? 'semibold' : undefined}
+              numberOfLines={1}
+            >
+              {t(`imports.steps.${step}`)}
+            </Text>
+          )}
         </View>
       ))}
     </View>

@@ -9,11 +9,14 @@ import { useTheme } from '~/theme/ThemeProvider';
 import { FONT_SIZES } from '~/theme/typography';
 
 import { buildBaseSources, hideSources } from './base/baseSources';
+import { buildGrid, GRID_MIN_ZOOM } from './base/grid';
 import { PlaceLabel } from './base/PlaceLabel';
 import { listBundledLabels, placeLabels, type MapLabel, type ScreenBox } from './base/placeLabels';
+import { ScaleBar } from './base/ScaleBar';
 import { useMapColors } from './base/useMapColors';
 import { useStateOutlines } from './base/useStateOutlines';
 import { useStyleUrl } from './base/useStyleUrl';
+import { NO_FEATURES } from './geoJson';
 import type { MapViewport } from './useMapViewport';
 
 /** From this zoom the hosted style names towns and villages itself. */
@@ -51,9 +54,24 @@ export function BaseMap({
   const language = useLanguage();
   const colors = useMapColors();
   const states = useStateOutlines();
-  const { camera, size } = viewport;
+  const { camera, size, bounds } = viewport;
   const styleUrl = useStyleUrl(camera.center);
   const baseSources = useMemo(() => buildBaseSources(colors, states), [colors, states]);
+  const hasGrid = styleUrl === null && camera.zoom >= GRID_MIN_ZOOM;
+  const gridSource = useMemo(
+    (): MapSource => ({
+      id: 'grid',
+      data: hasGrid ? buildGrid(bounds) : NO_FEATURES,
+      layers: [
+        {
+          id: 'grid',
+          type: 'line',
+          paint: { lineColor: colors.border, lineWidth: 0.7, lineOpacity: 0.35 },
+        },
+      ],
+    }),
+    [hasGrid, bounds, colors],
+  );
 
   const hasHostedLabels = styleUrl !== null && camera.zoom >= HOSTED_LABEL_MIN_ZOOM;
   const bundledLabels = hasHostedLabels ? [] : listBundledLabels(language, camera.zoom);
@@ -76,12 +94,13 @@ export function BaseMap({
         camera={viewport.requestedCamera}
         styleUrl={styleUrl}
         backgroundColor={colors.sea}
-        sources={[...(styleUrl ? hideSources(baseSources) : baseSources), ...sources]}
+        sources={[...(styleUrl ? hideSources(baseSources) : baseSources), gridSource, ...sources]}
         markers={[...labelMarkers, ...markers]}
         isInteractive={isInteractive}
         bottomInset={bottomInset}
         onCameraChange={viewport.onCameraChange}
       />
+      {hasGrid && <ScaleBar viewport={viewport} bottomInset={bottomInset} />}
     </View>
   );
 }

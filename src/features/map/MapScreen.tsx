@@ -36,6 +36,8 @@ import type { MapFocus } from './useOpenMap';
 
 /** The zoom for one position: village scale with tiles, district scale on the bundled map. */
 const CLOSE_ZOOMS = { hosted: 12, bundled: 9 };
+/** From this zoom the user has chosen a place, so a new drawing starts in the same view. */
+const MIN_LOCAL_ZOOM = 7;
 
 export function MapScreen({ route }: StaticScreenProps<MapFocus | undefined>) {
   const { t } = useTranslation();
@@ -90,7 +92,8 @@ export function MapScreen({ route }: StaticScreenProps<MapFocus | undefined>) {
     {
       label: t('map.draw'),
       icon: 'create-outline',
-      onPress: () => navigation.navigate('Annotate'),
+      onPress: () =>
+        navigation.navigate('Annotate', camera.zoom >= MIN_LOCAL_ZOOM ? { camera } : undefined),
     },
     {
       label: t('offlineAreas.download'),

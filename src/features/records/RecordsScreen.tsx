@@ -68,7 +68,7 @@ export function RecordsScreen() {
   const toolbar = (
     <>
       {typedText !== null && (
-        <View className="px-4 pb-1">
+        <View className="px-4 pb-2">
           <SearchField
             autoFocus
             placeholder={t('records.search')}

@@ -57,6 +57,7 @@ export function SpeciesDetailScreen({ route }: StaticScreenProps<{ speciesId: st
       </ScrollContent>
       <BottomBar className="flex-row gap-2 px-4 py-3">
         <Button
+          isCollapsible
           variant="tonal"
           icon="notifications-outline"
           className="max-w-[45%]"

@@ -79,7 +79,7 @@ export function SpeciesSearchBar({ title, onSelect, onFreeText, onClose, maxLeng
       <View className="gap-2 border-t border-outline px-3 pt-2">
         {onFreeText && searchText !== '' && (
           <Button
-            variant="tonal"
+            variant={results.length > 0 ? 'plain' : 'tonal'}
             isCompact
             icon="create-outline"
             label={t('species.useOwnName', { text: searchText })}

@@ -11,6 +11,7 @@ import { LocateButton } from '~/features/observations/location/LocateButton';
 import { MapHint } from '~/features/observations/location/MapHint';
 import { useAdapters } from '~/hooks/useAdapters';
 import { useBackButton } from '~/hooks/useBackButton';
+import type { MapCamera } from '~/lib/mercator';
 
 import { SHAPE_ICONS } from '../annotationIcons';
 import {
@@ -38,6 +39,8 @@ type Props = {
   /** A drawing to continue, which replaces `initialGeometry`. It is read once. */
   restoredShape?: UnfinishedShape | null;
   startsAtUserPosition?: boolean;
+  /** Where a new drawing starts, instead of the user's position. */
+  initialCamera?: MapCamera;
   /** Receives null while there is nothing to restore. */
   onChange?: (shape: UnfinishedShape | null) => void;
   onDone: (geometry: DrawnGeometry) => void;
@@ -50,6 +53,7 @@ export function DrawingEditor({
   initialGeometry,
   restoredShape,
   startsAtUserPosition = false,
+  initialCamera,
   onChange,
   onDone,
   onCancel,
@@ -61,6 +65,7 @@ export function DrawingEditor({
   const { viewport, userPosition, tracking } = useDrawingViewport(
     restoredShape ? { type: 'LineString', coordinates: restoredShape.vertices } : initialGeometry,
     startsAtUserPosition,
+    initialCamera,
   );
   const [drawing, dispatch] = useReducer(reduceDrawing, {
     ...createDrawing(shapes[0], initialGeometry),

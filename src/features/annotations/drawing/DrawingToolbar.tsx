@@ -5,6 +5,8 @@ import { Button } from '~/components/Button';
 import { IconButton } from '~/components/IconButton';
 import { Text } from '~/components/Text';
 import { useAnnouncement } from '~/hooks/useAnnouncement';
+import { useFormat } from '~/hooks/useFormat';
+import { useIsNarrowLayout } from '~/hooks/useIsNarrowLayout';
 import { FLOATING_SHADOW } from '~/theme/colors';
 
 type Props = {
@@ -25,6 +27,8 @@ export function DrawingToolbar({
   onDone,
 }: Props) {
   const { t } = useTranslation();
+  const { formatNumber } = useFormat();
+  const isNarrow = useIsNarrowLayout();
   const countText = t('annotations.drawing.vertexCount', { count: vertexCount });
   useAnnouncement(countText);
   return (
@@ -34,7 +38,7 @@ export function DrawingToolbar({
     >
       <IconButton icon="close" label={t('common.cancel')} onPress={onCancel} />
       <Text variant="small" weight="semibold" className="flex-1 text-center">
-        {countText}
+        {isNarrow ? formatNumber(vertexCount) : countText}
       </Text>
       <IconButton
         icon="arrow-undo"
@@ -48,7 +52,7 @@ export function DrawingToolbar({
         label={t('common.done')}
         isDisabled={!canFinish}
         onPress={onDone}
-        className="max-w-[42%]"
+        className="max-w-[50%]"
       />
     </View>
   );

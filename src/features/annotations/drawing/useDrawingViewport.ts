@@ -4,21 +4,26 @@ import { useUserPosition } from '~/features/map/controls/useUserPosition';
 import { getGeometryBounds } from '~/features/map/geoJson';
 import { useMapViewport } from '~/features/map/useMapViewport';
 import { useAdapters } from '~/hooks/useAdapters';
+import type { MapCamera } from '~/lib/mercator';
 
 import type { DrawnGeometry } from './drawing';
 
 const LOCATED_ZOOM = 13;
 
-/** Opens on `geometry`. Without one it can open on the user's position, but shows no prompt. */
-export function useDrawingViewport(geometry: DrawnGeometry | null, startsAtUserPosition: boolean) {
+/** Opens on `geometry`, else on `initialCamera`, else on the user's position without a prompt. */
+export function useDrawingViewport(
+  geometry: DrawnGeometry | null,
+  startsAtUserPosition: boolean,
+  initialCamera?: MapCamera,
+) {
   const { location } = useAdapters();
-  const viewport = useMapViewport(geometry ? getGeometryBounds(geometry) : undefined);
+  const viewport = useMapViewport(geometry ? getGeometryBounds(geometry) : initialCamera);
   const { position: userPosition, tracking } = useUserPosition(({ lat, lng }) =>
     viewport.moveTo({ center: [lng, lat], zoom: LOCATED_ZOOM }),
   );
 
   const locateIfPermitted = useEffectEvent(async () => {
-    if (geometry || !startsAtUserPosition) return;
+    if (geometry || initialCamera || !startsAtUserPosition) return;
     if ((await location.getPermission()) === 'granted') tracking.start();
   });
   useEffect(() => void locateIfPermitted(), []);

@@ -12,6 +12,7 @@ import type { FormStart } from '~/features/observations/drafts/useFormStart';
 import { useRecordSaving } from '~/features/observations/drafts/useRecordSaving';
 import { ErrorScrollContent } from '~/features/observations/form/ErrorScrollContent';
 import { SaveBar } from '~/features/sharing/SaveBar';
+import type { MapCamera } from '~/lib/mercator';
 import { useServices } from '~/services/useServices';
 
 import { DrawingEditor } from '../drawing/DrawingEditor';
@@ -27,11 +28,12 @@ type Props = {
   title: string;
   start: FormStart<AnnotationValues>;
   isEdit: boolean;
+  initialCamera?: MapCamera;
   onRestart: () => void;
 };
 
 /** Shows the drawing map until there is a shape, and then the fields that describe it. */
-export function AnnotationForm({ title, start, isEdit, onRestart }: Props) {
+export function AnnotationForm({ title, start, isEdit, initialCamera, onRestart }: Props) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { records } = useServices();
@@ -65,6 +67,7 @@ export function AnnotationForm({ title, start, isEdit, onRestart }: Props) {
     return (
       <DrawingEditor
         startsAtUserPosition
+        initialCamera={initialCamera}
         shapes={['Point', 'LineString', 'Polygon']}
         initialGeometry={geometry}
         restoredShape={form.getValues('unfinishedShape')}

@@ -10,6 +10,7 @@ import { RowGroup } from '~/components/lists/RowGroup';
 import { SwitchRow } from '~/components/lists/SwitchRow';
 import { ChoiceSheet } from '~/components/overlays/ChoiceSheet';
 import { Text } from '~/components/Text';
+import { useIsNarrowLayout } from '~/hooks/useIsNarrowLayout';
 
 import { DuplicateNotice } from '../DuplicateNotice';
 import { FileHeading } from '../FileHeading';
@@ -58,6 +59,7 @@ type Props = {
 
 export function ColumnsStep({ file, columnMap, onChange, onBack, onContinue }: Props) {
   const { t } = useTranslation();
+  const isNarrow = useIsNarrowLayout();
   const choices = useMemo(() => listColumnChoices(file.table), [file]);
   const [isDateSplit, setIsDateSplit] = useState(columnMap.year !== undefined);
   const [editedField, setEditedField] = useState<ImportField>('name');
@@ -75,31 +77,37 @@ export function ColumnsStep({ file, columnMap, onChange, onBack, onContinue }: P
     const isMissing = !choice && requiredFields.includes(field);
     const placeholder = isMissing ? t('imports.columns.choose') : t('imports.columns.none');
     const placeholderTone = isMissing ? 'warning' : 'muted';
+    const chevron = <Icon name="chevron-forward" size={18} tone="muted" />;
     return (
       <Row
         key={field}
         label={t(`imports.fields.${field}`)}
         leading={<Icon name={FIELD_ICONS[field]} size={22} tone={choice ? 'brand' : 'muted'} />}
+        description={isNarrow ? (choice?.label ?? placeholder) : undefined}
         trailing={
-          <View className="w-1/2 flex-row items-center gap-1.5">
-            <View className="flex-1 items-end">
-              <Text
-                variant="small"
-                weight={choice ? 'semibold' : undefined}
-                tone={choice ? 'primary' : placeholderTone}
-                numberOfLines={2}
-                className="max-w-full text-right"
-              >
-                {choice?.label ?? placeholder}
-              </Text>
-              {choice?.description ? (
-                <Text variant="caption" tone="muted" numberOfLines={1} className="max-w-full">
-                  {choice.description}
+          isNarrow ? (
+            chevron
+          ) : (
+            <View className="w-1/2 flex-row items-center gap-1.5">
+              <View className="flex-1 items-end">
+                <Text
+                  variant="small"
+                  weight={choice ? 'semibold' : undefined}
+                  tone={choice ? 'primary' : placeholderTone}
+                  numberOfLines={2}
+                  className="max-w-full text-right"
+                >
+                  {choice?.label ?? placeholder}
                 </Text>
-              ) : null}
+                {choice?.description ? (
+                  <Text variant="caption" tone="muted" numberOfLines={1} className="max-w-full">
+                    {choice.description}
+                  </Text>
+                ) : null}
+              </View>
+              {chevron}
             </View>
-            <Icon name="chevron-forward" size={18} tone="muted" />
-          </View>
+          )
         }
         onPress={() => {
           setEditedField(field);

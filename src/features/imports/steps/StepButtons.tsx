@@ -13,7 +13,13 @@ export function StepButtons({ onBack, ...mainButton }: Props) {
   useBackButton(onBack);
   return (
     <BottomBar className="flex-row gap-2 px-4 py-3">
-      <Button variant="outline" label={t('common.back')} onPress={onBack} />
+      <Button
+        isCollapsible
+        variant="outline"
+        icon="arrow-back"
+        label={t('common.back')}
+        onPress={onBack}
+      />
       <Button className="flex-1" {...mainButton} />
     </BottomBar>
   );

@@ -54,7 +54,7 @@ const WIDE_SCRIPT_PATTERN =
 /** Native text cannot be measured before it is drawn. Signs above or below a letter add no width. */
 function estimateTextWidth(text: string, fontSize: number): number {
   const letterCount = text.replace(/[\p{Mn}\p{Cf}]/gu, '').length;
-  const letterWidth = fontSize * (WIDE_SCRIPT_PATTERN.test(text) ? 0.8 : 0.57);
+  const letterWidth = fontSize * (WIDE_SCRIPT_PATTERN.test(text) ? 0.9 : 0.57);
   return Math.min(MAX_LABEL_WIDTH, letterCount * letterWidth);
 }
 

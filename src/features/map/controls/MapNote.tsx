@@ -18,7 +18,7 @@ export function MapNote({ icon, message, isWarning = false, onPress }: MapNotePr
   useAnnouncement(isWarning ? message : undefined);
   const content = (
     <View
-      className={`flex-row items-center gap-1.5 rounded-2xl py-1.5 pl-2.5 pr-3 ${isWarning ? 'bg-warning-soft' : 'bg-surface'}`}
+      className={`flex-row items-center gap-1.5 rounded-2xl border border-outline py-1.5 pl-2.5 pr-3 ${isWarning ? 'bg-warning-soft' : 'bg-surface'}`}
       style={{ boxShadow: FLOATING_SHADOW }}
     >
       <Icon name={icon} size={16} tone={tone} />

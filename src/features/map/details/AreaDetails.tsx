@@ -60,6 +60,7 @@ export function AreaDetails({ area, onClose }: { area: Schemas['Area']; onClose:
       )}
       <View className="flex-row gap-2">
         <Button
+          isCollapsible
           className="max-w-[45%]"
           variant="tonal"
           icon="notifications-outline"

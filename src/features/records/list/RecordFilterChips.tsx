@@ -25,6 +25,7 @@ export function RecordFilterChips({ counts, selection, onChange }: Props) {
     (status) => status === selection.status || isNarrowing({ status }),
   );
   const kinds = KINDS.filter((kind) => kind === selection.kind || isNarrowing({ kind }));
+  if (statuses.length === 0 && kinds.length === 0) return null;
 
   return (
     <ChipRow>

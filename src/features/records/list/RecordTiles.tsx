@@ -33,9 +33,11 @@ const RecordTile = memo(function RecordTile({ record }: { record: OwnRecord }) {
           {facts}
         </Text>
       </View>
-      <View className="absolute inset-x-2 top-2">
-        <RecordStatusBadge status={record.status} review={record.serverCopy?.review} />
-      </View>
+      {record.status !== 'synced' && (
+        <View className="absolute inset-x-2 top-2">
+          <RecordStatusBadge status={record.status} review={record.serverCopy?.review} />
+        </View>
+      )}
     </Card>
   );
 });

@@ -12,6 +12,7 @@ import type { QueueEntry } from '~/db/syncQueue';
 import { ImportQueueSummary } from '~/features/imports/ImportQueueSummary';
 import { FlagQueueSummary } from '~/features/moderation/FlagQueueSummary';
 import { useFormat } from '~/hooks/useFormat';
+import { useIsNarrowLayout } from '~/hooks/useIsNarrowLayout';
 import { useServices } from '~/services/useServices';
 
 import { RecordThumbnail } from '../RecordThumbnail';
@@ -31,6 +32,7 @@ function EntrySummary({ entry, record }: { entry: QueueEntry; record: OwnRecord 
   const { formatDate } = useFormat();
   const { title, isTitleItalic, group } = useRecordDescription(record);
   const { openDetail } = useRecordNavigation();
+  const isNarrow = useIsNarrowLayout();
   const isDeleted = entry.kind === 'deletion' || entry.errorCode === 'record_deleted';
   const totalCount = record.photos.length;
   const sentCount = record.photos.filter((photo) => photo.key !== null).length;
@@ -42,7 +44,7 @@ function EntrySummary({ entry, record }: { entry: QueueEntry; record: OwnRecord 
       onPress={() => openDetail(record)}
       className="flex-1 flex-row items-center gap-3 active:opacity-70"
     >
-      <RecordThumbnail record={record} group={group} size={56} />
+      {!isNarrow && <RecordThumbnail record={record} group={group} size={56} />}
       <View className="flex-1">
         <Text weight="semibold" isItalic={isTitleItalic} numberOfLines={2}>
           {title}
@@ -77,7 +79,7 @@ export const QueueEntryCard = memo(function QueueEntryCard({ entry }: { entry: Q
         )}
         {entry.kind === 'flag' && <FlagQueueSummary item={entry} />}
         {isSending && (
-          <View accessible aria-label={t('sync.sending')} className="w-11 items-center">
+          <View accessible aria-label={t('sync.sending')} className="w-6 items-center">
             <Spinner tone="link" />
           </View>
         )}

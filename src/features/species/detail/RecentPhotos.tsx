@@ -45,7 +45,7 @@ function PhotoTile({ photo, group }: { photo: Photo; group: TaxonGroup }) {
   return (
     <Pressable
       role="button"
-      aria-label={t('species.photoLabel', { date })}
+      accessibilityHint={t('species.photoLabel', { date })}
       onPress={() =>
         navigation.navigate('ObservationDetail', { observationId: photo.observationId })
       }
