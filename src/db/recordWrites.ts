@@ -32,7 +32,7 @@ function getListing(record: RecordEdit | ServerRecord, updatedAt: number) {
   };
 }
 
-interface ShownVersion {
+interface VisibleVersion {
   record: RecordEdit | ServerRecord;
   id: string;
   photos: readonly RecordPhoto[];
@@ -41,7 +41,7 @@ interface ShownVersion {
 }
 
 /** Makes `version` the one that the owner sees. Resolves to its photos with all known keys. */
-async function showVersion(db: SqlExecutor, accountId: string, version: ShownVersion) {
+async function setVisibleVersion(db: SqlExecutor, accountId: string, version: VisibleVersion) {
   const { record, id, updatedAt } = version;
   const { listedAt, speciesId, texts } = getListing(record, updatedAt);
   const photos = await resolvePhotos(db, id, version.photos);
@@ -66,9 +66,9 @@ async function showVersion(db: SqlExecutor, accountId: string, version: ShownVer
   return photos;
 }
 
-function showServerCopy(db: SqlExecutor, accountId: string, record: ServerRecord) {
+function setVisibleServerCopy(db: SqlExecutor, accountId: string, record: ServerRecord) {
   const photoKeys = record.kind === 'observation' ? record.fields.photoKeys : [];
-  return showVersion(db, accountId, {
+  return setVisibleVersion(db, accountId, {
     record,
     id: record.fields.id,
     photos: photoKeys.map((key) => ({ path: null, key })),
@@ -88,7 +88,7 @@ export async function storeEdit(db: SqlExecutor, accountId: string, edit: Record
   }
   await registerPhotoFiles(db, { accountId, ...edit });
   const updatedAt = Math.max(now, (stored?.updated_at ?? 0) + 1);
-  return showVersion(db, accountId, { ...edit, record: edit, updatedAt, isEdit: true });
+  return setVisibleVersion(db, accountId, { ...edit, record: edit, updatedAt, isEdit: true });
 }
 
 /** Stores a version from the server, unless a newer one is known. An unsent edit stays visible. */
@@ -97,7 +97,7 @@ export async function storeServerCopy(db: SqlExecutor, accountId: string, record
   const stored = await getStoredState(db, id);
   if (stored && (stored.is_deleted || stored.change_version > changeVersion)) return;
   if (!stored || !(await findItem(db, id, record.kind))) {
-    await showServerCopy(db, accountId, record);
+    await setVisibleServerCopy(db, accountId, record);
   }
   await db.run(
     `UPDATE own_records SET server_copy_json = ?, change_version = ?, moderation_status = ?
@@ -112,7 +112,7 @@ export async function revertToServerCopy(db: SqlExecutor, id: string): Promise<v
   if (!stored || (await findItem(db, id, stored.kind))) return;
   if (!stored.server_copy_json) return purgeRecord(db, id);
   const fields = JSON.parse(stored.server_copy_json);
-  await showServerCopy(db, stored.account_id, { kind: stored.kind, fields });
+  await setVisibleServerCopy(db, stored.account_id, { kind: stored.kind, fields });
 }
 
 /** Leaves only the id, and removes the record's edit and deletion from the outbox. */

@@ -99,7 +99,7 @@ export async function createSession(adapters: ServiceAdapters, database: Databas
     void notifyListeners(signInListeners, user, store.getState().api);
   }
 
-  async function forgetSession() {
+  async function clearSession() {
     store.setState(buildState(null, null));
     await secureStorage.removeItem(SESSION_STORAGE_KEY);
   }
@@ -124,14 +124,14 @@ export async function createSession(adapters: ServiceAdapters, database: Databas
       const { user, token, api: userApi } = store.getState();
       await clearCurrentUser(database);
       if (token) await addToken(token);
-      await forgetSession();
+      await clearSession();
       if (user && token) void notifyListeners(signOutListeners, user, userApi).then(revokeTokens);
     },
 
     /** Signs out and removes the account's records, photos, drafts and cache from this phone. */
     async eraseAccount(): Promise<void> {
       const { accountId } = store.getState();
-      await forgetSession();
+      await clearSession();
       for (const path of await listAccountPhotoPaths(database, accountId)) {
         await files.deleteFile(path);
       }

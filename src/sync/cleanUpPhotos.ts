@@ -21,8 +21,8 @@ interface StoredPhoto {
   isOld: boolean;
 }
 
-/** Forgets the files that can go, and resolves to their paths. */
-function releaseFiles(database: Database, storedPhotos: Map<string, StoredPhoto>) {
+/** Deletes the rows of the files that may be deleted, and resolves to their paths. */
+function unregisterUnusedFiles(database: Database, storedPhotos: Map<string, StoredPhoto>) {
   return database.transaction(async (transaction) => {
     const draftPaths = new Set(await listDraftPhotoPaths(transaction));
     const usages = await listPhotoFileUsages(transaction);
@@ -64,5 +64,6 @@ export async function cleanUpPhotos({
       { sizeBytes, isOld: now - modifiedAt.getTime() > MIN_ORPHAN_AGE_MS },
     ]),
   );
-  for (const path of await releaseFiles(database, storedPhotos)) await files.deleteFile(path);
+  for (const path of await unregisterUnusedFiles(database, storedPhotos))
+    await files.deleteFile(path);
 }

@@ -26,7 +26,7 @@ export interface WriteContext {
 }
 
 export interface SendResult {
-  /** False when the item needs further requests. It then stays due, with its failures forgotten. */
+  /** False when the item needs further requests. It then stays due, with its failure count reset. */
   isComplete: boolean;
   /** The request changed records that only the change feed delivers. */
   needsPull?: boolean;

@@ -44,7 +44,7 @@ async function uploadPhoto(
 }
 
 /** Marks the photos that the server no longer has as not uploaded. */
-async function forgetPhotoKeys(db: SqlExecutor, record: OwnObservation, unknownKeys: string[]) {
+async function clearPhotoKeys(db: SqlExecutor, record: OwnObservation, unknownKeys: string[]) {
   const isUnknown = ({ key }: RecordPhoto) => key !== null && unknownKeys.includes(key);
   for (const { path } of record.photos.filter(isUnknown)) {
     if (path) await setMediaKey(db, path, null);
@@ -71,7 +71,7 @@ async function putObservation(context: SyncContext, item: OutboxItem, record: Ow
   } catch (error) {
     if (!(error instanceof ApiError) || error.code !== 'unknown_photo_key') throw error;
     const unknownKeys = photoKeys.filter((_, index) => error.fields.includes(`photoKeys.${index}`));
-    await context.database.transaction((db) => forgetPhotoKeys(db, record, unknownKeys));
+    await context.database.transaction((db) => clearPhotoKeys(db, record, unknownKeys));
     throw new OutboxError(error.code, true);
   }
 }

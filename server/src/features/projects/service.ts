@@ -64,7 +64,7 @@ export function deleteProject({ database }: Dependencies, lead: Account, id: str
   });
 }
 
-export function handOverProject(
+export function transferProject(
   { database }: Dependencies,
   lead: Account,
   id: string,

@@ -7,7 +7,7 @@ const CHUNK_LENGTH = 32_767;
 const MIN_RECORD_WIDTH = 3;
 
 /** Whether every further line of `cell` is as wide as a record, as after two stray quotes. */
-function holdsRecords(cell: string, delimiter: string, recordWidth: number): boolean {
+function containsRecords(cell: string, delimiter: string, recordWidth: number): boolean {
   if (!cell.includes('\n')) return false;
   const furtherLines = cell.split('\n').slice(1);
   return furtherLines.every(
@@ -19,7 +19,7 @@ function holdsRecords(cell: string, delimiter: string, recordWidth: number): boo
 function hasStrayQuote({ data, errors }: Papa.ParseStepResult<string[]>, delimiter: string) {
   if (errors.length > 0) return true;
   return data.some((cell) =>
-    delimiter === '\t' ? cell.includes('\t') : holdsRecords(cell, delimiter, data.length),
+    delimiter === '\t' ? cell.includes('\t') : containsRecords(cell, delimiter, data.length),
   );
 }
 
