@@ -1,8 +1,8 @@
 import { act, fireEventAsync } from '@testing-library/react-native';
 
-import type { OwnObservation } from '~/db/recordTypes';
 import { listOwnRecords } from '~/db/recordQueries';
-import type { Coordinates } from '~/features/map/geoJson';
+import type { OwnObservation } from '~/db/recordTypes';
+import type { Coordinates } from '~/lib/geoJson';
 
 import type { RenderedApp } from './renderApp';
 

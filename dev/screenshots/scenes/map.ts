@@ -1,6 +1,6 @@
 import type { ParseKeys } from 'i18next';
 
-import { getBoundsAround, type Coordinates } from '~/features/map/geoJson';
+import { getBoundsAround, type Coordinates } from '~/lib/geoJson';
 
 import type { AppDriver } from '../../browser/AppDriver';
 import { getResponseBody } from '../../serverClient';

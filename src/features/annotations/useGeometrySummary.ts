@@ -2,8 +2,8 @@ import { area } from '@turf/area';
 import { length } from '@turf/length';
 import { useTranslation } from 'react-i18next';
 
-import { toFeature } from '~/features/map/geoJson';
 import { formatCoordinates } from '~/features/observations/location/coordinates';
+import { toFeature } from '~/lib/geoJson';
 import { toLngLat } from '~/lib/mercator';
 
 import type { DrawnGeometry } from './drawing/drawing';

@@ -8,8 +8,8 @@ import { Row } from '~/components/lists/Row';
 import { useToast } from '~/components/overlays/ToastProvider';
 import { Spinner } from '~/components/Spinner';
 import { useUserPosition } from '~/features/map/controls/useUserPosition';
-import type { Coordinates } from '~/features/map/geoJson';
 import { useErrorToast } from '~/hooks/useErrorToast';
+import type { Coordinates } from '~/lib/geoJson';
 import { useServices } from '~/services/useServices';
 
 /** Finds the district at the user's position. A second tap cancels the search. */

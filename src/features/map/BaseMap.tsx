@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { MAX_MARKER_COUNT, type MapMarker, type MapSource } from '~/adapters/map/types';
 import { useAdapters } from '~/hooks/useAdapters';
 import { useLanguage } from '~/hooks/useLanguage';
+import { NO_FEATURES } from '~/lib/geoJson';
 import type { LngLat } from '~/lib/mercator';
 import { useTheme } from '~/theme/ThemeProvider';
 import { FONT_SIZES } from '~/theme/typography';
@@ -16,7 +17,6 @@ import { ScaleBar } from './base/ScaleBar';
 import { useMapColors } from './base/useMapColors';
 import { useStateOutlines } from './base/useStateOutlines';
 import { useStyleUrl } from './base/useStyleUrl';
-import { NO_FEATURES } from './geoJson';
 import type { MapViewport } from './useMapViewport';
 
 /** From this zoom the hosted style names towns and villages itself. */

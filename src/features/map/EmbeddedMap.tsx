@@ -4,11 +4,6 @@ import { useEffect, useEffectEvent, useMemo, useState } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 
 import type { MapMarker, MapSource } from '~/adapters/map/types';
-import { projectToScreen, type LngLat } from '~/lib/mercator';
-
-import { useMapColors } from './base/useMapColors';
-import { useStyleUrl } from './base/useStyleUrl';
-import { BaseMap } from './BaseMap';
 import {
   getBoundsAround,
   getGeometryBounds,
@@ -16,7 +11,12 @@ import {
   toCollection,
   toFeature,
   type Coordinates,
-} from './geoJson';
+} from '~/lib/geoJson';
+import { projectToScreen, type LngLat } from '~/lib/mercator';
+
+import { useMapColors } from './base/useMapColors';
+import { useStyleUrl } from './base/useStyleUrl';
+import { BaseMap } from './BaseMap';
 import { buildObscuredCellLayers, buildShapeLayers } from './layers/shapeLayers';
 import { MapPin } from './MapPin';
 import { INDIA_BOUNDS, useMapViewport, type CameraTarget } from './useMapViewport';

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
 import { Screen } from '~/components/layout/Screen';
+import { toBounds } from '~/lib/geoJson';
 
 import { AreaSearch } from './areas/AreaSearch';
-import { toBounds } from './geoJson';
 import { useOpenMap } from './useOpenMap';
 
 export function MapPlaceSearchScreen() {

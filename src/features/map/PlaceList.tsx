@@ -5,11 +5,11 @@ import { IconTile } from '~/components/IconTile';
 import { List } from '~/components/lists/List';
 import { Row } from '~/components/lists/Row';
 import { EmptyState } from '~/components/states/EmptyState';
+import { getGeometryBounds, toBounds } from '~/lib/geoJson';
 import { containsPosition, intersectsBounds } from '~/lib/mercator';
 
 import { AreaRow } from './areas/AreaRow';
 import { MapItemSheet } from './details/MapItemSheet';
-import { getGeometryBounds, toBounds } from './geoJson';
 import { LegendSwatch } from './layers/LegendSwatch';
 import type { LayerSwitches } from './layers/useLayerSwitches';
 import { useMapFeatures, type MapFeatures } from './layers/useMapFeatures';

@@ -1,10 +1,10 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 
+import { toBounds } from '~/lib/geoJson';
 import type { Bounds } from '~/lib/mercator';
 
 import { useArea } from './areas/useArea';
 import type { MapFilters } from './filters/mapFilters';
-import { toBounds } from './geoJson';
 import type { MapViewport } from './useMapViewport';
 import type { MapFocus } from './useOpenMap';
 

@@ -10,8 +10,8 @@ import { ControlledTextField } from '~/components/forms/ControlledTextField';
 import { BottomBar } from '~/components/layout/BottomBar';
 import { Screen } from '~/components/layout/Screen';
 import { EmbeddedMap } from '~/features/map/EmbeddedMap';
-import type { Coordinates } from '~/features/map/geoJson';
 import { useReturnResult } from '~/hooks/screenResults';
+import type { Coordinates } from '~/lib/geoJson';
 
 import { createManualPin, formatDegrees, type Pin } from './location/coordinates';
 import { createCoordinateSchema } from './location/coordinateSchema';

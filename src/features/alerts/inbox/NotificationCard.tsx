@@ -9,8 +9,8 @@ import { Card } from '~/components/layout/Card';
 import { RedListBadge } from '~/components/RedListBadge';
 import { TaxonThumbnail } from '~/components/TaxonThumbnail';
 import { Text } from '~/components/Text';
-import { toBounds } from '~/features/map/geoJson';
 import { useOpenMap } from '~/features/map/useOpenMap';
+import { toBounds } from '~/lib/geoJson';
 import { usePhotoSource } from '~/services/usePhotoSource';
 
 import { useMarkRead } from './useMarkRead';

@@ -6,9 +6,9 @@ import { View } from 'react-native';
 import type { MapMarker, MapSource } from '~/adapters/map/types';
 import { useMapColors } from '~/features/map/base/useMapColors';
 import { BaseMap } from '~/features/map/BaseMap';
-import { toCollection, toFeature, toPoint, type Coordinates } from '~/features/map/geoJson';
 import { buildShapeLayers } from '~/features/map/layers/shapeLayers';
 import type { MapViewport } from '~/features/map/useMapViewport';
+import { toCollection, toFeature, toPoint, type Coordinates } from '~/lib/geoJson';
 import { containsPosition, toLngLat } from '~/lib/mercator';
 
 import { toOutline, type Drawing, type DrawingAction } from './drawing';

@@ -1,9 +1,9 @@
 import { useEffect, useEffectEvent } from 'react';
 
 import { useUserPosition } from '~/features/map/controls/useUserPosition';
-import { getGeometryBounds } from '~/features/map/geoJson';
 import { useMapViewport } from '~/features/map/useMapViewport';
 import { useAdapters } from '~/hooks/useAdapters';
+import { getGeometryBounds } from '~/lib/geoJson';
 import type { MapCamera } from '~/lib/mercator';
 
 import type { DrawnGeometry } from './drawing';

@@ -1,11 +1,11 @@
 import { apiLimits, fieldLimits } from '~/api/generated/limits';
-import type { Coordinates } from '~/features/map/geoJson';
 import {
   getSwapSuggestion,
   isInsideIndia,
   isZeroPosition,
 } from '~/features/observations/location/coordinates';
 import { getIndiaDay } from '~/lib/dates';
+import type { Coordinates } from '~/lib/geoJson';
 
 import { cleanCell, truncateText } from './cells';
 import { parseCoordinate, parseCoordinatePair } from './parseCoordinates';

@@ -1,7 +1,7 @@
 import isEqual from 'lodash/isEqual';
 
-import type { Coordinates } from '~/features/map/geoJson';
 import { isInsideIndia } from '~/features/observations/location/coordinates';
+import type { Coordinates } from '~/lib/geoJson';
 
 import { normalizeValue } from './cells';
 

@@ -2,10 +2,10 @@ import { decode } from '@googlemaps/polyline-codec';
 import type { FeatureCollection } from 'geojson';
 
 import type { MapSource } from '~/adapters/map/types';
+import { NO_FEATURES, toCollection, toFeature } from '~/lib/geoJson';
 import type { MapColors } from '~/theme/mapColors';
 
 import baseMap from '../../../../assets/map/base-map.json';
-import { NO_FEATURES, toCollection, toFeature } from '../geoJson';
 import { buildLandscapeSources } from './landscapeSources';
 
 function decodePaths(paths: string[], type: 'Polygon' | 'MultiLineString'): FeatureCollection {

@@ -1,4 +1,5 @@
-import { getGeometryBounds } from '../geoJson';
+import { getGeometryBounds } from '~/lib/geoJson';
+
 import { buildGrid, getScale } from './grid';
 
 test('the grid reaches beyond the view on every side', () => {

@@ -1,9 +1,8 @@
 import type { FeatureCollection } from 'geojson';
 import range from 'lodash/range';
 
+import { toCollection, toFeature } from '~/lib/geoJson';
 import type { Bounds } from '~/lib/mercator';
-
-import { toCollection, toFeature } from '../geoJson';
 
 /** From this zoom the bundled map has too few features to show movement or distance. */
 export const GRID_MIN_ZOOM = 7;

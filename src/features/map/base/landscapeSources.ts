@@ -1,10 +1,9 @@
 import type { Feature } from 'geojson';
 
 import type { MapSource } from '~/adapters/map/types';
+import { toCollection, toFeature } from '~/lib/geoJson';
 import type { LngLat } from '~/lib/mercator';
 import type { MapColors } from '~/theme/mapColors';
-
-import { toCollection, toFeature } from '../geoJson';
 
 interface Landscape {
   color: 'mountains' | 'desert' | 'forest';

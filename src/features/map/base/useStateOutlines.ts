@@ -2,9 +2,8 @@ import { useQuery } from '@tanstack/react-query';
 import type { FeatureCollection } from 'geojson';
 import { useMemo } from 'react';
 
+import { toCollection, toFeature } from '~/lib/geoJson';
 import { useServices } from '~/services/useServices';
-
-import { toCollection, toFeature } from '../geoJson';
 
 const ONE_DAY_MS = 24 * 60 * 60 * 1000;
 

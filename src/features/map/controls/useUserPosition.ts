@@ -7,8 +7,7 @@ import {
   type TrackingStatus,
 } from '~/features/observations/location/usePositionTracking';
 import { useAdapters } from '~/hooks/useAdapters';
-
-import type { Coordinates } from '../geoJson';
+import type { Coordinates } from '~/lib/geoJson';
 
 /** Finds the user on request. `onFirstFix` runs once per request, so later fixes move only the dot. */
 export function useUserPosition(onFirstFix: (position: Coordinates) => void) {

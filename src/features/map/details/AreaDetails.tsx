@@ -7,11 +7,11 @@ import { Button } from '~/components/Button';
 import { FactRow } from '~/components/lists/FactRow';
 import { Notice } from '~/components/Notice';
 import { Text } from '~/components/Text';
+import { toBounds } from '~/lib/geoJson';
 
 import { AreaIcon } from '../areas/AreaIcon';
 import { roundArea } from '../areas/roundArea';
 import { useAreaText } from '../areas/useAreaText';
-import { toBounds } from '../geoJson';
 import { useOpenMap } from '../useOpenMap';
 import { DetailHeading } from './DetailHeading';
 

@@ -5,11 +5,6 @@ import { useTranslation } from 'react-i18next';
 import type { MapSource } from '~/adapters/map/types';
 import type { Schemas } from '~/api/schemas';
 import type { OfflineArea } from '~/db/offlineAreas';
-import type { Bounds, LngLat } from '~/lib/mercator';
-
-import { useAreaText } from '../areas/useAreaText';
-import type { MapLabel } from '../base/placeLabels';
-import { useMapColors } from '../base/useMapColors';
 import {
   getGeometryBounds,
   getObscuredCell,
@@ -19,7 +14,12 @@ import {
   toPoint,
   toRectangle,
   type Coordinates,
-} from '../geoJson';
+} from '~/lib/geoJson';
+import type { Bounds, LngLat } from '~/lib/mercator';
+
+import { useAreaText } from '../areas/useAreaText';
+import type { MapLabel } from '../base/placeLabels';
+import { useMapColors } from '../base/useMapColors';
 import type { MapAnnotation, MapItem } from '../mapItems';
 import { buildFeatureLayers } from './featureLayers';
 import type { MapFeatures } from './useMapFeatures';

@@ -1,7 +1,6 @@
+import { getBoundsAround, type Coordinates } from '~/lib/geoJson';
 import { fitCamera, projectToScreen, type Bounds, type MapCamera, type Size } from '~/lib/mercator';
 import type { TaxonGroup } from '~/lib/taxonGroups';
-
-import { getBoundsAround, type Coordinates } from '../geoJson';
 
 /** One record, or several that are drawn as one circle. */
 export interface RecordMark extends Coordinates {

@@ -2,11 +2,11 @@ import type { Feature } from 'geojson';
 import type { TFunction } from 'i18next';
 
 import type { MapLayer, MapSource } from '~/adapters/map/types';
+import { getObscuredCell, toCollection, toFeature, toPoint } from '~/lib/geoJson';
 import type { ColorScheme } from '~/theme/colors';
 import { MAP_COLORS, type MapColors } from '~/theme/mapColors';
 import { TAXON_COLORS } from '~/theme/taxonColors';
 
-import { getObscuredCell, toCollection, toFeature, toPoint } from '../geoJson';
 import { buildObscuredCellLayers } from '../layers/shapeLayers';
 import { getMarkRadius, type RecordMark } from './clusterMarks';
 

@@ -2,12 +2,12 @@ import { useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 
 import type { Schemas } from '~/api/schemas';
+import { toBounds } from '~/lib/geoJson';
 import type { Bounds } from '~/lib/mercator';
 import { useIsOnline } from '~/services/useIsOnline';
 import { useServices } from '~/services/useServices';
 
 import { toFilterQuery, type MapFilters } from '../filters/mapFilters';
-import { toBounds } from '../geoJson';
 import { getGridDegrees, snapBounds } from '../layers/snapBounds';
 import { VIEWPORT_QUERY_OPTIONS } from '../layers/viewportQueryOptions';
 import type { MapExtent } from '../useMapViewport';

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '~/components/Button';
 import { Field } from '~/components/forms/Field';
 import { Notice } from '~/components/Notice';
-import type { Coordinates } from '~/features/map/geoJson';
 import { useFormat } from '~/hooks/useFormat';
+import type { Coordinates } from '~/lib/geoJson';
 
 import { formatCoordinates } from '../location/coordinates';
 import { useObservationField } from './useObservationField';

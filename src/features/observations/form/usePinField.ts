@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 
-import type { Coordinates } from '~/features/map/geoJson';
 import { useScreenResult } from '~/hooks/screenResults';
 import { useAdapters } from '~/hooks/useAdapters';
+import type { Coordinates } from '~/lib/geoJson';
 
 import { createManualPin, type Pin } from '../location/coordinates';
 import { usePositionTracking } from '../location/usePositionTracking';

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '~/components/Button';
 import { Notice } from '~/components/Notice';
-import type { Coordinates } from '~/features/map/geoJson';
+import type { Coordinates } from '~/lib/geoJson';
 
 import { getSwapSuggestion, isInsideIndia } from './coordinates';
 

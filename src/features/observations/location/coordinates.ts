@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import type { Coordinates } from '~/features/map/geoJson';
+import type { Coordinates } from '~/lib/geoJson';
 import { normalizeDigits } from '~/lib/numbers';
 
 export const coordinatesSchema = z.object({ lat: z.number(), lng: z.number() });

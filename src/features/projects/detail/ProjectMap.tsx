@@ -7,16 +7,16 @@ import type { MapSource } from '~/adapters/map/types';
 import { IconButton } from '~/components/IconButton';
 import { useMapColors } from '~/features/map/base/useMapColors';
 import { BaseMap } from '~/features/map/BaseMap';
+import { buildObscuredCellLayers, buildShapeLayers } from '~/features/map/layers/shapeLayers';
+import { useMapViewport } from '~/features/map/useMapViewport';
+import { useOpenMap } from '~/features/map/useOpenMap';
 import {
   getGeometryBounds,
   getObscuredCell,
   toCollection,
   toFeature,
   toPoint,
-} from '~/features/map/geoJson';
-import { buildObscuredCellLayers, buildShapeLayers } from '~/features/map/layers/shapeLayers';
-import { useMapViewport } from '~/features/map/useMapViewport';
-import { useOpenMap } from '~/features/map/useOpenMap';
+} from '~/lib/geoJson';
 
 import type { Project } from '../projectQueries';
 

@@ -8,7 +8,7 @@ import type {
   Polygon,
 } from 'geojson';
 
-import type { Bounds } from '~/lib/mercator';
+import type { Bounds } from './mercator';
 
 export interface Coordinates {
   lat: number;
