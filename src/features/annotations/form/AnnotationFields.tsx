@@ -5,10 +5,10 @@ import { View } from 'react-native';
 import { enumValues } from '~/api/generated/limits';
 import { Chip } from '~/components/forms/Chip';
 import { ControlledTextField } from '~/components/forms/ControlledTextField';
+import { ErrorAnchor } from '~/components/forms/ErrorScrollContent';
 import { Field } from '~/components/forms/Field';
 import { Section } from '~/components/layout/Section';
 import { RowGroup } from '~/components/lists/RowGroup';
-import { ErrorAnchor } from '~/features/observations/form/ErrorScrollContent';
 import { ProjectRow } from '~/features/sharing/ProjectRow';
 import { SharingFields } from '~/features/sharing/SharingFields';
 

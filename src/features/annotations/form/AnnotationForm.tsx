@@ -5,12 +5,12 @@ import { useState } from 'react';
 import { FormProvider, useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { ErrorScrollContent } from '~/components/forms/ErrorScrollContent';
 import { Screen } from '~/components/layout/Screen';
 import { RestoredDraftNotice } from '~/features/observations/drafts/RestoredDraftNotice';
 import { useFormDraft } from '~/features/observations/drafts/useFormDraft';
 import type { FormStart } from '~/features/observations/drafts/useFormStart';
 import { useRecordSaving } from '~/features/observations/drafts/useRecordSaving';
-import { ErrorScrollContent } from '~/features/observations/form/ErrorScrollContent';
 import { SaveBar } from '~/features/sharing/SaveBar';
 import type { MapCamera } from '~/lib/mercator';
 import { useServices } from '~/services/useServices';

@@ -3,8 +3,8 @@ import omit from 'lodash/omit';
 import { z } from 'zod';
 
 import { enumValues, fieldLimits } from '~/api/generated/limits';
+import { createTextSchema } from '~/components/forms/textSchema';
 import type { OwnAnnotation } from '~/db/recordTypes';
-import { createTextSchema } from '~/features/observations/form/textSchema';
 import { sharingSettingsSchema } from '~/features/sharing/sharingSettings';
 
 import { drawnGeometrySchema, unfinishedShapeSchema } from '../drawing/geometrySchemas';

@@ -3,6 +3,7 @@ import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Pressable } from 'react-native';
 
+import { ErrorAnchor, ErrorScrollContent } from '~/components/forms/ErrorScrollContent';
 import { getObscuringReason } from '~/features/sharing/obscuringReason';
 import { SaveBar } from '~/features/sharing/SaveBar';
 import { SpeciesSearchBar } from '~/features/species/SpeciesSearchBar';
@@ -10,7 +11,6 @@ import { SpeciesSearchBar } from '~/features/species/SpeciesSearchBar';
 import type { FormDraft } from '../drafts/useFormDraft';
 import { CountField } from './CountField';
 import { DateSection } from './DateSection';
-import { ErrorAnchor, ErrorScrollContent } from './ErrorScrollContent';
 import { LifeStageSection } from './LifeStageSection';
 import { LocationSection } from './LocationSection';
 import { OBSERVATION_LIMITS } from './observationSchema';

@@ -3,12 +3,12 @@ import { z } from 'zod';
 
 import type { Clock } from '~/adapters/clock/types';
 import { apiLimits, fieldLimits } from '~/api/generated/limits';
+import { createTextSchema } from '~/components/forms/textSchema';
 import { toIndiaInstant } from '~/lib/dates';
 import { normalizeDigits } from '~/lib/numbers';
 
 import { pinSchema } from '../location/coordinates';
 import { observationValuesSchema } from './observationValues';
-import { createTextSchema } from './textSchema';
 
 export const OBSERVATION_LIMITS = fieldLimits.ObservationInput;
 

@@ -11,7 +11,7 @@ import { View } from 'react-native';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 import { useReducedMotion } from 'react-native-reanimated';
 
-import { ScrollContent } from '~/components/layout/ScrollContent';
+import { ScrollContent } from '../layout/ScrollContent';
 
 type RevealField = (name: string, anchor: View) => void;
 
