@@ -1,6 +1,6 @@
 import { act, fireEventAsync } from '@testing-library/react-native';
 
-import { DRAFT_WRITE_DELAY_MS } from '~/features/observations/drafts/createDraftWriter';
+import { DRAFT_WRITE_DELAY_MS } from '~/features/drafts/createDraftWriter';
 import type { LngLat } from '~/lib/mercator';
 
 import { fillField, pressButton, saveForm } from '../support/observationForm';

@@ -1,7 +1,7 @@
 import { fireEvent, waitFor } from '@testing-library/react-native';
 
 import { getSpecies } from '~/db/species/queries';
-import { DRAFT_WRITE_DELAY_MS } from '~/features/observations/drafts/createDraftWriter';
+import { DRAFT_WRITE_DELAY_MS } from '~/features/drafts/createDraftWriter';
 
 import { startHeadlessDevice } from '../support/headlessDevice';
 import { renderApp } from '../support/renderApp';

@@ -5,8 +5,8 @@ import { Screen } from '~/components/layout/Screen';
 import { QueryContent } from '~/components/states/QueryContent';
 import { SkeletonDocument } from '~/components/states/Skeleton';
 import { getOwnAnnotation } from '~/db/recordQueries';
+import { useFormStart } from '~/features/drafts/useFormStart';
 import { RecordUnavailableState } from '~/features/observations/detail/RecordUnavailableState';
-import { useFormStart } from '~/features/observations/drafts/useFormStart';
 import { useAdapters } from '~/hooks/useAdapters';
 import type { MapCamera } from '~/lib/mercator';
 

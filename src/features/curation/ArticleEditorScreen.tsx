@@ -1,7 +1,7 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { useFormStart } from '~/features/observations/drafts/useFormStart';
+import { useFormStart } from '~/features/drafts/useFormStart';
 import { useAdapters } from '~/hooks/useAdapters';
 import { useLanguage } from '~/hooks/useLanguage';
 import { useServices } from '~/services/useServices';

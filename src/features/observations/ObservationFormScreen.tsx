@@ -6,11 +6,11 @@ import { QueryContent } from '~/components/states/QueryContent';
 import { SkeletonDocument } from '~/components/states/Skeleton';
 import type { SqlExecutor } from '~/db/connection';
 import { getOwnObservation } from '~/db/recordQueries';
+import { useFormStart } from '~/features/drafts/useFormStart';
 import type { SharingSettings } from '~/features/sharing/sharingSettings';
 import { useAdapters } from '~/hooks/useAdapters';
 
 import { RecordUnavailableState } from './detail/RecordUnavailableState';
-import { useFormStart } from './drafts/useFormStart';
 import { ObservationForm } from './form/ObservationForm';
 import {
   createBlankValues,

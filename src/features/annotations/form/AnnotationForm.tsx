@@ -7,10 +7,10 @@ import { useTranslation } from 'react-i18next';
 
 import { ErrorScrollContent } from '~/components/forms/ErrorScrollContent';
 import { Screen } from '~/components/layout/Screen';
-import { RestoredDraftNotice } from '~/features/observations/drafts/RestoredDraftNotice';
-import { useFormDraft } from '~/features/observations/drafts/useFormDraft';
-import type { FormStart } from '~/features/observations/drafts/useFormStart';
-import { useRecordSaving } from '~/features/observations/drafts/useRecordSaving';
+import { RestoredDraftNotice } from '~/features/drafts/RestoredDraftNotice';
+import { useFormDraft } from '~/features/drafts/useFormDraft';
+import type { FormStart } from '~/features/drafts/useFormStart';
+import { useRecordSaving } from '~/features/drafts/useRecordSaving';
 import { SaveBar } from '~/features/sharing/SaveBar';
 import type { MapCamera } from '~/lib/mercator';
 import { useServices } from '~/services/useServices';

@@ -13,10 +13,10 @@ import { BottomBar } from '~/components/layout/BottomBar';
 import { Screen } from '~/components/layout/Screen';
 import { ScrollContent } from '~/components/layout/ScrollContent';
 import { ErrorNotice } from '~/components/states/ErrorNotice';
+import { RestoredDraftNotice } from '~/features/drafts/RestoredDraftNotice';
+import { useFormDraft } from '~/features/drafts/useFormDraft';
+import type { FormStart } from '~/features/drafts/useFormStart';
 import { ArticleView } from '~/features/library/reading/ArticleView';
-import { RestoredDraftNotice } from '~/features/observations/drafts/RestoredDraftNotice';
-import { useFormDraft } from '~/features/observations/drafts/useFormDraft';
-import type { FormStart } from '~/features/observations/drafts/useFormStart';
 
 import { ArticleDetailFields } from './ArticleDetailFields';
 import { createArticleSchema, hasUserInput, type ArticleValues } from './articleValues';

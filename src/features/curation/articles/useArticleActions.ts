@@ -1,7 +1,7 @@
 import type { UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import type { FormDraft } from '~/features/observations/drafts/useFormDraft';
+import type { FormDraft } from '~/features/drafts/useFormDraft';
 import { useAdapters } from '~/hooks/useAdapters';
 import { useServices } from '~/services/useServices';
 

@@ -4,11 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { Pressable } from 'react-native';
 
 import { ErrorAnchor, ErrorScrollContent } from '~/components/forms/ErrorScrollContent';
+import type { FormDraft } from '~/features/drafts/useFormDraft';
 import { getObscuringReason } from '~/features/sharing/obscuringReason';
 import { SaveBar } from '~/features/sharing/SaveBar';
 import { SpeciesSearchBar } from '~/features/species/SpeciesSearchBar';
 
-import type { FormDraft } from '../drafts/useFormDraft';
 import { CountField } from './CountField';
 import { DateSection } from './DateSection';
 import { LifeStageSection } from './LifeStageSection';

@@ -2,13 +2,13 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { FormProvider, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { RestoredDraftNotice } from '~/features/drafts/RestoredDraftNotice';
+import { useFormDraft } from '~/features/drafts/useFormDraft';
+import type { FormStart } from '~/features/drafts/useFormStart';
+import { useRecordSaving } from '~/features/drafts/useRecordSaving';
 import { useAdapters } from '~/hooks/useAdapters';
 import { useServices } from '~/services/useServices';
 
-import { RestoredDraftNotice } from '../drafts/RestoredDraftNotice';
-import { useFormDraft } from '../drafts/useFormDraft';
-import type { FormStart } from '../drafts/useFormStart';
-import { useRecordSaving } from '../drafts/useRecordSaving';
 import { ObservationFields } from './ObservationFields';
 import { createObservationSchema, type ObservationOutput } from './observationSchema';
 import { hasUserInput, listPhotoPaths, type ObservationValues } from './observationValues';

@@ -4,12 +4,12 @@ import { useFormContext } from 'react-hook-form';
 
 import type { LibraryPhoto } from '~/adapters/photos/types';
 import { getErrorCode } from '~/api/errors';
+import type { FormDraft } from '~/features/drafts/useFormDraft';
 import { useScreenResult } from '~/hooks/screenResults';
 import { useAdapters } from '~/hooks/useAdapters';
 import { useAppReturn } from '~/hooks/useAppReturn';
 import { useSettings } from '~/hooks/useSettings';
 
-import type { FormDraft } from '../drafts/useFormDraft';
 import { storePhoto } from '../photos/storePhoto';
 import { CAPTURED_PHOTO } from '../screenResults';
 import { OBSERVATION_LIMITS } from './observationSchema';

@@ -1,4 +1,4 @@
-import { createFakeClock } from '../../../../test/fakes/createFakeClock';
+import { createFakeClock } from '../../../test/fakes/createFakeClock';
 import { createDraftWriter, DRAFT_WRITE_DELAY_MS } from './createDraftWriter';
 
 function createTestContext() {
