@@ -10,6 +10,7 @@ const TRANSFORMED_PACKAGE_PREFIXES = [
   '@rnmapbox',
   '@shopify/react-native-skia',
   'd3-',
+  'ensure-string',
   'expo',
   'internmap',
   'marked',

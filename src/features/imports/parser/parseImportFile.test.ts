@@ -39,6 +39,17 @@ describe('file layout', () => {
     expect(rows.at(-1)?.name).toBe(name);
   });
 
+  test('reads UTF-8 that has one non-ASCII character among English prose', () => {
+    const notes = 'It was in the tree at the end of the road and it was calling to the others.';
+    const lines = [`${HEADER},notes`, ...Array(50).fill(`${ROW},${notes}`), `${ROW},28 °C`];
+    expect(parseLines(...lines).rows.at(-1)?.notes).toBe('28 °C');
+  });
+
+  test('reads the letters and punctuation of Windows-1252', () => {
+    const bytes = Buffer.from(`${HEADER},notes\n${ROW},Lac\xE9p\xE8de\x92s snake`, 'latin1');
+    expect(parseImportFile(bytes, NOW).rows).toMatchObject([{ notes: 'Lacépède’s snake' }]);
+  });
+
   test('numbers rows as a spreadsheet does', () => {
     const lines = ['Bird count', 'Date:,July', '', `${HEADER},notes`, `${ROW},"a\nb"`, ',,,', ROW];
     expect(parseLines(...lines).rows.map((row) => row.rowNumber)).toEqual([5, 7]);

@@ -1,5 +1,6 @@
-import { TextDecoder } from '@exodus/bytes/encoding-lite.js';
-import { detect } from 'chardet';
+import '~/lib/textDecoderPolyfill';
+
+import { ensureString } from 'ensure-string';
 import maxBy from 'lodash/maxBy';
 import orderBy from 'lodash/orderBy';
 
@@ -13,7 +14,6 @@ import type { Table } from './types';
 export const MAX_FILE_MEGABYTES = 20;
 export const MAX_ROW_COUNT = fieldLimits.ImportInput.rows.maxItems;
 
-const ENCODING_SAMPLE_BYTES = 16_384;
 const DELIMITERS = ['\t', ';', ',', '|'];
 const SEPARATOR_LINE = /^"?sep=(.)"?[,;\t]*\n/i;
 const CONTROL_CHARACTERS = /[\0-\x08\x0E-\x1F]/g;
@@ -28,13 +28,6 @@ export function assertFileSize(sizeBytes: number): void {
     `The file must be at most ${MAX_FILE_MEGABYTES} MB, received ${sizeBytes} bytes`,
     { limit: MAX_FILE_MEGABYTES },
   );
-}
-
-/** chardet takes about a second a megabyte, so it reads only the part where ASCII first ends. */
-function decodeText(bytes: Uint8Array): string {
-  const start = Math.max(bytes.findIndex((byte) => byte > 0x7f) - ENCODING_SAMPLE_BYTES / 2, 0);
-  const encoding = detect(bytes.subarray(start, start + ENCODING_SAMPLE_BYTES));
-  return new TextDecoder(encoding ?? undefined).decode(bytes);
 }
 
 /** Workbooks, archives and photos begin with several control characters. */
@@ -77,7 +70,7 @@ function nameColumns(headerCells: string[]): string[] {
 /** Reads a delimited text file. Empty rows and repeats of the header are left out. */
 export function readTable(bytes: Uint8Array): Table {
   assertFileSize(bytes.length);
-  const rawText = decodeText(bytes);
+  const rawText = ensureString(bytes);
   assertText(rawText);
   const fullText = rawText.replace(/\r+\n|\r/g, '\n').replace(CONTROL_CHARACTERS, '');
 

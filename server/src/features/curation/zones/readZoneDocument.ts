@@ -1,6 +1,6 @@
-import { isUtf8 } from 'node:buffer';
 import { kml as convertKml } from '@tmcw/togeojson';
 import { DOMParser, onErrorStopParsing } from '@xmldom/xmldom';
+import { ensureString } from 'ensure-string';
 import { unzipSync } from 'fflate';
 import { parseGeoJsonDocument } from '../../../geometry/parseFeatures.js';
 import { ApiError } from '../../../http/problems.js';
@@ -8,8 +8,8 @@ import { limits } from '../../../limits.js';
 
 const ZIP_SIGNATURE = [0x50, 0x4b, 0x03, 0x04];
 
-function startsWith(bytes: Uint8Array, signature: number[]): boolean {
-  return signature.every((byte, index) => bytes[index] === byte);
+function isZipArchive(file: Uint8Array): boolean {
+  return ZIP_SIGNATURE.every((byte, index) => file[index] === byte);
 }
 
 function assertFileSize(sizeBytes: number): void {
@@ -37,13 +37,6 @@ function extractKml(archive: Uint8Array): Uint8Array {
   return document;
 }
 
-/** Windows editors save UTF-16 with a byte order mark, and older GIS programs Windows-1252. */
-function decodeText(bytes: Uint8Array): string {
-  if (startsWith(bytes, [0xff, 0xfe])) return new TextDecoder('utf-16le').decode(bytes);
-  if (startsWith(bytes, [0xfe, 0xff])) return new TextDecoder('utf-16be').decode(bytes);
-  return new TextDecoder(isUtf8(bytes) ? 'utf-8' : 'windows-1252').decode(bytes);
-}
-
 function parseKml(text: string): unknown {
   // ArcGIS and Google Earth write xsi:schemaLocation without declaring its prefix.
   const xmlns = { xsi: 'http://www.w3.org/2001/XMLSchema-instance' };
@@ -60,7 +53,7 @@ function parseKml(text: string): unknown {
 export function readZoneDocument(file: Uint8Array): unknown {
   assertFileSize(file.length);
   try {
-    const text = decodeText(startsWith(file, ZIP_SIGNATURE) ? extractKml(file) : file).trim();
+    const text = ensureString(isZipArchive(file) ? extractKml(file) : file).trim();
     if (text.startsWith('<')) return parseKml(text);
     if (text.startsWith('{')) return parseGeoJsonDocument(text);
   } catch (error) {
