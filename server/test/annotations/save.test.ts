@@ -73,6 +73,17 @@ describe('PUT /annotations/{id}', () => {
       },
     ],
     ['invalid_request', { type: 'Point', coordinates: [76, 91] }],
+    ['invalid_request', { type: 'Point', coordinates: [0, 0] }],
+    [
+      'invalid_request',
+      {
+        type: 'LineString',
+        coordinates: [
+          [76, 11],
+          [0, 0],
+        ],
+      },
+    ],
     ['invalid_request', { type: 'Polygon', coordinates: [] }],
   ])('answers %s for a bad geometry', async (code, geometry) => {
     expect((await sendAnnotation({ geometry })).body).toMatchObject({ code });

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { listPositions } from '../../geometry/listPositions.js';
 import { lineStringSchema, pointSchema, polygonSchema } from '../../geometry/schemas.js';
 import { createCursorSchema } from '../../http/paging.js';
 import {
@@ -33,6 +34,11 @@ export const annotationInputSchema = z
       .boolean()
       .optional()
       .meta({ description: 'Defaults to true for an open sacred grove or threat.' }),
+  })
+  .refine(({ geometry }) => listPositions(geometry).every(([lng, lat]) => lng !== 0 || lat !== 0), {
+    path: ['geometry'],
+    error: 'must not have the position 0, 0',
+    when: ({ issues }) => issues.length === 0,
   })
   .meta({ id: 'AnnotationInput' });
 export type AnnotationInput = z.infer<typeof annotationInputSchema>;
