@@ -173,6 +173,6 @@ describe('a Darwin Core Archive', () => {
   it("escapes the project's name in the metadata", async () => {
     const { metadata } = await downloadArchive(member, projectQuery);
 
-    expect(metadata).toContain('<title>Frogs &amp; &lt;toads&gt; &amp;amp;</title>');
+    expect(metadata).toContain('<title>Records of Frogs &amp; &lt;toads&gt; &amp;amp;</title>');
   });
 });

@@ -2,9 +2,11 @@ import { randomBytes, randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { get, type IncomingMessage } from 'node:http';
 import type { AddressInfo } from 'node:net';
+import sql from 'sql-template-tag';
 import { afterEach, expect, it, vi } from 'vitest';
 import { withTransaction } from '../../src/db/transaction.js';
-import { EXPORT_BATCH_SIZE } from '../../src/features/exports/queries.js';
+import { EXPORT_BATCH_SIZE, readOccurrenceBatches } from '../../src/features/exports/queries.js';
+import { resolveDataset } from '../../src/features/exports/selection.js';
 import { insertObservations } from '../../src/features/observations/bulkInsert.js';
 import { COMMON_SPECIES_ID, EXACT_POSITION } from '../support/factories.js';
 import { createTestContext } from '../support/testContext.js';
@@ -27,6 +29,7 @@ const observations = Array.from({ length: RECORD_COUNT }, () => ({
 await withTransaction(context.database, (transaction) =>
   insertObservations(transaction, owner.id, observations, context.clock.now()),
 );
+const expectedIds = observations.map(({ id }) => `urn:uuid:${id}`).sort();
 
 afterEach(() => vi.restoreAllMocks());
 
@@ -41,9 +44,22 @@ async function startDownload(format: string): Promise<IncomingMessage> {
 it('exports each record once across batches', async () => {
   const rows = await downloadCsvRows(context.visitor, 'scope=open');
 
-  expect(rows.map((row) => row.occurrenceID)).toEqual(
-    observations.map(({ id }) => `urn:uuid:${id}`).sort(),
-  );
+  expect(rows.map((row) => row.occurrenceID)).toEqual(expectedIds);
+});
+
+it('exports each record once when dates are edited during the download', async () => {
+  const dataset = await resolveDataset(context.database, null, { scope: 'open' });
+  const exportedIds: unknown[] = [];
+
+  for await (const batch of readOccurrenceBatches(context.database, dataset)) {
+    if (exportedIds.length === 0) {
+      await context.database.query(sql`
+        UPDATE observations SET observed_at = observed_at - interval '1 day'`);
+    }
+    exportedIds.push(...batch.map((occurrence) => occurrence.occurrenceID));
+  }
+
+  expect(exportedIds).toEqual(expectedIds);
 });
 
 it('joins the batches into one GeoJSON collection', async () => {

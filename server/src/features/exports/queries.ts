@@ -17,25 +17,24 @@ export async function countRecords(database: Queryable, { condition }: Dataset):
 }
 
 /**
- * Oldest day first. Each batch is its own keyset query, where a cursor would keep a connection for
- * as long as the slowest client takes.
+ * Each batch is its own keyset query, where a cursor would keep a connection for as long as the
+ * slowest client takes. The key is the id, which no edit changes, so no record is missed or repeated.
  */
 export async function* readOccurrenceBatches(
   database: Queryable,
   { condition, fieldViewer }: Dataset,
 ): AsyncGenerator<Occurrence[]> {
-  const oldestFirst = sql`ORDER BY o.observed_on, o.id`;
   let afterLastRow = empty;
   for (;;) {
     const batch = sql`(SELECT * FROM observations AS o WHERE ${condition} ${afterLastRow}
-                       ${oldestFirst} LIMIT ${EXPORT_BATCH_SIZE})`;
+                       ORDER BY o.id LIMIT ${EXPORT_BATCH_SIZE})`;
     const rows = await queryRows<ObservationRow>(
       database,
-      sql`${selectObservationRows(batch)} ${oldestFirst}`,
+      sql`${selectObservationRows(batch)} ORDER BY o.id`,
     );
     const lastRow = rows.at(-1);
     if (!lastRow) return;
-    afterLastRow = sql`AND (o.observed_on, o.id) > (${lastRow.observedOn}, ${lastRow.id})`;
+    afterLastRow = sql`AND o.id > ${lastRow.id}`;
     yield rows.map((row) => toOccurrence(toObservation(row, fieldViewer)));
   }
 }

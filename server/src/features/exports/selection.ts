@@ -2,7 +2,7 @@ import sql, { join, type Sql } from 'sql-template-tag';
 import type { Queryable } from '../../db/pool.js';
 import { queryOptionalRow } from '../../db/queries.js';
 import { ApiError } from '../../http/problems.js';
-import { buildFilterCondition } from '../../visibility/filters.js';
+import { buildFilterCondition, buildLocationIndexCondition } from '../../visibility/filters.js';
 import { buildVisibleCondition, publicScope } from '../../visibility/scopes.js';
 import type { Viewer } from '../../visibility/viewer.js';
 import { createProjectNotFoundError } from '../projects/membership.js';
@@ -13,6 +13,7 @@ import type { ExportSelection } from './schemas.js';
 export const DEFAULT_CREDIT = 'Vanika contributors';
 
 export interface Dataset {
+  /** GBIF's validator expects at least 10 characters. */
   title: string;
   creator: string;
   /** Selects the rows of observations, aliased `o`. */
@@ -29,7 +30,10 @@ export async function resolveDataset(
 ): Promise<Dataset> {
   const dataset = await resolveScope(database, viewer, scope, filter.projectId);
   const rowScope = { ...publicScope, condition: dataset.condition };
-  const conditions = [buildFilterCondition(scope === 'open' ? null : viewer, rowScope, filter)];
+  const conditions = [
+    buildFilterCondition(scope === 'open' ? null : viewer, rowScope, filter),
+    buildLocationIndexCondition(rowScope, filter.bbox),
+  ];
   if (areaId) conditions.push(await buildAreaCondition(database, areaId));
   return { ...dataset, condition: join(conditions, ' AND ') };
 }
@@ -58,7 +62,8 @@ async function resolveScope(
   // The file is passed on, so it holds what every member sees and nothing that is only the caller's.
   const condition = sql`${buildVisibleCondition(viewer)}
     AND o.sharing <> 'private' AND o.moderation_state <> 'hidden'`;
-  return { title: project.name, creator: project.name, condition, fieldViewer: null };
+  const creator = project.name;
+  return { title: `Records of ${creator}`, creator, condition, fieldViewer: null };
 }
 
 async function buildAreaCondition(database: Queryable, areaId: string): Promise<Sql> {
