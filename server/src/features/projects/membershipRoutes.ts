@@ -15,7 +15,7 @@ import {
   invitationSchema,
   memberParamsSchema,
 } from './schemas.js';
-import { transferProject, removeMember } from './service.js';
+import { handOverProject, removeMember } from './service.js';
 
 export const leadAccess = { level: 'account', rule: "Only the project's lead." } as const;
 const recipientAccess = { level: 'account', rule: "Only those to the caller's address." } as const;
@@ -91,13 +91,13 @@ export const membershipRoutes = [
   defineRoute({
     method: 'put',
     path: '/projects/{id}/lead',
-    operationId: 'transferProject',
+    operationId: 'handOverProject',
     summary: 'Makes another member the lead, and cancels the pending invitations',
     access: leadAccess,
     params: idParamsSchema,
     body: handoverInputSchema,
     problems: ['forbidden', 'not_found', 'not_a_member'],
     handler: ({ params, body, viewer, dependencies }) =>
-      transferProject(dependencies, viewer, params.id, body.userId),
+      handOverProject(dependencies, viewer, params.id, body.userId),
   }),
 ];

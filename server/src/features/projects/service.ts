@@ -64,7 +64,7 @@ export function deleteProject({ database }: Dependencies, lead: Account, id: str
   });
 }
 
-export function transferProject(
+export function handOverProject(
   { database }: Dependencies,
   lead: Account,
   id: string,
