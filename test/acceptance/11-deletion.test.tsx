@@ -4,7 +4,8 @@ import { DELETION_DELAY_MS } from '~/sync/createRecordStore';
 
 import { buildOwnObservation } from '../factories/buildOwnObservation';
 import { pressButton } from '../support/observationForm';
-import { renderApp, type RenderedApp } from '../support/renderApp';
+import { renderApp } from '../support/renderApp';
+import { returnToApp } from '../support/returnToApp';
 import { getResponseBody, setUpTestServer } from '../support/testServer';
 
 const EMPTY_TEXT = 'No records yet — add your first sighting.';
@@ -18,11 +19,6 @@ async function countMappedRecords(): Promise<number> {
     }),
   );
   return clusters.reduce((total, cluster) => total + cluster.count, points.length);
-}
-
-async function reopenApp({ adapters }: RenderedApp) {
-  await act(async () => adapters.appState.setForeground(false));
-  await act(async () => adapters.appState.setForeground(true));
 }
 
 test('11. a deleted observation is gone from all devices and counts after sync', async () => {
@@ -47,8 +43,8 @@ test('11. a deleted observation is gone from all devices and counts after sync',
   await phone.findByText('Record deleted');
   await phone.advanceClock(DELETION_DELAY_MS);
   await act(() => phone.services.syncEngine.waitUntilIdle());
-  await reopenApp(tablet);
-  await reopenApp(visitorPhone);
+  await returnToApp(tablet);
+  await returnToApp(visitorPhone);
 
   expect(await phone.findByText(EMPTY_TEXT)).toBeOnTheScreen();
   expect(await tablet.findByText(EMPTY_TEXT)).toBeOnTheScreen();

@@ -2,6 +2,7 @@ import { act, fireEventAsync, waitFor } from '@testing-library/react-native';
 
 import { pressButton } from '../support/observationForm';
 import { renderApp, type RenderedApp } from '../support/renderApp';
+import { returnToApp } from '../support/returnToApp';
 
 const SPECIES_SEARCH = 'Search species in any language';
 
@@ -11,11 +12,6 @@ jest.mock('victory-native', () => mockLoadCharts());
 
 function openForm(prepareAdapters?: (adapters: RenderedApp['adapters']) => void) {
   return renderApp({ isOnline: false, route: 'ObservationForm', prepareAdapters });
-}
-
-async function leaveAndReturn({ adapters }: RenderedApp) {
-  await act(async () => adapters.appState.setForeground(false));
-  await act(async () => adapters.appState.setForeground(true));
 }
 
 test('starting the app does not load the chart library', async () => {
@@ -60,7 +56,7 @@ describe("returning from the phone's settings", () => {
     await app.findByText(app.t('observations.location.denied'));
 
     app.adapters.location.setPermission('granted');
-    await leaveAndReturn(app);
+    await returnToApp(app);
 
     expect(await app.findByText('Accurate to 8 m')).toBeOnTheScreen();
   });
@@ -69,7 +65,7 @@ describe("returning from the phone's settings", () => {
     const app = await openForm(({ location }) => location.setPermission('denied'));
     await app.findByText(app.t('observations.location.denied'));
 
-    await leaveAndReturn(app);
+    await returnToApp(app);
 
     expect(app.adapters.location.getPromptCount()).toBe(1);
   });
@@ -81,7 +77,7 @@ describe("returning from the phone's settings", () => {
     await app.findByText(warning);
 
     app.adapters.camera.setPermission('granted');
-    await leaveAndReturn(app);
+    await returnToApp(app);
 
     await waitFor(() => expect(app.queryByText(warning)).not.toBeOnTheScreen());
   });
