@@ -106,6 +106,7 @@ export const expectedStatuses: Record<string, Statuses> = {
   'GET /reports/{id}': allowOwner(200, 404),
   'PATCH /reports/{id}': allowOwner(200),
   'DELETE /reports/{id}': allowAccounts(204),
+  'DELETE /reports/{id}/publication': allowCurators(204),
 
   'GET /alerts': allowAccounts(200),
   'PUT /alerts/{id}': allowOwner(200),

@@ -16,6 +16,7 @@ const context = await createTestContext();
 const { database, visitor } = context;
 const owner = await context.createUser({ displayName: 'Planner' });
 const otherUser = await context.createUser();
+const curator = await context.createUser({ role: 'curator' });
 const projectId = await insertProject(database, owner);
 const createSite = createSiteFactory();
 
@@ -105,7 +106,7 @@ describe('a report', () => {
 });
 
 describe('publishing', () => {
-  it('shows a report to visitors until it is withdrawn', async () => {
+  it('shows a report to visitors until its owner unpublishes it', async () => {
     const { id } = await createReport(owner);
     const getVisibility = async () => ({
       status: (await visitor.get(`/reports/${id}`)).status,
@@ -154,5 +155,33 @@ describe('publishing', () => {
     );
     const { id } = await createReport(owner, { selection: { projectId, ...PERIOD } });
     expect((await publishReport(id)).body).toMatchObject({ code: 'report_not_open_data' });
+  });
+});
+
+describe("a curator's withdrawal", () => {
+  async function createWithdrawnReport() {
+    const { id } = await createReport(owner);
+    await publishReport(id).expect(200);
+    await curator.delete(`/reports/${id}/publication`).expect(204);
+    return id;
+  }
+
+  it('leaves the report visible to its owner only', async () => {
+    const id = await createWithdrawnReport();
+
+    await visitor.get(`/reports/${id}`).expect(404);
+    expect(await getReport(owner, id)).toMatchObject({ isPublished: false, isWithdrawn: true });
+  });
+
+  it('stops the owner from publishing the report again', async () => {
+    await publishReport(await createWithdrawnReport()).expect(403);
+  });
+
+  it('does not affect an unpublished report', async () => {
+    const { id } = await createReport(owner);
+
+    await curator.delete(`/reports/${id}/publication`).expect(204);
+
+    expect((await publishReport(id)).body).toMatchObject({ isPublished: true });
   });
 });

@@ -36,9 +36,7 @@ export function ReportCard({ report }: { report: Schemas['ReportSummary'] }) {
           <Text variant="caption" tone="muted">
             {[report.authorName, formatDate(report.createdAt)].filter(Boolean).join(' · ')}
           </Text>
-          {report.isOwner && (
-            <ReportBadge isPublished={report.isPublished} isOpenData={report.isOpenData} />
-          )}
+          {report.isOwner && <ReportBadge report={report} />}
         </View>
       </View>
     </Card>

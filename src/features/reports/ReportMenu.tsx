@@ -55,7 +55,7 @@ export function ReportMenu({ report }: { report: Schemas['Report'] }) {
       icon: 'create-outline',
       onPress: () => navigation.navigate('EditReport', { reportId: report.id }),
     },
-    ...(report.isOpenData ? [publication] : []),
+    ...(report.isOpenData && !report.isWithdrawn ? [publication] : []),
     {
       label: t('common.delete'),
       icon: 'trash-outline',

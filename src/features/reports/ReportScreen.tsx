@@ -10,6 +10,7 @@ import { FactRow } from '~/components/lists/FactRow';
 import { QueryContent } from '~/components/states/QueryContent';
 import { SkeletonDocument } from '~/components/states/Skeleton';
 import { Text } from '~/components/Text';
+import { useSession } from '~/services/useSession';
 
 import { buildReportDocument } from './document/buildReportDocument';
 import { useDocumentLocale } from './document/useDocumentLocale';
@@ -19,6 +20,7 @@ import { ReportMenu } from './ReportMenu';
 import { useReport } from './reportQueries';
 import { DocumentSections } from './view/DocumentSections';
 import { OutlineThumbnail } from './view/OutlineThumbnail';
+import { WithdrawReportButton } from './WithdrawReportButton';
 
 function ReportContent({ report }: { report: Schemas['Report'] }) {
   const locale = useDocumentLocale();
@@ -36,7 +38,7 @@ function ReportContent({ report }: { report: Schemas['Report'] }) {
               <Text role="heading" variant="heading">
                 {title}
               </Text>
-              <ReportBadge isPublished={report.isPublished} isOpenData={report.isOpenData} />
+              <ReportBadge report={report} />
             </View>
           </View>
           {facts.map(({ label, text }) => (
@@ -50,13 +52,19 @@ function ReportContent({ report }: { report: Schemas['Report'] }) {
   );
 }
 
+function ReportActions({ report }: { report: Schemas['Report'] }) {
+  const { user } = useSession();
+  if (report.isOwner) return <ReportMenu report={report} />;
+  return user?.roles.includes('curator') && <WithdrawReportButton report={report} />;
+}
+
 export function ReportScreen({ route }: StaticScreenProps<{ reportId: string }>) {
   const { t } = useTranslation();
   const query = useReport(route.params.reportId);
   return (
     <Screen
       title={t('reports.report')}
-      actions={query.data?.isOwner && <ReportMenu report={query.data} />}
+      actions={query.data && <ReportActions report={query.data} />}
     >
       <QueryContent query={query} skeleton={<SkeletonDocument />}>
         {(report) => <ReportContent report={report} />}

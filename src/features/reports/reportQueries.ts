@@ -60,15 +60,31 @@ export function useChangeReport(id: string) {
   });
 }
 
+/** Removes a report that the account can no longer read from its screen and from the lists. */
+function useEvictReport(id: string) {
+  const queryClient = useQueryClient();
+  return () => {
+    queryClient.removeQueries({ queryKey: getReportQueryKey(id) });
+    void queryClient.invalidateQueries({ queryKey: LISTS_QUERY_KEY });
+  };
+}
+
 export function useDeleteReport(id: string) {
   const { api } = useServices();
-  const queryClient = useQueryClient();
   return useMutation({
     mutationFn: () =>
       api.request((client) => client.DELETE('/reports/{id}', { params: { path: { id } } })),
-    onSuccess: () => {
-      queryClient.removeQueries({ queryKey: getReportQueryKey(id) });
-      void queryClient.invalidateQueries({ queryKey: LISTS_QUERY_KEY });
-    },
+    onSuccess: useEvictReport(id),
+  });
+}
+
+export function useWithdrawReport(id: string) {
+  const { api } = useServices();
+  return useMutation({
+    mutationFn: () =>
+      api.request((client) =>
+        client.DELETE('/reports/{id}/publication', { params: { path: { id } } }),
+      ),
+    onSuccess: useEvictReport(id),
   });
 }

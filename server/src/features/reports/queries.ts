@@ -11,6 +11,7 @@ const buildOwnCondition = (viewer: Viewer) => sql`user_id = ${viewer?.id ?? null
 
 function selectCommonColumns(viewer: Viewer) {
   return sql`id, title, is_open_data AS "isOpenData", is_published AS "isPublished",
+    withdrawn_at IS NOT NULL AS "isWithdrawn",
     insights ->> 'computedAt' AS "createdAt", (${buildOwnCondition(viewer)}) IS TRUE AS "isOwner",
     (SELECT display_name FROM users WHERE id = user_id) AS "authorName"`;
 }
@@ -55,8 +56,19 @@ export async function updateReport(database: Queryable, id: string, change: Repo
   await database.query(sql`
     UPDATE reports
     SET title = coalesce(${change.title}, title), notes = coalesce(${change.notes}, notes),
-        is_published = coalesce(${change.isPublished}, is_published)
+        is_published = coalesce(${change.isPublished}, is_published) AND withdrawn_at IS NULL
     WHERE id = ${id}`);
+}
+
+export async function withdrawReport(
+  database: Queryable,
+  curatorId: string,
+  id: string,
+  now: Date,
+) {
+  await database.query(sql`
+    UPDATE reports SET is_published = false, withdrawn_at = ${now}, withdrawn_by = ${curatorId}
+    WHERE id = ${id} AND is_published`);
 }
 
 export async function deleteOwnReport(database: Queryable, ownerId: string, id: string) {

@@ -2,7 +2,7 @@ import { defineRoute } from '../../http/defineRoute.js';
 import { createPageSchema } from '../../http/paging.js';
 import { idParamsSchema } from '../../http/schemas.js';
 import { AREA_PROBLEMS } from '../insights/areas.js';
-import { deleteOwnReport, listReports } from './queries.js';
+import { deleteOwnReport, listReports, withdrawReport } from './queries.js';
 import {
   reportChangeSchema,
   reportInputSchema,
@@ -53,7 +53,7 @@ export const reportsRoutes = [
     method: 'patch',
     path: '/reports/{id}',
     operationId: 'changeReport',
-    summary: "Changes a report's title or notes, or publishes or withdraws it",
+    summary: "Changes a report's title or notes, or publishes or unpublishes it",
     access: writeAccess,
     params: idParamsSchema,
     body: reportChangeSchema,
@@ -71,5 +71,15 @@ export const reportsRoutes = [
     params: idParamsSchema,
     handler: ({ params, viewer, dependencies }) =>
       deleteOwnReport(dependencies.database, viewer.id, params.id),
+  }),
+  defineRoute({
+    method: 'delete',
+    path: '/reports/{id}/publication',
+    operationId: 'withdrawReport',
+    summary: "Ends a report's publication permanently. An unpublished report stays unchanged",
+    access: { level: 'curator', rule: 'Any published report. Its owner keeps it.' },
+    params: idParamsSchema,
+    handler: ({ params, viewer, dependencies: { database, clock } }) =>
+      withdrawReport(database, viewer.id, params.id, clock.now()),
   }),
 ];

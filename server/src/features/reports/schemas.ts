@@ -35,6 +35,7 @@ const commonFields = {
   isOwner: z.boolean(),
   isOpenData: z.boolean(),
   isPublished: z.boolean(),
+  isWithdrawn: z.boolean().meta({ description: 'By a curator. It cannot be published again.' }),
   createdAt: timestampSchema,
 };
 

@@ -65,6 +65,9 @@ export async function changeReport(
   if (change.isPublished && !report.isOpenData) {
     throw new ApiError('report_not_open_data', `Report ${id} holds project data`);
   }
+  if (change.isPublished && report.isWithdrawn) {
+    throw new ApiError('forbidden', `A curator has withdrawn report ${id}`);
+  }
   await updateReport(database, id, change);
   return getOwnReport(database, account, id);
 }

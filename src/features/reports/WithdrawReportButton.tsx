@@ -1,0 +1,44 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { getErrorMessage } from '~/api/getErrorMessage';
+import type { Schemas } from '~/api/schemas';
+import { IconButton } from '~/components/IconButton';
+import { useToast } from '~/components/overlays/ToastProvider';
+import { useAdapters } from '~/hooks/useAdapters';
+
+import { useWithdrawReport } from './reportQueries';
+
+/** A curator's action on another account's published report. */
+export function WithdrawReportButton({ report }: { report: Schemas['Report'] }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { dialogs } = useAdapters();
+  const showToast = useToast();
+  const withdrawal = useWithdrawReport(report.id);
+
+  async function withdrawReport() {
+    const isConfirmed = await dialogs.confirm({
+      title: report.title,
+      message: t('reports.withdrawMessage'),
+      confirmLabel: t('reports.unpublish'),
+      cancelLabel: t('common.cancel'),
+      isDestructive: true,
+    });
+    if (!isConfirmed) return;
+    withdrawal.mutate(undefined, {
+      onError: (error) => showToast({ message: getErrorMessage(error, t) }),
+      onSuccess: () => navigation.goBack(),
+    });
+  }
+
+  return (
+    <IconButton
+      variant="filled"
+      icon="eye-off-outline"
+      label={t('reports.unpublish')}
+      isDisabled={withdrawal.isPending}
+      onPress={() => void withdrawReport()}
+    />
+  );
+}
