@@ -1,8 +1,10 @@
+import { clsx } from 'clsx';
 import sumBy from 'lodash/sumBy';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useFormat } from '~/hooks/useFormat';
+import { useIsNarrowLayout } from '~/hooks/useIsNarrowLayout';
 import { useLanguage } from '~/hooks/useLanguage';
 import { formatMonthName, getSeasonOfMonth, MONTHS_IN_SEASON_ORDER, SEASONS } from '~/lib/dates';
 import { SEASON_TINTS } from '~/theme/chartColors';
@@ -23,6 +25,7 @@ type Props = {
 /** Counts by month of the year, banded by season, with each season's total as text. */
 export function MonthChart({ series, hasLegend = series.length > 1 }: Props) {
   const { t } = useTranslation();
+  const isNarrow = useIsNarrowLayout();
   const language = useLanguage();
   const { formatNumber } = useFormat();
   const { scheme } = useTheme();
@@ -67,7 +70,10 @@ export function MonthChart({ series, hasLegend = series.length > 1 }: Props) {
           <View
             key={season}
             accessible
-            className="grow basis-2/5 flex-row items-center gap-1.5 rounded-lg px-2.5 py-1.5"
+            className={clsx(
+              'flex-row items-center gap-1.5 rounded-lg px-2.5 py-1.5',
+              isNarrow ? 'w-full' : 'grow basis-2/5',
+            )}
             style={{ backgroundColor: color }}
           >
             <Icon name={icon} size={16} tone="secondary" />

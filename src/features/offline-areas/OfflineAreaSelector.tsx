@@ -10,6 +10,7 @@ import { useAnnouncement } from '~/hooks/useAnnouncement';
 import { useBackButton } from '~/hooks/useBackButton';
 import { useErrorToast } from '~/hooks/useErrorToast';
 import { useFormatSize } from '~/hooks/useFormatSize';
+import { useIsNarrowLayout } from '~/hooks/useIsNarrowLayout';
 import { unprojectFromScreen, type Bounds } from '~/lib/mercator';
 import { estimateDownload } from '~/services/offline-areas/downloadLimits';
 import { useIsOnline } from '~/services/useIsOnline';
@@ -47,6 +48,7 @@ export function OfflineAreaSelector({
   onClose: () => void;
 }) {
   const { t } = useTranslation();
+  const isNarrow = useIsNarrowLayout();
   const { api, offlineAreas } = useServices();
   const { getAreaName } = useAreaText();
   const formatSize = useFormatSize();
@@ -104,9 +106,11 @@ export function OfflineAreaSelector({
         className="rounded-2xl border border-outline bg-surface px-4 py-3"
         style={{ boxShadow: FLOATING_SHADOW }}
       >
-        <Text role="heading" weight="semibold">
-          {t('offlineAreas.download')}
-        </Text>
+        {!isNarrow && (
+          <Text role="heading" weight="semibold">
+            {t('offlineAreas.download')}
+          </Text>
+        )}
         <Text variant="small" tone="muted">
           {t('offlineAreas.frameHint')}
         </Text>

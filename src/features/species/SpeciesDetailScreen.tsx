@@ -2,6 +2,7 @@ import { useNavigation, type StaticScreenProps } from '@react-navigation/native'
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '~/components/Button';
+import { IconButton } from '~/components/IconButton';
 import { BottomBar } from '~/components/layout/BottomBar';
 import { Screen } from '~/components/layout/Screen';
 import { ScrollContent } from '~/components/layout/ScrollContent';
@@ -39,8 +40,17 @@ export function SpeciesDetailScreen({ route }: StaticScreenProps<{ speciesId: st
 
   const detail = detailQuery.data;
   const source = detail && [detail.source, detail.licence].filter(Boolean).join(' · ');
+  const alertButton = (
+    <IconButton
+      variant="filled"
+      tone="brand"
+      icon="notifications-outline"
+      label={t('alerts.add')}
+      onPress={() => navigation.navigate('AlertRuleForm', { speciesId })}
+    />
+  );
   return (
-    <Screen title={title}>
+    <Screen title={title} actions={alertButton}>
       <ScrollContent>
         <SpeciesHeader species={species} photo={detail?.recentPhotos[0]} />
         <RecordedSections query={detailQuery} />
@@ -55,17 +65,8 @@ export function SpeciesDetailScreen({ route }: StaticScreenProps<{ speciesId: st
           )}
         </Section>
       </ScrollContent>
-      <BottomBar className="flex-row gap-2 px-4 py-3">
+      <BottomBar>
         <Button
-          isCollapsible
-          variant="tonal"
-          icon="notifications-outline"
-          className="max-w-[45%]"
-          label={t('alerts.add')}
-          onPress={() => navigation.navigate('AlertRuleForm', { speciesId })}
-        />
-        <Button
-          className="flex-1"
           icon="add"
           label={t('species.record')}
           onPress={() => navigation.navigate('ObservationForm', { speciesId })}

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import type { Schemas } from '~/api/schemas';
 import { Badge } from '~/components/Badge';
@@ -16,7 +17,13 @@ export function AreaRow({ area, onPress }: { area: Schemas['AreaSummary']; onPre
       label={getAreaName(area)}
       description={describeArea(area)}
       leading={<AreaIcon area={area} />}
-      trailing={area.isSample && <Badge label={t('common.sample')} />}
+      trailing={
+        area.isSample && (
+          <View>
+            <Badge label={t('common.sample')} />
+          </View>
+        )
+      }
       onPress={onPress}
     />
   );

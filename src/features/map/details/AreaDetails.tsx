@@ -60,6 +60,7 @@ export function AreaDetails({ area, onClose }: { area: Schemas['Area']; onClose:
       )}
       <View className="flex-row gap-2">
         <Button
+          isCompact
           isCollapsible
           className="max-w-[45%]"
           variant="tonal"
@@ -71,6 +72,7 @@ export function AreaDetails({ area, onClose }: { area: Schemas['Area']; onClose:
           }}
         />
         <Button
+          isCompact
           className="flex-1"
           variant={hasOutline ? 'tonal' : 'primary'}
           icon="scan-outline"

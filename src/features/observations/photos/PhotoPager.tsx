@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, useWindowDimensions, View } from 'react-native';
 
-import { Text } from '~/components/Text';
+import { PhotoCaption } from '~/components/PhotoCaption';
 import type { RecordPhoto } from '~/db/recordTypes';
 
 export interface CreditedPhoto extends RecordPhoto {
@@ -56,14 +56,14 @@ export function PhotoPager({
       <View pointerEvents="none" className="absolute inset-x-3 bottom-3 flex-row items-end gap-2">
         <View className="flex-1 items-start">
           {credit ? (
-            <Caption
+            <PhotoCaption
               text={t('observations.photos.credit', { credit })}
               lineCount={creditLineCount}
             />
           ) : null}
         </View>
         {photos.length > 1 && (
-          <Caption
+          <PhotoCaption
             text={t('observations.photos.position', {
               number: currentIndex + 1,
               total: photos.length,
@@ -71,16 +71,6 @@ export function PhotoPager({
           />
         )}
       </View>
-    </View>
-  );
-}
-
-function Caption({ text, lineCount = 1 }: { text: string; lineCount?: number }) {
-  return (
-    <View className="max-w-full rounded-xl bg-scrim px-2.5 py-1">
-      <Text variant="caption" tone="on-scrim" numberOfLines={lineCount}>
-        {text}
-      </Text>
     </View>
   );
 }

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import type { Schemas } from '~/api/schemas';
 import { Badge } from '~/components/Badge';
 import { Notice } from '~/components/Notice';
+import { PhotoCaption } from '~/components/PhotoCaption';
 import { RedListBadge } from '~/components/RedListBadge';
 import { TaxonThumbnail } from '~/components/TaxonThumbnail';
 import { Text } from '~/components/Text';
@@ -27,13 +28,15 @@ export function SpeciesHeader({ species, photo }: Props) {
   return (
     <View className="border-b border-divider bg-surface">
       {photo && (
-        <TaxonThumbnail group={species.group} source={source} style={{ height: PHOTO_HEIGHT }} />
+        <View>
+          <TaxonThumbnail group={species.group} source={source} style={{ height: PHOTO_HEIGHT }} />
+          {credit ? (
+            <View className="absolute inset-x-3 bottom-3 items-start">
+              <PhotoCaption text={t('observations.photos.credit', { credit })} />
+            </View>
+          ) : null}
+        </View>
       )}
-      {credit ? (
-        <Text variant="caption" tone="muted" className="px-4 pt-1.5">
-          {credit}
-        </Text>
-      ) : null}
       <View className="gap-3 p-4">
         <View className="flex-row items-center gap-3">
           {/* The silhouette stands for the group. At a photo's size it would pass for the species. */}

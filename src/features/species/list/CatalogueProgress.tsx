@@ -1,3 +1,4 @@
+import { clsx } from 'clsx';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
@@ -22,12 +23,17 @@ export function CatalogueProgress() {
   const title = t(error ? 'species.catalogue.paused' : 'species.catalogue.downloading');
   const stopReason = isOnline ? getErrorMessage(error, t) : t('species.catalogue.resumesOnline');
   return (
-    <View className="gap-1.5 border-b border-outline bg-brand-soft px-4 py-3">
+    <View
+      className={clsx(
+        'gap-1.5 border-b border-outline px-4 py-3',
+        error ? 'bg-warning-soft' : 'bg-brand-soft',
+      )}
+    >
       <View className="flex-row gap-3">
         <Text variant="small" weight="semibold" className="flex-1">
           {title}
         </Text>
-        <Text variant="small" weight="semibold" tone="brand">
+        <Text variant="small" weight="semibold" tone={error ? 'warning' : 'brand'}>
           {formatNumber(progress, { style: 'percent' })}
         </Text>
       </View>
