@@ -53,6 +53,41 @@ test('one choice gives a species to every row of an unmatched name', async () =>
   expect(await listStoredRows()).toEqual([expectedRow, expectedRow]);
 });
 
+describe('a name that two species share', () => {
+  const csv = 'name,date,lat,lng\nVillage bird,2024-07-01,12.97,77.59';
+
+  beforeAll(() =>
+    server.runSql(
+      `INSERT INTO species_names (species_id, language, name, is_preferred, source)
+       SELECT unnest($1::text[]), 'en', 'Village bird', false, 'curator'`,
+      [['pavo-cristatus', 'acridotheres-tristis']],
+    ),
+  );
+
+  test('gets the candidate that the user chooses', async () => {
+    const { app, listStoredRows } = await openImport();
+    await openImportPreview(app, csv);
+
+    fireEvent.press(app.getByText('Names to choose'));
+    await pressButton(app, /^Village bird/);
+    fireEvent.press(await app.findByText('Pavo cristatus'));
+    await pressButton(app, 'Import 1 record');
+
+    await app.findByText('Import finished');
+    expect(await listStoredRows()).toMatchObject([{ speciesId: 'pavo-cristatus' }]);
+  });
+
+  test('gets no species without a choice', async () => {
+    const { app, listStoredRows } = await openImport();
+    await openImportPreview(app, csv);
+
+    await pressButton(app, 'Import 1 record');
+
+    await app.findByText('Import finished');
+    expect(await listStoredRows()).toMatchObject([{ speciesId: null }]);
+  });
+});
+
 test('an import prepared offline shows in My Records as queued', async () => {
   const { app } = await openImport({ isOnline: false });
   await openImportPreview(app, buildSurveyCsv(3));

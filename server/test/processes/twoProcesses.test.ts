@@ -1,8 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import supertest from 'supertest';
-import { afterAll, describe, expect, it } from 'vitest';
+import { afterAll, describe, expect, it, vi } from 'vitest';
 import { changePageSchema } from '../../src/features/changes/schemas.js';
-import { buildObservation, createPhoto } from '../support/factories.js';
+import { limits } from '../../src/limits.js';
+import { buildObservation, COMMON_SPECIES_ID, createPhoto } from '../support/factories.js';
 import { startServerProcess, startStandIns } from '../support/serverProcess.js';
 import { createTestContext } from '../support/testContext.js';
 
@@ -124,6 +125,27 @@ describe('sync', () => {
 
     await second.get(`/media/${body.key}`).expect(200);
   });
+});
+
+it("counts the pushes of both processes against one user's daily limit", async () => {
+  const [subscriber, observer] = [await signIn(), await signIn()];
+  const token = `ExponentPushToken[${randomUUID()}]`;
+  const rule = { kind: 'species', speciesId: COMMON_SPECIES_ID };
+  const isQueueEmpty = async () =>
+    (await context.database.query('SELECT FROM graphile_worker.jobs')).rowCount === 0;
+  await subscriber.first.post('/devices').send({ token }).expect(204);
+  await subscriber.first.put(`/alerts/${randomUUID()}`).send(rule).expect(200);
+
+  await repeat(3 * limits.pushesPerDay, (index) =>
+    observer
+      .getClient(index)
+      .put(`/observations/${randomUUID()}`)
+      .send(buildObservation())
+      .expect(200),
+  );
+  await vi.waitUntil(isQueueEmpty, 20_000);
+
+  expect(standIns.pushServer.listMessages(token)).toHaveLength(limits.pushesPerDay);
 });
 
 it('exits with code 0 on SIGTERM while the other process keeps serving', async () => {
