@@ -1,12 +1,6 @@
-import { applyProject, type Project, type SharingSettings } from './sharingSettings';
+import { applyProject, type SharingSettings } from './sharingSettings';
 
-const project: Project = {
-  id: 'project-1',
-  name: 'Grove survey',
-  defaultSharing: 'project',
-  allowsLocalKnowledge: false,
-  communityName: null,
-};
+const project = { id: 'project-1', defaultSharing: 'project' } as const;
 
 const openSettings: SharingSettings = { projectId: null, sharing: 'open', blurLocation: true };
 

@@ -20,7 +20,10 @@ export const SHARING_ICONS = {
 } as const;
 
 /** A project sets its default sharing. Removing the project never widens who sees the record. */
-export function applyProject(settings: SharingSettings, project: Project | null): SharingSettings {
+export function applyProject(
+  settings: SharingSettings,
+  project: Pick<Project, 'id' | 'defaultSharing'> | null,
+): SharingSettings {
   if (project) return { ...settings, projectId: project.id, sharing: project.defaultSharing };
   const sharing = settings.sharing === 'project' ? 'private' : settings.sharing;
   return { ...settings, projectId: null, sharing };
