@@ -101,9 +101,6 @@ export const stackScreens = {
   Import: deferScreen<typeof ImportScreen>(
     () => require('~/features/imports/ImportScreen').ImportScreen,
   ),
-  AreaPicker: deferScreen<typeof AreaPickerScreen>(
-    () => require('~/features/map/AreaPickerScreen').AreaPickerScreen,
-  ),
   Insights: deferScreen<typeof InsightsScreen>(
     () => require('~/features/insights/InsightsScreen').InsightsScreen,
   ),
@@ -112,6 +109,9 @@ export const stackScreens = {
   ),
   Library: deferScreen<typeof LibraryScreen>(
     () => require('~/features/library/LibraryScreen').LibraryScreen,
+  ),
+  AreaPicker: deferScreen<typeof AreaPickerScreen>(
+    () => require('~/features/map/AreaPickerScreen').AreaPickerScreen,
   ),
   MapList: deferScreen<typeof MapListScreen>(
     () => require('~/features/map/MapListScreen').MapListScreen,
