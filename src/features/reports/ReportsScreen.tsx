@@ -10,6 +10,7 @@ import { Spinner } from '~/components/Spinner';
 import { EmptyState } from '~/components/states/EmptyState';
 import { QueryContent } from '~/components/states/QueryContent';
 import { SignedOutState } from '~/components/states/SignedOutState';
+import { loadNextPage } from '~/services/paging';
 import { useSession } from '~/services/useSession';
 
 import { ReportCard } from './ReportCard';
@@ -41,9 +42,7 @@ function ReportList({ scope }: { scope: ReportScope }) {
           renderItem={({ item }) => <ReportCard report={item} />}
           ListEmptyComponent={emptyState}
           ListFooterComponent={query.isFetchingNextPage ? <Spinner /> : null}
-          onEndReached={() => {
-            if (query.hasNextPage && !query.isFetching) void query.fetchNextPage();
-          }}
+          onEndReached={() => loadNextPage(query)}
         />
       )}
     </QueryContent>

@@ -1,6 +1,7 @@
 import { useInfiniteQuery, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 
 import type { Schemas } from '~/api/schemas';
+import { createPagingOptions } from '~/services/paging';
 import { useServices } from '~/services/useServices';
 
 export type ReportScope = 'own' | 'published';
@@ -11,15 +12,12 @@ const getReportQueryKey = (id: string) => ['report', id];
 
 export function useReports(scope: ReportScope) {
   const { api } = useServices();
-  return useInfiniteQuery({
-    queryKey: [...LISTS_QUERY_KEY, scope],
-    queryFn: ({ pageParam, signal }) => {
-      const query = { scope, cursor: pageParam || undefined };
+  return useInfiniteQuery(
+    createPagingOptions([...LISTS_QUERY_KEY, scope], (cursor, signal) => {
+      const query = { scope, cursor };
       return api.request((client) => client.GET('/reports', { params: { query } }), { signal });
-    },
-    initialPageParam: '',
-    getNextPageParam: (page) => page.nextCursor,
-  });
+    }),
+  );
 }
 
 export function useReport(id: string) {
