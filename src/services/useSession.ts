@@ -13,6 +13,7 @@ export function useSession() {
   return {
     user,
     status,
+    isCurator: user?.roles.includes('curator') ?? false,
     requestCode: (email: string) => session.requestCode({ email, language }),
     verifyCode: (email: string, code: string) => session.verifyCode({ email, code, language }),
     signOut: session.signOut,

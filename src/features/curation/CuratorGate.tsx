@@ -11,9 +11,9 @@ type Props = { title: string; children: ReactNode };
 /** Replaces a curators' screen for everyone else. The server enforces the role itself. */
 export function CuratorGate({ title, children }: Props) {
   const { t } = useTranslation();
-  const { user, status } = useSession();
+  const { status, isCurator } = useSession();
   const isSignedIn = status === 'signedIn';
-  if (isSignedIn && user?.roles.includes('curator')) return children;
+  if (isSignedIn && isCurator) return children;
 
   const message = t('curation.curatorsOnlyMessage');
   return (

@@ -32,10 +32,10 @@ export function SuggestionCard({ suggestion, observation }: Props) {
   const { t } = useTranslation();
   const { formatDate } = useFormat();
   const navigation = useNavigation();
-  const { user } = useSession();
+  const { isCurator } = useSession();
   const { acceptSuggestion, isAccepting } = useSuggestionAcceptance(suggestion, observation);
   const isCurrent = species.id === observation.speciesId;
-  const mayAccept = observation.isOwner || user?.roles.includes('curator');
+  const mayAccept = observation.isOwner || isCurator;
   const authorName = suggestion.isOwn
     ? t('identification.you')
     : (suggestion.authorName ?? t('moderation.roles.contributor'));

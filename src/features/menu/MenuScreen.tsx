@@ -16,7 +16,7 @@ import { FeatureCards } from './FeatureCards';
 export function MenuScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { user } = useSession();
+  const { user, isCurator } = useSession();
 
   return (
     <TabScreen title={t('navigation.Menu')}>
@@ -25,7 +25,7 @@ export function MenuScreen() {
           <AccountCard />
           <FeatureCards />
         </View>
-        {user?.roles.includes('curator') && (
+        {isCurator && (
           <RowGroup title={t('menu.curation')}>
             <LinkRow
               label={t('moderation.queue.title')}

@@ -19,12 +19,12 @@ import { ReviewCard } from './queue/ReviewCard';
 
 export function ReviewQueueScreen() {
   const { t } = useTranslation();
-  const { user, status } = useSession();
+  const { status, isCurator } = useSession();
   const message = t('moderation.queue.curatorsOnly');
 
   function renderBody() {
     if (status !== 'signedIn') return <SignedOutState icon="flag-outline" message={message} />;
-    if (user?.roles.includes('curator')) return <ReviewList />;
+    if (isCurator) return <ReviewList />;
     return <EmptyState icon="lock-closed-outline" tone="neutral" title={message} />;
   }
 

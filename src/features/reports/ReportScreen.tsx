@@ -53,9 +53,9 @@ function ReportContent({ report }: { report: Schemas['Report'] }) {
 }
 
 function ReportActions({ report }: { report: Schemas['Report'] }) {
-  const { user } = useSession();
+  const { isCurator } = useSession();
   if (report.isOwner) return <ReportMenu report={report} />;
-  return user?.roles.includes('curator') && <WithdrawReportButton report={report} />;
+  return isCurator && <WithdrawReportButton report={report} />;
 }
 
 export function ReportScreen({ route }: StaticScreenProps<{ reportId: string }>) {
