@@ -60,10 +60,10 @@ function ToastView({ toast, onDismiss }: { toast: Toast; onDismiss: () => void }
         style={{ position: 'absolute', top: top + 8, left: 16, right: 16 }}
       >
         <View
-          className="min-h-12 flex-row items-center rounded-xl bg-inverse"
+          className="min-h-12 flex-row flex-wrap items-center justify-end rounded-xl bg-inverse"
           style={{ boxShadow: FLOATING_SHADOW }}
         >
-          <Text variant="small" tone="on-inverse" className="flex-1 px-4 py-3">
+          <Text variant="small" tone="on-inverse" className="shrink grow px-4 py-3">
             {message}
           </Text>
           {action && (
@@ -73,7 +73,7 @@ function ToastView({ toast, onDismiss }: { toast: Toast; onDismiss: () => void }
                 onDismiss();
                 action.onPress();
               }}
-              className="min-h-12 max-w-[45%] justify-center px-4 active:opacity-60"
+              className="min-h-11 shrink justify-center px-4 active:opacity-60"
             >
               <Text variant="small" weight="semibold" tone="inverse-link">
                 {action.label}
