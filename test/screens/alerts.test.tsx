@@ -39,11 +39,12 @@ test('an inbox row opens its record and is read afterwards', async () => {
   const { account } = await createAlertedAccount();
   const app = await renderApp({ server, account, route: 'Alerts' });
 
-  await pressButton(app, /^New, Tiger/);
+  await fireEventAsync.press(await app.findByLabelText('New'));
   await app.findByText('Panthera tigris');
   await pressButton(app, 'Back');
 
-  expect(await app.findByRole('button', { name: /^Tiger, Endangered, Seen on/ })).toBeOnTheScreen();
+  await app.findByRole('button', { name: /^Tiger.*Seen on/ });
+  await waitFor(() => expect(app.queryByLabelText('New')).toBeNull());
 });
 
 test('the inbox follows the interface language', async () => {
@@ -53,7 +54,7 @@ test('the inbox follows the interface language', async () => {
 
   await act(async () => app.settingsStore.setState({ language: 'hi' }));
 
-  expect(await app.findByRole('button', { name: /^नया, बाघ/ })).toBeOnTheScreen();
+  expect(await app.findByRole('button', { name: /^बाघ/ })).toBeOnTheScreen();
 });
 
 test('a push that launches the app opens its record', async () => {

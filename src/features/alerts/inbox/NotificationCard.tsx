@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import compact from 'lodash/compact';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -40,7 +39,6 @@ function TargetCard({ id, isRead, target }: { id: string; isRead: boolean; targe
   const { title, details } = useTargetText(target);
   const status = target.kind === 'observation' ? target.species?.status : undefined;
   const shownStatus = status === 'NE' ? undefined : status;
-  const statusName = shownStatus && t(`common.redList.${shownStatus}`);
 
   function openTarget() {
     if (!isRead) markRead(id);
@@ -55,11 +53,7 @@ function TargetCard({ id, isRead, target }: { id: string; isRead: boolean; targe
   }
 
   return (
-    <Card
-      className="flex-row items-center gap-3 p-3"
-      label={compact([!isRead && t('alerts.unread'), title, statusName, ...details]).join(', ')}
-      onPress={openTarget}
-    >
+    <Card className="flex-row items-center gap-3 p-3" onPress={openTarget}>
       <TargetPicture target={target} />
       <View className="flex-1">
         <View className="flex-row items-center gap-2">
@@ -67,7 +61,13 @@ function TargetCard({ id, isRead, target }: { id: string; isRead: boolean; targe
             {title}
           </Text>
           {shownStatus && <RedListBadge status={shownStatus} />}
-          {!isRead && <View className="h-2.5 w-2.5 rounded-full bg-link" />}
+          {!isRead && (
+            <View
+              role="img"
+              aria-label={t('alerts.unread')}
+              className="h-2.5 w-2.5 rounded-full bg-link"
+            />
+          )}
         </View>
         {details.map((detail) => (
           <Text key={detail} variant="small" tone="muted">
