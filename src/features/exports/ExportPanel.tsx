@@ -12,6 +12,7 @@ import { Spinner } from '~/components/Spinner';
 import { ErrorNotice } from '~/components/states/ErrorNotice';
 import { Text } from '~/components/Text';
 import { useFormatSize } from '~/hooks/useFormatSize';
+import { useIsNarrowLayout } from '~/hooks/useIsNarrowLayout';
 
 import {
   EXPORT_FORMATS,
@@ -30,6 +31,7 @@ type Props = { selection: ExportSelection; onShared?: () => void };
 export function ExportPanel({ selection, onShared }: Props) {
   const { t } = useTranslation();
   const formatSize = useFormatSize();
+  const isNarrow = useIsNarrowLayout();
   const [format, setFormat] = useState<ExportFormat>('csv');
   const { summary, download, downloadedBytes, cancelDownload } = useExport(selection);
   const count = summary.data && getRecordCount(summary.data, format);
@@ -88,13 +90,18 @@ export function ExportPanel({ selection, onShared }: Props) {
           <ChoiceRow
             key={choice}
             label={t(`exports.formats.${choice}`)}
-            description={t(`exports.formatHints.${choice}`)}
+            // A narrow layout explains only the chosen format, so that the button stays in view.
+            description={
+              isNarrow && choice !== format ? undefined : t(`exports.formatHints.${choice}`)
+            }
             leading={
-              <IconTile
-                icon={EXPORT_FORMATS[choice].icon}
-                tone={choice === format ? 'info' : 'neutral'}
-                size={40}
-              />
+              !isNarrow && (
+                <IconTile
+                  icon={EXPORT_FORMATS[choice].icon}
+                  tone={choice === format ? 'info' : 'neutral'}
+                  size={40}
+                />
+              )
             }
             isSelected={choice === format}
             onPress={() => !download.isPending && setFormat(choice)}
