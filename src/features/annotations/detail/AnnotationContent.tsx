@@ -56,7 +56,12 @@ export function AnnotationContent({ annotation }: Props) {
         </View>
         {(isOwnRecord || isSample) && (
           <View className="flex-row flex-wrap gap-2">
-            {isOwnRecord && <RecordStatusBadge status={annotation.status} />}
+            {isOwnRecord && (
+              <RecordStatusBadge
+                status={annotation.status}
+                review={annotation.serverCopy?.review}
+              />
+            )}
             {isSample && <Badge label={t('common.sample')} />}
           </View>
         )}

@@ -41,7 +41,7 @@ export function ObservationContent({ observation, ownRecord }: Props) {
 
   const badges = (
     <>
-      {status && <RecordStatusBadge status={status} />}
+      {status && <RecordStatusBadge status={status} review={ownRecord?.serverCopy?.review} />}
       {observation.isPositionRounded && (
         <Badge icon="eye-off-outline" tone="info" label={t('observations.obscured.short')} />
       )}
