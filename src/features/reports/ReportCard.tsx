@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 
 import type { Schemas } from '~/api/schemas';
+import { Badge } from '~/components/Badge';
 import { Card } from '~/components/layout/Card';
 import { Text } from '~/components/Text';
 import { useFormat } from '~/hooks/useFormat';
@@ -29,9 +30,13 @@ export function ReportCard({ report }: { report: Schemas['ReportSummary'] }) {
         <Text variant="small" tone="secondary">
           {`${getAreaName(report.area, locale)}\n${formatPeriod(report, locale)}`}
         </Text>
-        <Text variant="caption" tone="muted">
-          {`${t('insights.species')}: ${formatNumber(report.richness)} · ${t('insights.records')}: ${formatNumber(report.recordCount)}`}
-        </Text>
+        <View className="my-1 flex-row flex-wrap gap-1.5">
+          <Badge
+            tone="success"
+            label={`${t('insights.species')}: ${formatNumber(report.richness)}`}
+          />
+          <Badge label={`${t('insights.records')}: ${formatNumber(report.recordCount)}`} />
+        </View>
         <View className="flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1">
           <Text variant="caption" tone="muted">
             {[report.authorName, formatDate(report.createdAt)].filter(Boolean).join(' · ')}

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Text } from '~/components/Text';
 import { useFormat } from '~/hooks/useFormat';
+import { useIsNarrowLayout } from '~/hooks/useIsNarrowLayout';
 
 import { SpeciesRow } from './SpeciesRow';
 
@@ -18,10 +19,12 @@ export function SpeciesCountRow({ species, recordCount, isCompact }: Props) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatNumber } = useFormat();
+  const isNarrow = useIsNarrowLayout();
   return (
     <SpeciesRow
       species={species}
       isCompact={isCompact}
+      hidesThumbnail={isNarrow}
       trailing={
         <Text
           aria-label={t('projects.recordCount', { count: recordCount })}

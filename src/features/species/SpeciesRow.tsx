@@ -17,6 +17,7 @@ type Props = {
   matchedName?: string;
   isApproximate?: boolean;
   isCompact?: boolean;
+  hidesThumbnail?: boolean;
   /** Follows the Red List badge. */
   trailing?: ReactNode;
 };
@@ -41,7 +42,7 @@ export function SpeciesRow(props: Props) {
         isCompact ? 'py-1.5' : 'py-2.5',
       )}
     >
-      <TaxonThumbnail group={species.group} size={isCompact ? 40 : 48} />
+      {!props.hidesThumbnail && <TaxonThumbnail group={species.group} size={isCompact ? 40 : 48} />}
       <View className="flex-1">
         <Text weight="semibold" isItalic={!hasLocalName} numberOfLines={2}>
           {name}
