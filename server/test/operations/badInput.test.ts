@@ -16,6 +16,8 @@ const CODES_BEFORE_HANDLER = /"code":"(invalid_request|unauthenticated|forbidden
 
 const { environment } = await startStandIns();
 const context = await createTestContext({ environment });
+// On a slow machine, the server could close an idle connection just as the next request reuses it.
+context.server.keepAliveTimeout = 0;
 const serverUrl = `http://127.0.0.1:${getLoopbackPort(context.server)}`;
 
 async function createFixtureOptions() {

@@ -44,22 +44,28 @@ export function buildRequest(operation: Operation, fixtures: Fixtures, mutation?
   const build = (fieldPaths: FieldPath[]) =>
     buildValue(operation.schema, '', { operation, fixtures, fieldPaths, mutation }) as ApiRequest;
 
-  const candidatePaths = [...listFields(operation.schema).keys()].filter(
-    (path) => !path.includes('.0'),
-  );
-  for (const fieldPath of ['', ...candidatePaths]) {
-    const request = build([...fixedPaths, fieldPath]);
-    if (passesValidation(operation, request)) return request;
+  const request = build(fixedPaths);
+  const issues = listIssues(operation, request);
+  if (issues.length === 0 || issues.some(({ code }) => code !== 'custom')) return request;
+
+  for (const fieldPath of listFields(operation.schema).keys()) {
+    if (fieldPath.includes('.0')) continue;
+    const extendedRequest = build([...fixedPaths, fieldPath]);
+    if (passesValidation(operation, extendedRequest)) return extendedRequest;
   }
-  return build(fixedPaths);
+  return request;
 }
 
-export function passesValidation({ route }: Operation, { params, query, body }: ApiRequest) {
+export function passesValidation(operation: Operation, request: ApiRequest): boolean {
+  return listIssues(operation, request).length === 0;
+}
+
+function listIssues({ route }: Operation, { params, query, body }: ApiRequest) {
   return [
     route.params?.safeParse(formatParameters(params)),
     route.query?.safeParse(formatParameters(query)),
     route.body?.safeParse(body),
-  ].every((result) => result?.success !== false);
+  ].flatMap((result) => result?.error?.issues ?? []);
 }
 
 function buildValue(unionSchema: Schema, fieldPath: FieldPath, options: BuildOptions): unknown {

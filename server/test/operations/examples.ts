@@ -19,7 +19,6 @@ export function getOperationExamples(
       'params.invitationId': fixtures.sentInvitationId,
     },
     'POST /auth/verify': { 'body.code': '000000' },
-    'GET /areas/at-point': { 'query.lat': 11.5, 'query.lng': 76.5 },
     // Without a period, the benchmark would export every record.
     'GET /exports/observations': { 'query.from': '2024-07-01', 'query.to': '2024-07-20' },
     'GET /reports': { 'query.scope': 'own' },

@@ -22,7 +22,7 @@ export interface Schema {
 }
 
 interface OpenApiOperation {
-  parameters?: { name: string; in: string; required?: boolean; schema: Schema }[];
+  parameters?: { name: string; in: string; schema: Schema }[];
   requestBody?: { content: Record<string, { schema: Schema } | undefined> };
 }
 
@@ -45,17 +45,19 @@ const document = JSON.parse(JSON.stringify(createOpenApiDocument(routes))) as {
 
 export const operations: Operation[] = routes.map((route) => {
   const { parameters = [], requestBody } = document.paths[route.path]?.[route.method] ?? {};
-  const describeParameters = (location: string): Schema => {
+  const describeParameters = (location: string, parser: Route['query']): Schema => {
+    // The document marks a coerced number as optional, so the route's own schema decides.
+    const missingFields = parser?.safeParse({}).error?.issues ?? [];
     const matches = parameters.filter((parameter) => parameter.in === location);
     return {
       properties: Object.fromEntries(matches.map(({ name, schema }) => [name, schema])),
-      required: matches.filter(({ required }) => required).map(({ name }) => name),
+      required: missingFields.map(({ path }) => String(path[0])),
     };
   };
   const body = requestBody?.content['application/json']?.schema;
   const properties = {
-    params: describeParameters('path'),
-    query: describeParameters('query'),
+    params: describeParameters('path', route.params),
+    query: describeParameters('query', route.query),
     ...(body && { body }),
   };
   return {
