@@ -70,6 +70,14 @@ describe('committing', () => {
     });
   });
 
+  it.each([
+    ['asha.k@example.org', null],
+    ['Asha K <asha.k@example.org>', 'Asha K'],
+  ])('removes the email address from the credit %s', async (credit, expectedCredit) => {
+    const record = await importRow({ credit, datasetName: 'Anamalai' });
+    expect(record?.sourceDataset?.credit).toBe(expectedCredit);
+  });
+
   it('stores concurrent retries once', async () => {
     const id = randomUUID();
     await Promise.all([1, 2, 3].map(() => sendImport([buildRow()], { id }).expect(200)));

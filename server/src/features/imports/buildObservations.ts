@@ -8,6 +8,12 @@ import { limitSharing, normalizeLicence, type ImportTerms } from './licences.js'
 import type { ImportInput } from './schemas.js';
 
 const THREATENED_STATUSES = ['VU', 'EN', 'CR'];
+const EMAIL_ADDRESS = /[<(]?[\w.+-]+@[\w-]+(\.[\w-]+)+[>)]?/g;
+
+/** A credit is shown to other users, and survey forms often name their observer by address. */
+function removeEmailAddresses(credit: string | undefined): string | undefined {
+  return credit?.replaceAll(EMAIL_ADDRESS, '').trim() || undefined;
+}
 
 /**
  * The user's choice wins. It may come from the phone's short species list, so it cannot publish the
@@ -58,7 +64,7 @@ export async function buildObservations(
       sourceDatasetName: row.datasetName,
       sourceUrl: row.sourceUrl,
       sourceLicence: licence,
-      sourceCredit: row.credit,
+      sourceCredit: removeEmailAddresses(row.credit),
     };
   });
 }
