@@ -1,3 +1,5 @@
+const { availableParallelism } = require('node:os');
+
 const { getAndroidPreset, getIOSPreset } = require('jest-expo/config');
 
 /** Prefixes of the packages that ship JSX, Flow or ES modules, which Babel has to transform. */
@@ -70,6 +72,8 @@ const ADAPTER_TESTS = '<rootDir>/src/adapters/**/*.test.{ts,tsx}';
 
 module.exports = {
   testTimeout: 120_000,
+  // Jest's default is one worker on two cores. The cap bounds the servers' database connections.
+  maxWorkers: Math.min(availableParallelism(), 4),
   projects: [
     createNodeProject('logic', {
       testMatch: ['**/*.test.ts'],
