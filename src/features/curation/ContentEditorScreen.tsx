@@ -6,9 +6,11 @@ import { View } from 'react-native';
 import { SearchField } from '~/components/forms/SearchField';
 import { SegmentedControl } from '~/components/forms/SegmentedControl';
 import { Button } from '~/components/Button';
+import { IconButton } from '~/components/IconButton';
 import { BottomBar } from '~/components/layout/BottomBar';
 import { Screen } from '~/components/layout/Screen';
 import { MAX_SEARCH_LENGTH } from '~/features/library/list/articleFilter';
+import { useIsNarrowLayout } from '~/hooks/useIsNarrowLayout';
 
 import { EditableArticles } from './articles/EditableArticles';
 import { CuratorGate } from './CuratorGate';
@@ -28,10 +30,16 @@ const SECTIONS = {
 export function ContentEditorScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isNarrow = useIsNarrowLayout();
   const [sectionName, setSectionName] = useState<SectionName>('articles');
   const [text, setText] = useState('');
   const { ItemList, editorRoute } = SECTIONS[sectionName];
   const openBlankEditor = () => navigation.navigate(editorRoute);
+  const addAction = {
+    icon: 'add',
+    label: t(`curation.${sectionName}.add`),
+    onPress: openBlankEditor,
+  } as const;
 
   function changeSection(name: SectionName) {
     setSectionName(name);
@@ -60,13 +68,11 @@ export function ContentEditorScreen() {
               onChangeText={setText}
             />
           </View>
-          <Button
-            isCompact
-            icon="add"
-            label={t(`curation.${sectionName}.add`)}
-            onPress={openBlankEditor}
-            className="max-w-[50%]"
-          />
+          {isNarrow ? (
+            <IconButton variant="outline" tone="brand" {...addAction} />
+          ) : (
+            <Button isCompact className="max-w-[50%]" {...addAction} />
+          )}
         </BottomBar>
       </Screen>
     </CuratorGate>
