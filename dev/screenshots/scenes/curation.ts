@@ -47,6 +47,7 @@ export const scenes: Scene[] = [
     steps: (app) => app.fill('common.search', 'xylophone'),
   }),
   createScene('article-invalid', 'ArticleEditor', {
+    isTransient: true,
     steps: (app) => app.tap('curation.articles.publish'),
   }),
   createScene('article-seed', 'ContentEditor', {
@@ -71,7 +72,10 @@ export const scenes: Scene[] = [
       await app.tap('curation.articles.publish');
     },
   }),
-  createScene('zone-invalid', 'ZoneEditor', { steps: (app) => app.tap('common.save') }),
+  createScene('zone-invalid', 'ZoneEditor', {
+    isTransient: true,
+    steps: (app) => app.tap('common.save'),
+  }),
   createScene('zone-preview', 'ZoneEditor', {
     steps: (app) => pickZoneFile(app, `<kml>${PLACEMARKS.join('')}</kml>`),
   }),
@@ -79,6 +83,9 @@ export const scenes: Scene[] = [
     steps: (app) => pickZoneFile(app, PROJECTED_GEOJSON),
   }),
   createScene('zone-edit', 'ZoneEditor', { params: { zoneId: 'sample-kaziranga-national-park' } }),
-  createScene('species-invalid', 'SpeciesEditor', { steps: (app) => app.tap('common.save') }),
+  createScene('species-invalid', 'SpeciesEditor', {
+    isTransient: true,
+    steps: (app) => app.tap('common.save'),
+  }),
   createScene('species-edit', 'SpeciesEditor', { params: { speciesId: 'eryx-johnii' } }),
 ];

@@ -6,6 +6,7 @@ import { Icon } from '~/components/Icon';
 import { Text, type TextProps } from '~/components/Text';
 
 import type { Format } from './applyFormat';
+import { NumberedListIcon } from './NumberedListIcon';
 
 /** Ionicons has no text styles, so those buttons show the letters that editors commonly use. */
 function Glyph(props: TextProps) {
@@ -17,7 +18,7 @@ const BUTTONS: { format: Format; picture: ReactNode }[] = [
   { format: 'bold', picture: <Glyph>B</Glyph> },
   { format: 'italic', picture: <Glyph isItalic>I</Glyph> },
   { format: 'bullets', picture: <Icon name="list" size={22} /> },
-  { format: 'numbers', picture: <Glyph>1.</Glyph> },
+  { format: 'numbers', picture: <NumberedListIcon /> },
   { format: 'quote', picture: <Icon name="chatbox-ellipses-outline" size={21} /> },
   { format: 'link', picture: <Icon name="link" size={22} /> },
 ];
