@@ -1,5 +1,3 @@
-import { View } from 'react-native';
-
 import { Icon } from '../Icon';
 import { Row, type RowContent } from './Row';
 
@@ -14,7 +12,11 @@ export function ChoiceRow({ isSelected, onPress, ...content }: Props) {
       aria-checked={isSelected}
       labelTone={isSelected ? 'link' : 'primary'}
       trailing={
-        <View className="w-6">{isSelected && <Icon name="checkmark" size={22} tone="link" />}</View>
+        <Icon
+          name={isSelected ? 'radio-button-on' : 'radio-button-off'}
+          size={22}
+          tone={isSelected ? 'link' : 'control'}
+        />
       }
       onPress={() => onPress()}
     />
