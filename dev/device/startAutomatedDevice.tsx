@@ -32,10 +32,14 @@ function InstalledApp() {
   return runtime && <AppRoot runtime={runtime} />;
 }
 
-async function uninstallApp(): Promise<void> {
+function stopApp(): void {
   const runtime = useRuntime.getState();
   flushSync(() => useRuntime.setState(null, true));
   runtime?.services.dispose();
+}
+
+async function uninstallApp(): Promise<void> {
+  stopApp();
   document.querySelectorAll('dialog').forEach((dialog) => dialog.remove());
   localStorage.clear();
   await Promise.all((await caches.keys()).map((cacheName) => caches.delete(cacheName)));
@@ -85,17 +89,26 @@ export async function startAutomatedDevice(): Promise<void> {
   const { monitorAdapters, waitUntilIdle } = monitorActivity();
   registerRootComponent(InstalledApp);
 
+  function exposeRuntime(runtime: AppRuntime) {
+    window.deviceAutomation = {
+      runtime,
+      waitUntilIdle,
+      stopApp,
+      async startApp() {
+        const nextRuntime = await createAppRuntime(runtime.adapters);
+        useRuntime.setState(nextRuntime, true);
+        exposeRuntime(nextRuntime);
+      },
+      navigate: (route, params) => navigateToRoute(navigationRef, route, params),
+      translate: (key, values) => runtime.i18n.t(key, { ...values, defaultValue: key }),
+    };
+  }
+
   window.installApp = async (setup) => {
     await uninstallApp();
     const adapters = simulateNetwork(monitorAdapters(await createAdapters(setup)));
     window.deviceControls?.setOnline(!setup.isOffline);
     window.deviceControls?.setApiFault(setup.apiFault);
-    const runtime = await launchApp(adapters, setup);
-    window.deviceAutomation = {
-      runtime,
-      waitUntilIdle,
-      navigate: (route, params) => navigateToRoute(navigationRef, route, params),
-      translate: (key, values) => runtime.i18n.t(key, { ...values, defaultValue: key }),
-    };
+    exposeRuntime(await launchApp(adapters, setup));
   };
 }
