@@ -1,5 +1,3 @@
-import { randomUUID } from 'node:crypto';
-
 import { act } from '@testing-library/react-native';
 
 import { navigationRef } from '~/navigation/navigationRef';
@@ -7,7 +5,7 @@ import { navigationRef } from '~/navigation/navigationRef';
 import { pressButton } from '../support/observationForm';
 import { renderApp, type RenderedApp } from '../support/renderApp';
 
-const ID = randomUUID();
+const ID = '3c28382e-67a6-443a-9472-fea7b1277112';
 
 function startApp(launchUrl?: string) {
   return renderApp({
