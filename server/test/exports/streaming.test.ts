@@ -5,7 +5,7 @@ import type { AddressInfo } from 'node:net';
 import sql from 'sql-template-tag';
 import { afterEach, expect, it, vi } from 'vitest';
 import { withTransaction } from '../../src/db/transaction.js';
-import { EXPORT_BATCH_SIZE, readOccurrenceBatches } from '../../src/features/exports/queries.js';
+import { EXPORT_PAGE_SIZE, readOccurrenceBatches } from '../../src/features/exports/queries.js';
 import { resolveDataset } from '../../src/features/exports/selection.js';
 import { insertObservations } from '../../src/features/observations/bulkInsert.js';
 import { COMMON_SPECIES_ID, EXACT_POSITION } from '../support/factories.js';
@@ -13,7 +13,7 @@ import { createTestContext } from '../support/testContext.js';
 import { downloadCsvRows, downloadExport } from './downloadExport.js';
 
 const POOL_SIZE = 3;
-const RECORD_COUNT = 20 * EXPORT_BATCH_SIZE + 1;
+const RECORD_COUNT = EXPORT_PAGE_SIZE + 1;
 
 const context = await createTestContext({ environment: { DATABASE_POOL_SIZE: String(POOL_SIZE) } });
 const owner = await context.createUser();
