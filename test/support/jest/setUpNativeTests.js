@@ -26,3 +26,8 @@ require('@testing-library/react-native').configure({ asyncUtilTimeout: 20_000 })
 beforeAll(() => {
   globalThis.IS_REACT_ACT_ENVIRONMENT = false;
 });
+
+// React's development build reads the time and captures a stack for every element. With the preset's
+// recording mock and Jest's 100 frames, that is a quarter of a screen test's time.
+performance.now = Date.now;
+Error.stackTraceLimit = 12;
