@@ -56,7 +56,12 @@ export function IdentificationSection({ observation }: { observation: Observatio
           variant={isAwaitingName ? 'primary' : 'tonal'}
           icon="bulb-outline"
           label={t('identification.suggest')}
-          onPress={() => navigation.navigate('SuggestSpecies', { observationId: id })}
+          onPress={() =>
+            navigation.navigate('SuggestSpecies', {
+              observationId: id,
+              photoKey: observation.photos[0]?.key ?? undefined,
+            })
+          }
         />
       )}
     </Section>

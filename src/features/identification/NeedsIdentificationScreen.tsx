@@ -24,6 +24,7 @@ export function NeedsIdentificationScreen() {
       { signal },
     ),
   );
+  const showAllAction = { label: t('records.showAll'), onPress: () => setPhotos('optional') };
 
   return (
     <Screen title={t('identification.title')}>
@@ -58,6 +59,7 @@ export function NeedsIdentificationScreen() {
                 icon="search-outline"
                 title={t('identification.emptyTitle')}
                 message={t('identification.emptyMessage')}
+                action={photos === 'required' ? showAllAction : undefined}
               />
             }
           />

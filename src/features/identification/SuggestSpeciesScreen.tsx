@@ -14,15 +14,21 @@ import { ScrollContent } from '~/components/layout/ScrollContent';
 import { useToast } from '~/components/overlays/ToastProvider';
 import { ErrorNotice } from '~/components/states/ErrorNotice';
 import { SignedOutState } from '~/components/states/SignedOutState';
+import { TaxonThumbnail } from '~/components/TaxonThumbnail';
 import { Text } from '~/components/Text';
 import { SpeciesRow } from '~/features/species/SpeciesRow';
 import { SpeciesSearchBar } from '~/features/species/SpeciesSearchBar';
 import { useFormExit } from '~/hooks/useFormExit';
 import type { Species } from '~/lib/species';
+import { usePhotoSource } from '~/services/usePhotoSource';
 import { useServices } from '~/services/useServices';
 import { useSession } from '~/services/useSession';
 
-export function SuggestSpeciesScreen({ route }: StaticScreenProps<{ observationId: string }>) {
+const PHOTO_STYLE = { aspectRatio: 1.8, borderRadius: 16 };
+
+type Params = { observationId: string; photoKey?: string };
+
+export function SuggestSpeciesScreen({ route }: StaticScreenProps<Params>) {
   const { t } = useTranslation();
   const { status } = useSession();
   return (
@@ -30,16 +36,17 @@ export function SuggestSpeciesScreen({ route }: StaticScreenProps<{ observationI
       {status === 'signedOut' ? (
         <SignedOutState icon="bulb-outline" message={t('identification.signIn')} />
       ) : (
-        <SuggestionForm id={route.params.observationId} />
+        <SuggestionForm {...route.params} />
       )}
     </Screen>
   );
 }
 
-function SuggestionForm({ id }: { id: string }) {
+function SuggestionForm({ observationId: id, photoKey }: Params) {
   const { t } = useTranslation();
   const { api, queryClient } = useServices();
   const showToast = useToast();
+  const photoSource = usePhotoSource(photoKey, 'full');
   const [species, setSpecies] = useState<Species | null>(null);
   const [note, setNote] = useState('');
   const suggestion = useMutation({
@@ -61,6 +68,9 @@ function SuggestionForm({ id }: { id: string }) {
   return (
     <>
       <ScrollContent className="gap-4 p-4">
+        {photoKey && !species && (
+          <TaxonThumbnail group={null} source={photoSource} style={PHOTO_STYLE} />
+        )}
         <View>
           <Text role="heading" variant="title">
             {t('identification.question')}
