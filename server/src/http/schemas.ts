@@ -29,4 +29,9 @@ export const boundingBoxSchema: z.ZodType<BoundingBox, string> = z
   )
   .meta({ description: '`west,south,east,north` in degrees, edges included.' });
 
+/** A required number in a query string. `z.coerce` would read an empty value as 0. */
+export function createQueryNumberSchema(schema: z.ZodNumber) {
+  return z.preprocess((text) => (typeof text === 'string' && text ? Number(text) : text), schema);
+}
+
 export const pageLimitSchema = z.coerce.number().int().min(1).max(limits.pageSize).default(50);

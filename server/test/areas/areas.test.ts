@@ -183,3 +183,7 @@ it('credits the sources that are loaded, with their licences', async () => {
     rowCount: 2,
   });
 });
+
+it('refuses an empty coordinate instead of reading it as 0', async () => {
+  await visitor.get('/areas/at-point?lat=&lng=76.5').expect(400);
+});

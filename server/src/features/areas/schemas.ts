@@ -1,6 +1,11 @@
 import { z } from 'zod';
 import { areaGeometrySchema, boundsSchema } from '../../geometry/schemas.js';
-import { boundingBoxSchema, latitudeSchema, longitudeSchema } from '../../http/schemas.js';
+import {
+  boundingBoxSchema,
+  latitudeSchema,
+  longitudeSchema,
+  createQueryNumberSchema,
+} from '../../http/schemas.js';
 
 export const areaKindSchema = z
   .enum(['state', 'district', 'zone', 'habitat'])
@@ -48,7 +53,9 @@ export const areaParamsSchema = z.object({ id: z.string().max(200) });
 export const viewportQuerySchema = z.object({
   kind: areaKindSchema,
   bbox: boundingBoxSchema,
-  zoom: z.coerce.number().min(0).max(22).meta({ description: 'Detail changes at 6, 8 and 10.' }),
+  zoom: createQueryNumberSchema(z.number().min(0).max(22)).meta({
+    description: 'Detail changes at 6, 8 and 10.',
+  }),
 });
 
 export const searchQuerySchema = z.object({
@@ -58,6 +65,6 @@ export const searchQuerySchema = z.object({
 });
 
 export const pointQuerySchema = z.object({
-  lat: z.coerce.number().pipe(latitudeSchema),
-  lng: z.coerce.number().pipe(longitudeSchema),
+  lat: createQueryNumberSchema(latitudeSchema),
+  lng: createQueryNumberSchema(longitudeSchema),
 });

@@ -1,11 +1,13 @@
 import { z } from 'zod';
-import { boundingBoxSchema, uuidSchema } from '../../http/schemas.js';
+import { boundingBoxSchema, uuidSchema, createQueryNumberSchema } from '../../http/schemas.js';
 import { observationFilterSchema } from '../observations/schemas.js';
 import { taxonGroupSchema } from '../species/schemas.js';
 
 export const mapQuerySchema = observationFilterSchema.extend({
   bbox: boundingBoxSchema,
-  zoom: z.coerce.number().min(0).max(24).meta({ description: 'Mapbox zoom (512 px tiles).' }),
+  zoom: createQueryNumberSchema(z.number().min(0).max(24)).meta({
+    description: 'Mapbox zoom (512 px tiles).',
+  }),
 });
 export type MapQuery = z.infer<typeof mapQuerySchema>;
 
