@@ -23,11 +23,11 @@ export const scenes: Scene[] = [
   createScene(
     'saved-offline',
     async (app) => {
+      await app.tap('library.saved');
       await openArticle(app);
       await app.tap('library.save');
       await app.setOnline(false);
       await app.tap('common.back');
-      await app.tap('library.saved');
     },
     { isTransient: true },
   ),
