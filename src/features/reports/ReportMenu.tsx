@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { StackActions, useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -30,6 +30,11 @@ export function ReportMenu({ report }: { report: Schemas['Report'] }) {
     if (isConfirmed) change.mutate({ isPublished: true }, { onError: showError });
   }
 
+  /** With `target`, the pop removes this screen even if another has been opened above it. */
+  function closeScreen() {
+    navigation.dispatch({ ...StackActions.pop(), target: navigation.getState()?.key });
+  }
+
   async function deleteReport() {
     const isConfirmed = await dialogs.confirm({
       title: t('reports.deleteTitle'),
@@ -38,8 +43,7 @@ export function ReportMenu({ report }: { report: Schemas['Report'] }) {
       cancelLabel: t('common.cancel'),
       isDestructive: true,
     });
-    if (isConfirmed)
-      deletion.mutate(undefined, { onError: showError, onSuccess: () => navigation.goBack() });
+    if (isConfirmed) deletion.mutate(undefined, { onError: showError, onSuccess: closeScreen });
   }
 
   const publication: Action = report.isPublished
