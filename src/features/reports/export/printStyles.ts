@@ -64,7 +64,8 @@ th { border-bottom-color: ${control}; color: ${muted}; font-size: 8pt; vertical-
 .status { display: inline-block; width: 7pt; height: 7pt; margin-right: 4pt; border-radius: 50%; }
 .species th:last-child { width: 13%; }
 .wide { font-size: 8pt; }
-.wide th:nth-child(-n + 4) { width: 16.4%; }
+.wide th:nth-child(1) { width: 18.5%; }
+.wide th:nth-child(2), .wide th:nth-child(4) { width: 15.3%; }
 .wide th:nth-child(3) { width: 23%; }
 .calendar th { font-size: 7pt; }
 .calendar th:first-child { width: 19%; }
