@@ -9,7 +9,7 @@ import { useBackButton } from '~/hooks/useBackButton';
 
 import { IconButton } from '../IconButton';
 import { Text } from '../Text';
-import { useModalFocus } from './SheetHost';
+import { SheetContent, useSheetRegistration } from './SheetHost';
 import { SheetBackdrop, SheetBackground, SheetHandle } from './SheetParts';
 
 const MAX_HEIGHT_FRACTION = 0.82;
@@ -39,7 +39,7 @@ function OpenSheet({ onClose, title, children, className }: Omit<Props, 'isOpen'
   const modalRef = useRef<BottomSheetModal>(null);
   const isMountedRef = useRef(false);
   useBackButton(onClose);
-  useModalFocus();
+  const sheetId = useSheetRegistration();
 
   useEffect(() => {
     isMountedRef.current = true;
@@ -75,16 +75,18 @@ function OpenSheet({ onClose, title, children, className }: Omit<Props, 'isOpen'
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={{ paddingBottom: bottom + 12 }}
       >
-        {title !== undefined && (
-          <View className="flex-row items-center gap-2 pb-1 pl-4 pr-2">
-            <Text role="heading" variant="heading" className="flex-1">
-              {title}
-            </Text>
-            {closeButton}
-          </View>
-        )}
-        <View className={className}>{children}</View>
-        {title === undefined && <View className="absolute right-2 top-0">{closeButton}</View>}
+        <SheetContent sheetId={sheetId}>
+          {title !== undefined && (
+            <View className="flex-row items-center gap-2 pb-1 pl-4 pr-2">
+              <Text role="heading" variant="heading" className="flex-1">
+                {title}
+              </Text>
+              {closeButton}
+            </View>
+          )}
+          <View className={className}>{children}</View>
+          {title === undefined && <View className="absolute right-2 top-0">{closeButton}</View>}
+        </SheetContent>
       </BottomSheetScrollView>
     </BottomSheetModal>
   );
