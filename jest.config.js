@@ -80,9 +80,10 @@ module.exports = {
       testPathIgnorePatterns: ['/src/adapters/', '/test/e2e/', '/test/real-data/'],
     }),
     createNativeProject('android', getAndroidPreset(), ['**/*.test.tsx', ADAPTER_TESTS]),
-    // Screens have no platform branches, so iOS repeats only the adapters and acceptance checks.
+    // Screens have no platform branches, so iOS repeats only the adapters, the first launch,
+    // recording offline and a refused permission.
     createNativeProject('ios', getIOSPreset(), [
-      '<rootDir>/test/acceptance/**/*.test.tsx',
+      '<rootDir>/test/acceptance/{01,02,07}-*.test.tsx',
       ADAPTER_TESTS,
     ]),
     createNodeProject('browser', { testMatch: ['<rootDir>/test/e2e/**/*.test.ts'] }),
