@@ -1,4 +1,4 @@
-import sql, { empty, join, type Sql } from 'sql-template-tag';
+import sql, { empty, join, raw, type Sql } from 'sql-template-tag';
 import type { Queryable } from '../../db/pool.js';
 import { queryRow } from '../../db/queries.js';
 import { buildFilterCondition } from '../../visibility/filters.js';
@@ -11,13 +11,15 @@ import type { InsightsInput } from './schemas.js';
 
 // By default a query has two workers besides its own process.
 const PARALLEL_PART_COUNT = 3;
-// About 25,000 km². In a smaller area, starting workers costs more than it saves.
-const MIN_PARALLEL_CELL_COUNT = 500;
+// With fewer records, starting workers costs more than it saves.
+const MIN_PARALLEL_ROW_COUNT = 100_000;
 
 /** The `cell_id` of every grid cell of the area that has public records. */
 interface AreaCells {
   interiorIds: number[];
   boundaryIds: number[];
+  /** The public records of all periods in the interior cells. */
+  interiorRowCount: number;
 }
 
 /** The records that a set of figures counts. */
@@ -32,24 +34,45 @@ export interface Selection extends Period {
 export const publicPoint = sql`
   ST_Point(o.public_lng_e6 / 1e6::float8, o.public_lat_e6 / 1e6::float8, 4326)`;
 
-/** Starts from the map's roll-up, so that the work is bounded by the data, not by the area. */
+/** The cells of 2^`shift` microdegrees that have public records and lie in the area's bounding box. */
+function selectOccupiedCells(geometry: Sql, shift: number): Sql {
+  const bits = raw(String(shift));
+  const getIndex = (degrees: Sql) => sql`(${degrees} * 1e6)::integer >> ${bits}`;
+  const getDegrees = (index: Sql) => sql`((${index}) << ${bits}) / 1e6::float8`;
+  return sql`
+    SELECT cell_x, cell_y, row_count,
+           ST_MakeEnvelope(${getDegrees(sql`cell_x`)}, ${getDegrees(sql`cell_y`)},
+             ${getDegrees(sql`cell_x + 1`)}, ${getDegrees(sql`cell_y + 1`)}, 4326) AS envelope
+    FROM cell_counts, Box3D(${geometry}) AS box
+    WHERE cell_shift = ${bits} AND group_id = 0 AND observed_month = 0 AND row_count > 0
+      AND cell_x BETWEEN ${getIndex(sql`ST_XMin(box)`)} AND ${getIndex(sql`ST_XMax(box)`)}
+      AND cell_y BETWEEN ${getIndex(sql`ST_YMin(box)`)} AND ${getIndex(sql`ST_YMax(box)`)}`;
+}
+
+/**
+ * Starts from the map's roll-up, so that the work is bounded by the data, not by the area. Blocks of
+ * 4 × 4 cells are tested first, and single cells only in the blocks that the outline crosses.
+ */
 function classifyCells(database: Queryable, { geometry }: ResolvedArea) {
-  const getCellIndex = (degrees: Sql) => sql`(${degrees} * 1e6)::integer >> 16`;
+  const isInBlock = (condition: Sql) =>
+    sql`(cell_x >> 2, cell_y >> 2) IN (SELECT cell_x, cell_y FROM blocks WHERE ${condition})`;
   return queryRow<AreaCells>(
     database,
-    sql`WITH bounds AS (SELECT Box3D(${geometry}) AS box),
+    sql`WITH blocks AS MATERIALIZED (
+          SELECT cell_x, cell_y, ST_Covers(${geometry}, envelope) AS is_covered
+          FROM (${selectOccupiedCells(geometry, 18)}) AS block
+          WHERE ST_Intersects(${geometry}, envelope)),
         cells AS MATERIALIZED (
-          SELECT cell_y * 8192 + cell_x AS id, ST_Covers(${geometry}, envelope) AS is_interior
-          FROM cell_counts, bounds, LATERAL ST_MakeEnvelope(
-            (cell_x << 16) / 1e6::float8, (cell_y << 16) / 1e6::float8,
-            ((cell_x + 1) << 16) / 1e6::float8, ((cell_y + 1) << 16) / 1e6::float8, 4326
-          ) AS envelope
-          WHERE cell_shift = 16 AND group_id = 0 AND observed_month = 0 AND row_count > 0
-            AND cell_x BETWEEN ${getCellIndex(sql`ST_XMin(box)`)} AND ${getCellIndex(sql`ST_XMax(box)`)}
-            AND cell_y BETWEEN ${getCellIndex(sql`ST_YMin(box)`)} AND ${getCellIndex(sql`ST_YMax(box)`)}
-            AND ST_Intersects(${geometry}, envelope))
-        SELECT ARRAY(SELECT id FROM cells WHERE is_interior) AS "interiorIds",
-               ARRAY(SELECT id FROM cells WHERE NOT is_interior) AS "boundaryIds"`,
+          SELECT cell_y * 8192 + cell_x AS id, row_count,
+            CASE WHEN ${isInBlock(sql`is_covered`)} THEN 'interior'
+                 WHEN NOT ${isInBlock(sql`NOT is_covered`)} THEN 'outside'
+                 WHEN ST_Covers(${geometry}, envelope) THEN 'interior'
+                 WHEN ST_Intersects(${geometry}, envelope) THEN 'boundary' END AS relation
+          FROM (${selectOccupiedCells(geometry, 16)}) AS cell)
+        SELECT ARRAY(SELECT id FROM cells WHERE relation = 'interior') AS "interiorIds",
+               ARRAY(SELECT id FROM cells WHERE relation = 'boundary') AS "boundaryIds",
+               (SELECT coalesce(sum(row_count), 0) FROM cells WHERE relation = 'interior')
+                 AS "interiorRowCount"`,
   );
 }
 
@@ -70,8 +93,8 @@ export function selectRecords(selection: Selection, columns: Sql): Sql {
 
 /** The same records, with the interior in parts that PostgreSQL can aggregate in parallel. */
 export function partitionRecords(selection: Selection, columns: Sql): Sql[][] {
-  const { interiorIds } = selection.cells;
-  const partCount = interiorIds.length < MIN_PARALLEL_CELL_COUNT ? 1 : PARALLEL_PART_COUNT;
+  const { interiorIds, interiorRowCount } = selection.cells;
+  const partCount = interiorRowCount < MIN_PARALLEL_ROW_COUNT ? 1 : PARALLEL_PART_COUNT;
   const interiorParts = Array.from({ length: partCount }, (_, partIndex) => {
     // Neighbouring cells go to different parts, which evens out the records.
     const cellIds = interiorIds.filter((_id, index) => index % partCount === partIndex);
