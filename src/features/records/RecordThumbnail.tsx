@@ -4,10 +4,12 @@ import { Icon } from '~/components/Icon';
 import { TaxonThumbnail } from '~/components/TaxonThumbnail';
 import type { OwnRecord } from '~/db/recordTypes';
 import { CATEGORY_ICONS } from '~/features/annotations/annotationIcons';
+import { useIsNarrowLayout } from '~/hooks/useIsNarrowLayout';
 import type { TaxonGroup } from '~/lib/taxonGroups';
 import { usePhotoSource } from '~/services/usePhotoSource';
 
 const TILE_STYLE = { width: '100%', aspectRatio: 1.1 } as const;
+const STACKED_TILE_STYLE = { width: '100%', aspectRatio: 2.2 } as const;
 const TILE_ICON_SIZE = 56;
 
 type Props = {
@@ -19,7 +21,8 @@ type Props = {
 
 export function RecordThumbnail({ record, group, size }: Props) {
   const source = usePhotoSource(record.photos[0], 'thumbnail');
-  const style = size ? { width: size, height: size, borderRadius: size * 0.2 } : TILE_STYLE;
+  const tileStyle = useIsNarrowLayout() ? STACKED_TILE_STYLE : TILE_STYLE;
+  const style = size ? { width: size, height: size, borderRadius: size * 0.2 } : tileStyle;
 
   if (record.kind === 'observation') {
     return <TaxonThumbnail group={group} source={source} style={style} />;

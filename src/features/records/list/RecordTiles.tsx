@@ -14,19 +14,13 @@ import { GRID_COLUMN_COUNT } from './buildListItems';
 
 const RecordTile = memo(function RecordTile({ record }: { record: OwnRecord }) {
   const { openDetail } = useRecordNavigation();
-  const isNarrow = useIsNarrowLayout();
   const { title, isTitleItalic, facts, group } = useRecordDescription(record);
 
   return (
     <Card onPress={() => openDetail(record)} className="grow">
       <RecordThumbnail record={record} group={group} />
       <View className="px-2.5 py-2">
-        <Text
-          variant={isNarrow ? 'caption' : 'small'}
-          weight="semibold"
-          isItalic={isTitleItalic}
-          numberOfLines={2}
-        >
+        <Text variant="small" weight="semibold" isItalic={isTitleItalic} numberOfLines={2}>
           {title}
         </Text>
         <Text variant="caption" tone="muted" numberOfLines={2}>
@@ -42,8 +36,19 @@ const RecordTile = memo(function RecordTile({ record }: { record: OwnRecord }) {
   );
 });
 
-/** One row of the photo grid. */
+/** One row of the photo grid. A narrow layout stacks the tiles, so that a long name stays whole. */
 export function RecordTiles({ records }: { records: readonly OwnRecord[] }) {
+  const isNarrow = useIsNarrowLayout();
+
+  if (isNarrow) {
+    return (
+      <View className="gap-2">
+        {records.map((record) => (
+          <RecordTile key={record.id} record={record} />
+        ))}
+      </View>
+    );
+  }
   return (
     <View className="flex-row gap-2">
       {records.map((record) => (
