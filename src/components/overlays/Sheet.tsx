@@ -12,7 +12,7 @@ import { Text } from '../Text';
 import { SheetContent, useSheetRegistration } from './SheetHost';
 import { SheetBackdrop, SheetBackground, SheetHandle } from './SheetParts';
 
-const MAX_HEIGHT_FRACTION = 0.82;
+const MAX_HEIGHT_FRACTION = 0.88;
 
 export type SheetProps = {
   isOpen: boolean;
