@@ -1,9 +1,9 @@
+import { getResponseBody, type ApiClient } from '../../dev/serverClient';
 import { buildOwnObservation, type ObservationToSave } from '../factories/buildOwnObservation';
-import { getResponseBody, type TestAccount } from './testServer';
 
 /** Stores a record as another phone of `account` would. */
 export function putServerObservation(
-  { api }: Pick<TestAccount, 'api'>,
+  { api }: { api: ApiClient },
   overrides: Partial<ObservationToSave> = {},
 ) {
   const { id, photos: _photos, ...fields } = buildOwnObservation(overrides);
