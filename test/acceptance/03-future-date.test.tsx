@@ -1,10 +1,6 @@
-import {
-  chooseDate,
-  chooseSpecies,
-  listStoredObservations,
-  pressButton,
-} from '../support/observationForm';
+import { chooseDate, chooseSpecies, listStoredObservations } from '../support/observationForm';
 import { renderApp } from '../support/renderApp';
+import { pressButton } from '../support/screenActions';
 import { listServerObservations } from '../support/serverRecords';
 import { setUpTestServer } from '../support/testServer';
 

@@ -1,7 +1,7 @@
 import { buildSurveyCsv } from '../factories/buildImportFile';
 import { openImportPreview } from '../support/importActions';
-import { pressButton } from '../support/observationForm';
 import { renderApp } from '../support/renderApp';
+import { pressButton } from '../support/screenActions';
 import { setUpTestServer } from '../support/testServer';
 
 const server = setUpTestServer();

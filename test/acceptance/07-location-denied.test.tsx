@@ -1,5 +1,6 @@
-import { chooseSpecies, placePin, pressButton, saveForm } from '../support/observationForm';
+import { chooseSpecies, placePin, saveForm } from '../support/observationForm';
 import { renderApp } from '../support/renderApp';
+import { pressButton } from '../support/screenActions';
 import { listServerObservations } from '../support/serverRecords';
 import { setUpTestServer } from '../support/testServer';
 

@@ -2,8 +2,9 @@ import { act, fireEventAsync, waitFor } from '@testing-library/react-native';
 
 import type { PushData } from '~/adapters/notifications/types';
 
-import { chooseSpecies, pressButton, saveForm } from '../support/observationForm';
+import { chooseSpecies, saveForm } from '../support/observationForm';
 import { renderApp } from '../support/renderApp';
+import { pressButton } from '../support/screenActions';
 import { setUpTestServer } from '../support/testServer';
 
 const server = setUpTestServer();

@@ -1,6 +1,6 @@
 import { createDistrict } from '../support/createDistrict';
-import { fillField, pressButton } from '../support/observationForm';
 import { renderApp } from '../support/renderApp';
+import { fillField, pressButton } from '../support/screenActions';
 import { setUpTestServer } from '../support/testServer';
 
 const server = setUpTestServer();

@@ -1,8 +1,9 @@
 import { waitFor } from '@testing-library/react-native';
 
 import { FAKE_STYLE_URLS } from '../fakes/createFakeMap';
-import { moveMap, pressButtons, startAreaDownload } from '../support/mapActions';
+import { moveMap, startAreaDownload } from '../support/mapActions';
 import { renderApp } from '../support/renderApp';
+import { pressButtons } from '../support/screenActions';
 import { putServerObservation } from '../support/putServerObservation';
 import { setUpTestServer } from '../support/testServer';
 

@@ -3,9 +3,8 @@ import { act, waitFor } from '@testing-library/react-native';
 import { DELETION_DELAY_MS } from '~/sync/createRecordStore';
 
 import { buildOwnObservation } from '../factories/buildOwnObservation';
-import { pressButton } from '../support/observationForm';
 import { renderApp } from '../support/renderApp';
-import { returnToApp } from '../support/returnToApp';
+import { pressButton, returnToApp } from '../support/screenActions';
 import { getResponseBody, setUpTestServer } from '../support/testServer';
 
 const EMPTY_TEXT = 'No records yet — add your first sighting.';

@@ -1,9 +1,9 @@
 import { act, fireEventAsync } from '@testing-library/react-native';
 
 import { createDistrict } from '../support/createDistrict';
-import { fillField, pressButton } from '../support/observationForm';
 import { putServerObservation } from '../support/putServerObservation';
 import { renderApp } from '../support/renderApp';
+import { fillField, pressButton } from '../support/screenActions';
 import { setUpTestServer } from '../support/testServer';
 
 const server = setUpTestServer();

@@ -4,14 +4,13 @@ import { DEFAULT_START_TIME } from '../fakes/createFakeClock';
 import { DEFAULT_FIX } from '../fakes/createFakeLocation';
 import {
   chooseSpecies,
-  fillField,
   listStoredObservations,
   placePin,
-  pressButton,
   saveForm,
   takePhoto,
 } from '../support/observationForm';
 import { renderApp, type RenderAppOptions } from '../support/renderApp';
+import { fillField, pressButton } from '../support/screenActions';
 import { listServerObservations } from '../support/serverRecords';
 import { setUpTestServer } from '../support/testServer';
 

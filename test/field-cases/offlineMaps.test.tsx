@@ -3,8 +3,9 @@ import { act, waitFor, within } from '@testing-library/react-native';
 import { randomUUID } from 'node:crypto';
 
 import { FAKE_STYLE_URLS } from '../fakes/createFakeMap';
-import { moveMap, pressButtons, startAreaDownload } from '../support/mapActions';
+import { moveMap, startAreaDownload } from '../support/mapActions';
 import { renderApp } from '../support/renderApp';
+import { pressButtons } from '../support/screenActions';
 import { setUpTestServer } from '../support/testServer';
 
 const server = setUpTestServer();

@@ -3,9 +3,9 @@ import { randomUUID } from 'node:crypto';
 import { act, fireEventAsync, waitFor } from '@testing-library/react-native';
 
 import { listAlertRules, putAlertRule } from '../support/alertActions';
-import { pressButton } from '../support/observationForm';
 import { putServerObservation } from '../support/putServerObservation';
 import { renderApp } from '../support/renderApp';
+import { pressButton } from '../support/screenActions';
 import { getResponseBody, setUpTestServer } from '../support/testServer';
 
 const server = setUpTestServer();

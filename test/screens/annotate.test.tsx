@@ -3,8 +3,9 @@ import { act, fireEventAsync } from '@testing-library/react-native';
 import { DRAFT_WRITE_DELAY_MS } from '~/features/drafts/createDraftWriter';
 import type { LngLat } from '~/lib/mercator';
 
-import { fillField, pressButton, saveForm } from '../support/observationForm';
+import { saveForm } from '../support/observationForm';
 import { renderApp, type RenderedApp } from '../support/renderApp';
+import { fillField, pressButton } from '../support/screenActions';
 import { getResponseBody, setUpTestServer } from '../support/testServer';
 
 // Within the view that opens around the fake GPS position.

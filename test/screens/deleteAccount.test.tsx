@@ -1,9 +1,9 @@
 import { waitFor } from '@testing-library/react-native';
 
 import { buildOwnObservation } from '../factories/buildOwnObservation';
-import { pressButton } from '../support/observationForm';
 import { putServerObservation } from '../support/putServerObservation';
 import { renderApp, type RenderedApp } from '../support/renderApp';
+import { pressButton } from '../support/screenActions';
 import { createServerProject, getServerProject } from '../support/serverProjects';
 import { setUpTestServer } from '../support/testServer';
 

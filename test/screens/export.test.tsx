@@ -1,8 +1,8 @@
 import { fireEvent, waitFor } from '@testing-library/react-native';
 
-import { pressButton } from '../support/observationForm';
 import { putServerObservation } from '../support/putServerObservation';
 import { renderApp } from '../support/renderApp';
+import { pressButton } from '../support/screenActions';
 import { setUpTestServer } from '../support/testServer';
 
 const server = setUpTestServer();

@@ -3,8 +3,8 @@ import { z } from 'zod';
 
 import { buildSurveyCsv } from '../factories/buildImportFile';
 import { openImportPreview, pickImportFile } from '../support/importActions';
-import { pressButton } from '../support/observationForm';
 import { renderApp } from '../support/renderApp';
+import { pressButton } from '../support/screenActions';
 import { setUpTestServer } from '../support/testServer';
 
 const server = setUpTestServer();

@@ -1,9 +1,8 @@
 import { userEvent, waitFor } from '@testing-library/react-native';
 
 import { createDistrict } from '../support/createDistrict';
-import { pressButtons } from '../support/mapActions';
-import { fillField, pressButton } from '../support/observationForm';
 import { renderApp } from '../support/renderApp';
+import { fillField, pressButton, pressButtons } from '../support/screenActions';
 import { getResponseBody, setUpTestServer, type TestAccount } from '../support/testServer';
 
 const DAY_MS = 24 * 60 * 60_000;

@@ -2,8 +2,8 @@ import { act } from '@testing-library/react-native';
 
 import { navigationRef } from '~/navigation/navigationRef';
 
-import { pressButton } from '../support/observationForm';
 import { renderApp, type RenderedApp } from '../support/renderApp';
+import { pressButton } from '../support/screenActions';
 
 const ID = '3c28382e-67a6-443a-9472-fea7b1277112';
 

@@ -1,9 +1,10 @@
 import { act, fireEvent, waitFor } from '@testing-library/react-native';
 
 import { buildOwnObservation } from '../factories/buildOwnObservation';
-import { moveMap, pressButtons } from '../support/mapActions';
+import { moveMap } from '../support/mapActions';
 import { putServerObservation } from '../support/putServerObservation';
 import { renderApp, type RenderedApp } from '../support/renderApp';
+import { pressButtons } from '../support/screenActions';
 import { setUpTestServer, type TestAccount } from '../support/testServer';
 
 const server = setUpTestServer();

@@ -1,8 +1,9 @@
 import { act } from '@testing-library/react-native';
 
 import { buildOwnObservation, type ObservationToSave } from '../factories/buildOwnObservation';
-import { listStoredObservations, pressButton, saveForm } from '../support/observationForm';
+import { listStoredObservations, saveForm } from '../support/observationForm';
 import { renderApp, type RenderAppOptions } from '../support/renderApp';
+import { pressButton } from '../support/screenActions';
 import { listServerObservations } from '../support/serverRecords';
 import { setUpTestServer } from '../support/testServer';
 

@@ -1,14 +1,9 @@
 import { act, fireEventAsync, waitFor } from '@testing-library/react-native';
 
 import { buildOwnObservation } from '../factories/buildOwnObservation';
-import {
-  chooseSpecies,
-  fillField,
-  listStoredObservations,
-  pressButton,
-  saveForm,
-} from '../support/observationForm';
+import { chooseSpecies, listStoredObservations, saveForm } from '../support/observationForm';
 import { renderApp, type RenderAppOptions } from '../support/renderApp';
+import { fillField, pressButton } from '../support/screenActions';
 import { setUpTestServer } from '../support/testServer';
 
 const server = setUpTestServer();

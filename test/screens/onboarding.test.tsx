@@ -1,7 +1,7 @@
 import { act } from '@testing-library/react-native';
 
-import { pressButton } from '../support/observationForm';
 import { renderApp } from '../support/renderApp';
+import { pressButton } from '../support/screenActions';
 
 function renderFreshInstall() {
   return renderApp({

@@ -1,8 +1,7 @@
 import { act, fireEventAsync, waitFor } from '@testing-library/react-native';
 
-import { pressButton } from '../support/observationForm';
 import { renderApp, type RenderedApp } from '../support/renderApp';
-import { returnToApp } from '../support/returnToApp';
+import { pressButton, returnToApp } from '../support/screenActions';
 
 const SPECIES_SEARCH = 'Search species in any language';
 

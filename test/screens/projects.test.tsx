@@ -2,15 +2,10 @@ import { fireEvent, waitFor } from '@testing-library/react-native';
 
 import { listOfflineObservationIds } from '~/db/offlineAreaData';
 
-import {
-  chooseSpecies,
-  fillField,
-  listStoredObservations,
-  pressButton,
-  saveForm,
-} from '../support/observationForm';
+import { chooseSpecies, listStoredObservations, saveForm } from '../support/observationForm';
 import { putServerObservation } from '../support/putServerObservation';
 import { renderApp, type RenderedApp } from '../support/renderApp';
+import { fillField, pressButton } from '../support/screenActions';
 import {
   CONSENT,
   createServerProject,

@@ -3,8 +3,8 @@ import { act, fireEventAsync, waitFor } from '@testing-library/react-native';
 import { buildCredentials } from '../factories/buildCredentials';
 import { buildOwnObservation, type ObservationToSave } from '../factories/buildOwnObservation';
 import { acceptEdits } from '../fakes/acceptEdits';
-import { fillField, pressButton } from '../support/observationForm';
 import { renderApp, type RenderedApp } from '../support/renderApp';
+import { fillField, pressButton } from '../support/screenActions';
 
 const PEAFOWL = { speciesId: 'pavo-cristatus' };
 

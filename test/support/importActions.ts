@@ -1,8 +1,8 @@
-import { pressButton } from './observationForm';
 import type { RenderedApp } from './renderApp';
+import { pressButton } from './screenActions';
 
 export async function pickImportFile(app: RenderedApp, contents: string): Promise<void> {
-  await app.adapters.documentPicker.queueDocument('survey.csv', contents);
+  app.adapters.documentPicker.queueDocument('survey.csv', contents);
   await pressButton(app, 'Choose a file');
 }
 

@@ -2,12 +2,8 @@ import { act, fireEvent } from '@testing-library/react-native';
 
 import type { LngLat } from '~/lib/mercator';
 
-import { pressButton } from './observationForm';
 import type { RenderedApp } from './renderApp';
-
-export async function pressButtons(app: RenderedApp, ...names: (string | RegExp)[]) {
-  for (const name of names) await pressButton(app, name);
-}
+import { pressButton } from './screenActions';
 
 export async function moveMap(app: RenderedApp, center: LngLat, zoom: number) {
   const map = await app.findByTestId('map-view');

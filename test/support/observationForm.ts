@@ -5,15 +5,9 @@ import type { OwnObservation } from '~/db/recordTypes';
 import type { Coordinates } from '~/lib/geoJson';
 
 import type { RenderedApp } from './renderApp';
+import { fillField, pressButton } from './screenActions';
 
-/** Waits until the button is enabled, presses it and lets its handler run. */
-export async function pressButton(app: RenderedApp, name: string | RegExp): Promise<void> {
-  await fireEventAsync.press(await app.findByRole('button', { name, disabled: false }));
-}
-
-export async function fillField(app: RenderedApp, label: string, text: string): Promise<void> {
-  await fireEventAsync.changeText(await app.findByLabelText(label), text);
-}
+export { fillField, pressButton };
 
 export async function chooseSpecies(app: RenderedApp, scientificName: string): Promise<void> {
   await pressButton(app, app.t('observations.species.search'));
