@@ -6,30 +6,15 @@ import type { Camera, CameraViewProps } from '~/adapters/camera/types';
 import { createFakePermission, type FakePermission } from './createFakePermission';
 import type { FakePhotos } from './createFakePhotos';
 
-export interface FakeCamera extends Camera, FakePermission {
-  /** While true, a newly mounted viewfinder reports an error instead of becoming ready. */
-  setUnavailable(isUnavailable: boolean): void;
-}
-
-export function createFakeCamera(photos: FakePhotos): FakeCamera {
-  let isUnavailable = false;
-
-  function CameraView({ ref, style, onReady, onError }: CameraViewProps) {
+export function createFakeCamera(photos: FakePhotos): Camera & FakePermission {
+  function CameraView({ ref, style, onReady }: CameraViewProps) {
     useImperativeHandle(ref, () => ({ takePhoto: () => photos.createPhoto() }));
-    const startCamera = useEffectEvent(() =>
-      isUnavailable ? onError(new Error('The camera is unavailable')) : onReady(),
-    );
+    const reportReady = useEffectEvent(onReady);
     useEffect(() => {
-      startCamera();
+      reportReady();
     }, []);
-    return <View testID="camera-view" style={style} />;
+    return <View style={style} />;
   }
 
-  return {
-    ...createFakePermission(),
-    CameraView,
-    setUnavailable(value) {
-      isUnavailable = value;
-    },
-  };
+  return { ...createFakePermission(), CameraView };
 }

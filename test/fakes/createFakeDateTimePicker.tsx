@@ -1,5 +1,4 @@
 import { useImperativeHandle } from 'react';
-import { View } from 'react-native';
 
 import type { DateTimePicker, DateTimePickerProps } from '~/adapters/date-time-picker/types';
 
@@ -13,7 +12,7 @@ export function createFakeDateTimePicker(): FakeDateTimePicker {
 
   function PickerView(props: DateTimePickerProps) {
     useImperativeHandle(openPicker, () => props);
-    return <View testID="date-time-picker" />;
+    return null;
   }
 
   return {

@@ -1,26 +1,18 @@
-import type { Device, HapticFeedback } from '~/adapters/device/types';
+import type { Device } from '~/adapters/device/types';
 
 export interface FakeDevice extends Device {
-  playedHaptics: HapticFeedback[];
-  setPreferredLanguages(languages: string[]): void;
-  isSplashScreenVisible(): boolean;
-  /** Returns whether something, such as an open sheet, took the press. The navigator gets none. */
+  /** Returns whether a handler, such as an open sheet, consumed the press. The navigator gets none. */
   pressBackButton(): boolean;
 }
 
 export function createFakeDevice(): FakeDevice {
-  const playedHaptics: HapticFeedback[] = [];
-  let preferredLanguages = ['en'];
-  let isSplashScreenVisible = true;
   let backButtonHandlers: (() => boolean)[] = [];
+
   return {
     appVersion: '1.0.0',
-    playedHaptics,
-    getPreferredLanguages: () => preferredLanguages,
-    playHaptic: (feedback) => void playedHaptics.push(feedback),
-    hideSplashScreen() {
-      isSplashScreenVisible = false;
-    },
+    getPreferredLanguages: () => ['en'],
+    playHaptic: () => {},
+    hideSplashScreen: () => {},
     setColorScheme: () => {},
     interceptBackButton(onPress) {
       backButtonHandlers.push(onPress);
@@ -29,9 +21,5 @@ export function createFakeDevice(): FakeDevice {
       };
     },
     pressBackButton: () => [...backButtonHandlers].reverse().some((handler) => handler()),
-    setPreferredLanguages(languages) {
-      preferredLanguages = languages;
-    },
-    isSplashScreenVisible: () => isSplashScreenVisible,
   };
 }

@@ -13,7 +13,6 @@ export interface FakeFiles extends Files {
   setDiskFull(isDiskFull: boolean): void;
   /** Every path in the document directory. */
   getStoredPaths(): string[];
-  readText(uri: string): Promise<string>;
 }
 
 export function createFakeFiles(clock: Clock): FakeFiles {
@@ -63,7 +62,6 @@ export function createFakeFiles(clock: Clock): FakeFiles {
         });
     },
     readBytes: async (uri) => readFile(uri).bytes,
-    readText: async (uri) => Buffer.from(readFile(uri).bytes).toString('utf8'),
     async writeCacheFile(fileName, contents) {
       const uri = CACHE_ROOT + fileName;
       writeFile(uri, typeof contents === 'string' ? Buffer.from(contents) : contents);

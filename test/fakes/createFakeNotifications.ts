@@ -8,8 +8,6 @@ import { createFakePermission, type FakePermission } from './createFakePermissio
 
 export interface FakeNotifications extends Notifications, FakePermission {
   pushToken: string;
-  getChannelName(): string | null;
-  receiveNotification(data: PushData): void;
   openNotification(data: PushData): void;
   /** Call before mounting the app, to simulate a cold start from a tap. */
   setLaunchNotification(data: PushData): void;
@@ -17,17 +15,13 @@ export interface FakeNotifications extends Notifications, FakePermission {
 }
 
 export function createFakeNotifications(connectivity: Connectivity): FakeNotifications {
-  const received = createEmitter<PushData>();
   const opened = createEmitter<PushData>();
   const pushToken = `ExponentPushToken[${randomUUID()}]`;
-  let channelName: string | null = null;
   let launchData: PushData | null = null;
   return {
     ...createFakePermission('undetermined'),
     pushToken,
-    async registerChannel(displayName) {
-      channelName = displayName;
-    },
+    registerChannel: async () => {},
     async getPushToken() {
       if (!connectivity.getState().isOnline) throw new TypeError('Network request failed');
       return pushToken;
@@ -37,17 +31,12 @@ export function createFakeNotifications(connectivity: Connectivity): FakeNotific
       launchData = null;
       return data;
     },
-    subscribeToReceived: received.subscribe,
+    subscribeToReceived: () => () => {},
     subscribeToOpened: opened.subscribe,
-    getChannelName: () => channelName,
-    receiveNotification: received.emit,
     openNotification: opened.emit,
     setLaunchNotification(data) {
       launchData = data;
     },
-    removeListeners() {
-      received.removeListeners();
-      opened.removeListeners();
-    },
+    removeListeners: opened.removeListeners,
   };
 }
