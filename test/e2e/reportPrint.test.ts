@@ -55,7 +55,6 @@ async function addRecords(author: TestAccount, projectId: string) {
         ? (['flowering', 'fruiting'] as const)
         : (['nesting', 'arrival'] as const);
     await putServerObservation(author, {
-      id: randomUUID(),
       speciesId: species?.id,
       observedAt: new Date(Date.UTC(2025, 5, 1) - index ** 1.42 * DAY_MS).toISOString(),
       lifeStage: stages[index % 3] ?? null,

@@ -1,7 +1,6 @@
 import { act, waitFor, within } from '@testing-library/react-native';
 
-import { randomUUID } from 'node:crypto';
-
+import { buildOwnAnnotation } from '../factories/buildOwnAnnotation';
 import { FAKE_STYLE_URLS } from '../fakes/createFakeMap';
 import { moveMap, startAreaDownload } from '../support/mapActions';
 import { renderApp } from '../support/renderApp';
@@ -47,16 +46,9 @@ test.each(['किला', 'சைனாடவுன்', 'ಬೆಂಗಳೂರ
   async (title) => {
     const app = await renderApp({ isOnline: false });
     await act(() =>
-      app.services.records.saveAnnotation({
-        id: randomUUID(),
-        geometry: { type: 'Point', coordinates: [76.12, 11.7] },
-        category: 'other',
-        title,
-        note: '',
-        sharing: 'private',
-        projectId: null,
-        blurLocation: false,
-      }),
+      app.services.records.saveAnnotation(
+        buildOwnAnnotation({ title, geometry: { type: 'Point', coordinates: [76.12, 11.7] } }),
+      ),
     );
     await moveMap(app, [76.12, 11.7], 12);
     expect(

@@ -3,6 +3,7 @@ import { act, fireEventAsync } from '@testing-library/react-native';
 import { DRAFT_WRITE_DELAY_MS } from '~/features/drafts/createDraftWriter';
 import type { LngLat } from '~/lib/mercator';
 
+import { buildOwnAnnotation } from '../factories/buildOwnAnnotation';
 import { saveForm } from '../support/observationForm';
 import { renderApp, type RenderedApp } from '../support/renderApp';
 import { fillField, pressButton } from '../support/screenActions';
@@ -71,16 +72,7 @@ test('dragging a vertex of a saved line changes the record', async () => {
   const app = await renderApp();
   const geometry = { type: 'LineString' as const, coordinates: [SOUTH_WEST, NORTH_EAST] };
   await act(() =>
-    app.services.records.saveAnnotation({
-      id,
-      geometry,
-      title: 'Stream',
-      category: 'water_source',
-      note: '',
-      sharing: 'private',
-      projectId: null,
-      blurLocation: false,
-    }),
+    app.services.records.saveAnnotation(buildOwnAnnotation({ id, geometry, title: 'Stream' })),
   );
   await app.navigate('AnnotationDetail', { annotationId: id });
   await pressButton(app, 'Edit');

@@ -1,5 +1,4 @@
 import { fireEvent, waitFor } from '@testing-library/react-native';
-import { z } from 'zod';
 
 import { buildSurveyCsv } from '../factories/buildImportFile';
 import { openImportPreview, pickImportFile } from '../support/importActions';
@@ -129,9 +128,11 @@ test("the skipped rows are shared as a CSV with the file's own cells", async () 
 
   await pressButton(app, 'Share skipped rows');
 
-  const uri = await waitFor(() => z.string().parse(app.adapters.sharing.sharedFiles[0]?.uri));
-  const csv = Buffer.from(await app.adapters.files.readBytes(uri)).toString();
-  expect(csv).toContain('3,The latitude or longitude is missing. (Latitude),Acridotheres tristis');
+  await waitFor(() =>
+    expect(app.adapters.sharing.sharedFiles[0]?.text).toContain(
+      '3,The latitude or longitude is missing. (Latitude),Acridotheres tristis',
+    ),
+  );
 });
 
 test('Undo import removes the records', async () => {

@@ -2,6 +2,7 @@ import { act } from '@testing-library/react-native';
 
 import { buildOwnObservation, type ObservationToSave } from '../factories/buildOwnObservation';
 import { listStoredObservations, saveForm } from '../support/observationForm';
+import { putServerObservation } from '../support/putServerObservation';
 import { renderApp, type RenderAppOptions } from '../support/renderApp';
 import { pressButton } from '../support/screenActions';
 import { listServerObservations } from '../support/serverRecords';
@@ -27,12 +28,8 @@ async function openOwnRecord(fields: Partial<ObservationToSave>, options: Render
 /** Opens another user's record as a visitor. */
 async function openPublicRecord(fields: Partial<ObservationToSave>) {
   const owner = await server.createAccount();
-  const { id, photos, ...body } = buildOwnObservation(fields);
+  const { id } = await putServerObservation(owner, fields);
   const params = { path: { id } };
-  await owner.api.PUT('/observations/{id}', {
-    params,
-    body: { ...body, updatedAt: body.observedAt },
-  });
   const app = await renderApp({
     server,
     route: 'ObservationDetail',

@@ -4,6 +4,7 @@ import { buildOwnObservation } from '../factories/buildOwnObservation';
 import { chooseSpecies, listStoredObservations, saveForm } from '../support/observationForm';
 import { renderApp, type RenderAppOptions } from '../support/renderApp';
 import { fillField, pressButton } from '../support/screenActions';
+import { createServerProject } from '../support/serverProjects';
 import { setUpTestServer } from '../support/testServer';
 
 const server = setUpTestServer();
@@ -83,11 +84,7 @@ test('typed coordinates of 0, 0 are refused', async () => {
 
 test('a project sets its default sharing and can be chosen offline', async () => {
   const member = await server.createAccount();
-  await server.runSql(
-    `WITH project AS (INSERT INTO projects (owner_id, name) VALUES ($1, 'Grove survey') RETURNING id)
-     INSERT INTO project_members (project_id, user_id) SELECT id, $1 FROM project`,
-    [member.user.id],
-  );
+  await createServerProject(member, [], { name: 'Grove survey', defaultSharing: 'project' });
   const onlineApp = await openForm({ server, account: member });
   await onlineApp.findByText('No project');
   await onlineApp.setOnline(false);

@@ -1,5 +1,6 @@
 import { fireEvent } from '@testing-library/react-native';
 
+import { putServerObservation } from '../support/putServerObservation';
 import { renderApp } from '../support/renderApp';
 import { setUpTestServer } from '../support/testServer';
 
@@ -18,21 +19,10 @@ test('a first launch offline finds a species by a misspelt Hindi name and shows 
 });
 
 test("a species' page charts its records by life stage and labels its range as derived", async () => {
-  const owner = await server.createAccount();
-  const observedAt = '2024-03-10T09:00:00+05:30';
-  await owner.api.PUT('/observations/{id}', {
-    params: { path: { id: crypto.randomUUID() } },
-    body: {
-      speciesId: 'mangifera-indica',
-      lifeStage: 'flowering',
-      count: 1,
-      observedAt,
-      updatedAt: observedAt,
-      lat: 12.97,
-      lng: 77.59,
-      accuracyM: 8,
-      sharing: 'open',
-    },
+  await putServerObservation(await server.createAccount(), {
+    speciesId: 'mangifera-indica',
+    lifeStage: 'flowering',
+    observedAt: '2024-03-10T09:00:00+05:30',
   });
 
   const params = { speciesId: 'mangifera-indica' };

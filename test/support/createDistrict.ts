@@ -16,7 +16,7 @@ export async function createDistrict(
     [id, name, lng],
   );
   for (let index = 0; index < recordCount; index++) {
-    await putServerObservation(owner, { id: randomUUID(), lng, lat: 12.97, sharing: 'open' });
+    await putServerObservation(owner, { lng, lat: 12.97, sharing: 'open' });
   }
   return id;
 }

@@ -1,11 +1,12 @@
 import { setImmediate } from 'node:timers/promises';
 
-import { buildCredentials } from '../factories/buildCredentials';
-import { startHeadlessDevice } from '../support/headlessDevice';
 import {
   REGISTRATION_RETRY_DELAY_MS,
   startDeviceRegistration,
 } from '~/features/alerts/push/startDeviceRegistration';
+
+import { buildCredentials } from '../factories/buildCredentials';
+import { startHeadlessDevice } from '../support/headlessDevice';
 
 const REGISTER = '/devices';
 const UNREGISTER = '/devices/unregister';

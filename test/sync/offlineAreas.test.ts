@@ -5,6 +5,7 @@ import { STORAGE_LIMIT_CODE } from '~/services/offline-areas/createOfflineAreaDo
 
 import { startHeadlessDevice, type HeadlessDevice } from '../support/headlessDevice';
 import { putServerObservation } from '../support/putServerObservation';
+import { createServerProject } from '../support/serverProjects';
 import { setUpTestServer } from '../support/testServer';
 
 const BENGALURU: Bounds = [77.5, 12.9, 77.7, 13.1];
@@ -128,15 +129,7 @@ test("the owner's exact position of a threatened species is not left for the nex
 
 test("a project's record is stored for its member only", async () => {
   const [owner, member] = [await server.createAccount(), await server.createAccount()];
-  const projectId = crypto.randomUUID();
-  await server.runSql("INSERT INTO projects (id, name, owner_id) VALUES ($1, 'Survey', $2)", [
-    projectId,
-    owner.user.id,
-  ]);
-  await server.runSql(
-    'INSERT INTO project_members (project_id, user_id) VALUES ($1, $2), ($1, $3)',
-    [projectId, owner.user.id, member.user.id],
-  );
+  const projectId = await createServerProject(owner, [member]);
   const { id } = await putServerObservation(owner, { sharing: 'project', projectId });
   const device = await startHeadlessDevice({ server, account: member });
   await downloadArea(device);

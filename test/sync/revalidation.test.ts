@@ -14,6 +14,7 @@ import { revalidateOfflineObservations } from '~/services/offline-areas/revalida
 import { type HeadlessDevice, startHeadlessDevice } from '../support/headlessDevice';
 import { listCachedQueryKeys } from '../support/listCachedQueryKeys';
 import { putServerObservation } from '../support/putServerObservation';
+import { CONSENT, createServerProject } from '../support/serverProjects';
 import { getResponseBody, setUpTestServer } from '../support/testServer';
 
 const SPECIES_ID = 'pavo-cristatus';
@@ -37,17 +38,8 @@ const unshareRecord = () =>
 
 beforeEach(async () => {
   const owner = await server.createAccount();
-  const projectId = randomUUID();
   await server.runSql('UPDATE species SET is_sensitive = false WHERE id = $1', [SPECIES_ID]);
-  await server.runSql(
-    `INSERT INTO projects (id, name, owner_id, allows_local_knowledge, community_name, consented_on)
-     VALUES ($1, 'Survey', $2, true, 'Kadar', '2024-01-01')`,
-    [projectId, owner.user.id],
-  );
-  await server.runSql('INSERT INTO project_members (project_id, user_id) VALUES ($1, $2)', [
-    projectId,
-    owner.user.id,
-  ]);
+  const projectId = await createServerProject(owner, [], CONSENT);
   ({ id } = await putServerObservation(owner, {
     ...EXACT_POSITION,
     speciesId: SPECIES_ID,

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { PULL_INTERVAL_MS } from '~/sync/createSyncEngine';
 
+import { buildOwnAnnotation } from '../factories/buildOwnAnnotation';
 import type { ObservationToSave } from '../factories/buildOwnObservation';
 import { type HeadlessDevice, startHeadlessDevice } from '../support/headlessDevice';
 import { listServerObservations } from '../support/serverRecords';
@@ -150,16 +151,7 @@ test('discarding a new record whose response was lost also removes it from the s
 
 test('an annotation and its deletion reach the other device', async () => {
   const id = randomUUID();
-  await phone.services.records.saveAnnotation({
-    id,
-    geometry: { type: 'Point', coordinates: [77.59, 12.97] },
-    category: 'water_source',
-    title: 'Village pond',
-    note: '',
-    sharing: 'private',
-    projectId: null,
-    blurLocation: false,
-  });
+  await phone.services.records.saveAnnotation(buildOwnAnnotation({ id, title: 'Village pond' }));
   await phone.waitUntilIdle();
   await tablet.sync();
   expect(await tablet.services.records.getAnnotation(id)).toMatchObject({ title: 'Village pond' });
