@@ -13,7 +13,7 @@ test('both styles read the same sources, so they share offline tiles', () => {
 });
 
 test.each([lightStyle, darkStyle])(
-  '22. Every border and label of $name has the India worldview',
+  'every border and label of $name has the India worldview',
   ({ layers }) => {
     const politicalLayers = layers.filter((layer) =>
       WORLDVIEW_SOURCE_LAYERS.includes(layer['source-layer'] ?? ''),

@@ -45,7 +45,7 @@ async function countServerRecords(device: HeadlessDevice) {
   return (await server.runSql(sql, [device.getAccountId()])).length;
 }
 
-test('10. At 05:00 in India, today is accepted and tomorrow is not', () => {
+test('at 05:00 in India, today is accepted and tomorrow is not', () => {
   const text = `${HEADER}\nMyna,15/07/2024,12.97,77.59\nMyna,16/07/2024,12.97,77.59`;
   expect(parseText(text, new Date('2024-07-15T05:00:00+05:30'))).toMatchObject({
     rows: [{ date: '2024-07-15' }],
@@ -56,19 +56,16 @@ test('10. At 05:00 in India, today is accepted and tomorrow is not', () => {
 test.each([
   ['Macaca silenus (Linnaeus, 1758)', 'macaca-silenus'],
   ['Panthera tigris tigris', 'panthera-tigris'],
-])(
-  '16. In a tab-separated file, %s resolves and is rounded for others',
-  async (name, speciesId) => {
-    const header = 'scientificName\teventDate\tdecimalLatitude\tdecimalLongitude';
-    await importText(await startDevice(), `${header}\n${name}\t2019-04-05\t10.339694\t76.97008`);
+])('in a tab-separated file, %s resolves and is rounded for others', async (name, speciesId) => {
+  const header = 'scientificName\teventDate\tdecimalLatitude\tdecimalLongitude';
+  await importText(await startDevice(), `${header}\n${name}\t2019-04-05\t10.339694\t76.97008`);
 
-    const query = { taxon: speciesId, to: '2019-12-31' };
-    const { data } = await server.visitorApi.GET('/observations', { params: { query } });
-    expect(data?.items).toMatchObject([{ speciesId, lat: 10.3, lng: 77, isObscured: true }]);
-  },
-);
+  const query = { taxon: speciesId, to: '2019-12-31' };
+  const { data } = await server.visitorApi.GET('/observations', { params: { query } });
+  expect(data?.items).toMatchObject([{ speciesId, lat: 10.3, lng: 77, isObscured: true }]);
+});
 
-test('17. 01/09/2021 is 1 September, in the monsoon', async () => {
+test('01/09/2021 is 1 September, in the monsoon', async () => {
   const device = await startDevice();
   await importText(device, `${HEADER}\nPavo cristatus,01/09/2021,12.97,77.59`);
   expect(await device.listRecords()).toMatchObject([
@@ -76,13 +73,13 @@ test('17. 01/09/2021 is 1 September, in the monsoon', async () => {
   ]);
 });
 
-test('18. A year or a month is a listed error, and never the first of the month', () => {
+test('a year or a month is a listed error, and never the first of the month', () => {
   const text = `${HEADER}\nFrog,2016,12.97,77.59\nFrog,2016-06,12.97,77.59`;
   const error = { code: 'date_not_one_day' };
   expect(parseText(text)).toMatchObject({ rows: [], errors: [error, error] });
 });
 
-test('21. Indian scripts and digits survive an import', async () => {
+test('indian scripts and digits survive an import', async () => {
   const device = await startDevice();
   await importText(device, `${HEADER},count,notes\nനീർക്കോലി sp,2024-07-01,12.97,77.59,१२,जिला`);
   expect(await device.listRecords()).toMatchObject([

@@ -12,7 +12,7 @@ beforeEach(async () => {
   owner = await server.createAccount();
 });
 
-test('case 1: a record is stored once when the first response to each request is lost', async () => {
+test('a record is stored once when the first response to each request is lost', async () => {
   const device = await startHeadlessDevice({ server, account: owner });
   const { http } = device.adapters;
   const isFirstAttemptOfPhoto = () => device.listWrites().length % 2 === 1;
@@ -32,7 +32,7 @@ test('case 1: a record is stored once when the first response to each request is
   expect(await device.listQueue()).toEqual([]);
 });
 
-test('case 2: a second record and an edit made during an upload both arrive', async () => {
+test('a second record and an edit made during an upload both arrive', async () => {
   const device = await startHeadlessDevice({ server, account: owner });
   const upload = device.adapters.http.holdResponse('POST /media');
   const first = await device.saveObservation({ photos: await device.storePhotos(1) });
@@ -51,7 +51,7 @@ test('case 2: a second record and an edit made during an upload both arrive', as
   );
 });
 
-test('case 2: acknowledging an old version leaves a newer edit queued', async () => {
+test('acknowledging an old version leaves a newer edit queued', async () => {
   const device = await startHeadlessDevice({ server, account: owner });
   const firstSave = device.adapters.http.holdResponse('PUT /observations');
   const secondSave = device.adapters.http.holdResponse('PUT /observations');
@@ -65,7 +65,7 @@ test('case 2: acknowledging an old version leaves a newer edit queued', async ()
   expect(await device.getObservation(observation.id)).toMatchObject({ count: 4, status: 'queued' });
 });
 
-test('case 3: an interrupted first download deletes nothing and resumes', async () => {
+test('an interrupted first download deletes nothing and resumes', async () => {
   const oldDevice = await startHeadlessDevice({ server, account: owner });
   for (let index = 0; index < 250; index++) await oldDevice.saveObservation();
   await oldDevice.waitUntilIdle();
@@ -85,7 +85,7 @@ test('case 3: an interrupted first download deletes nothing and resumes', async 
   expect(await listServerObservations(owner)).toHaveLength(250);
 });
 
-test('case 4: an edit to a deleted record neither restores it nor blocks the queue', async () => {
+test('an edit to a deleted record neither restores it nor blocks the queue', async () => {
   const firstDevice = await startHeadlessDevice({ server, account: owner });
   const deleted = await firstDevice.saveObservation();
   await firstDevice.waitUntilIdle();
@@ -106,7 +106,7 @@ test('case 4: an edit to a deleted record neither restores it nor blocks the que
   expect(await secondDevice.listQueue()).toMatchObject([{ errorCode: 'record_deleted' }]);
 });
 
-describe.each(['a sign-out', 'a 401'])('case 5: after %s with three unsent records', (cause) => {
+describe.each(['a sign-out', 'a 401'])('after %s with three unsent records', (cause) => {
   async function switchToOtherAccount() {
     const device = await startHeadlessDevice({ server, account: owner, isOnline: false });
     for (const sharing of ['open', 'open', 'private'] as const) {
@@ -138,7 +138,7 @@ describe.each(['a sign-out', 'a 401'])('case 5: after %s with three unsent recor
   });
 });
 
-test('case 6: a record made while signed out waits, and is sent once after sign-in', async () => {
+test('a record made while signed out waits, and is sent once after sign-in', async () => {
   const device = await startHeadlessDevice({ server });
   const { id } = await device.saveObservation();
   await device.advanceClock(15 * 60_000);
@@ -150,7 +150,7 @@ test('case 6: a record made while signed out waits, and is sent once after sign-
   expect(await listServerObservations(owner)).toMatchObject([{ id }]);
 });
 
-test('case 15: a rounded public copy never replaces the owner’s exact position', async () => {
+test('a rounded public copy never replaces the owner’s exact position', async () => {
   const device = await startHeadlessDevice({ server, account: owner });
   const position = { lat: 10.3397, lng: 76.9701 };
   const { id } = await device.saveObservation({ speciesId: 'macaca-silenus', ...position });

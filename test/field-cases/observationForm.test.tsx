@@ -25,7 +25,7 @@ async function startSighting(options: RenderAppOptions = {}) {
   return app;
 }
 
-test('9. a process kill in the photo library loses neither the form nor the picked photo', async () => {
+test('a process kill in the photo library loses neither the form nor the picked photo', async () => {
   const app = await startSighting();
   await fillField(app, 'How many?', '3');
   await pressButton(app, 'Behaviour and notes');
@@ -57,7 +57,7 @@ test('9. a process kill in the photo library loses neither the form nor the pick
   expect(restartedApp.adapters.photos.compressedPhotos.at(-1)).toMatchObject({ width: 2048 });
 });
 
-test('10. a sighting at 05:00 in India, still the day before in UTC, is accepted as that day', async () => {
+test('a sighting at 05:00 in India, still the day before in UTC, is accepted as that day', async () => {
   const owner = await server.createAccount();
   const app = await startSighting({
     server,
@@ -72,7 +72,7 @@ test('10. a sighting at 05:00 in India, still the day before in UTC, is accepted
   expect(await listServerObservations(owner)).toMatchObject([{ observedOn: '2024-07-15' }]);
 });
 
-describe('11. an old photo added at home', () => {
+describe('an old photo added at home', () => {
   test('offers its own place and date', async () => {
     const takenAt = new Date('2025-06-12T07:30:00+05:30');
     const app = await startSighting();
@@ -101,7 +101,7 @@ describe('11. an old photo added at home', () => {
   });
 });
 
-describe('12. GPS fixes', () => {
+describe('gPS fixes', () => {
   test('a new fix leaves a pin that was placed by hand', async () => {
     const measuredAt = new Date(DEFAULT_START_TIME.getTime() - 40 * MINUTE_MS);
     const app = await startSighting({

@@ -9,7 +9,7 @@ import { setUpTestServer } from '../support/testServer';
 
 const server = setUpTestServer();
 
-test('19. A downloaded area keeps its style after a restart, in another language, at zoom 16', async () => {
+test('a downloaded area keeps its style after a restart, in another language, at zoom 16', async () => {
   const app = await renderApp({ server });
   await startAreaDownload(app, [76.12, 11.7]);
   await app.navigate('OfflineAreas');
@@ -28,7 +28,7 @@ test('19. A downloaded area keeps its style after a restart, in another language
   ]);
 });
 
-test('19. A download that fails at 60% is marked incomplete and can be resumed', async () => {
+test('a download that fails at 60% is marked incomplete and can be resumed', async () => {
   const app = await renderApp({ server });
   app.adapters.offlinePacks.setNextDownload('fail');
   await startAreaDownload(app, [76.12, 11.7]);
@@ -42,7 +42,7 @@ test('19. A download that fails at 60% is marked incomplete and can be resumed',
 });
 
 test.each(['किला', 'சைனாடவுன்', 'ಬೆಂಗಳೂರು'])(
-  '20. The annotation title %s is native text on the map',
+  'the annotation title %s is native text on the map',
   async (title) => {
     const app = await renderApp({ isOnline: false });
     await act(() =>
@@ -57,7 +57,7 @@ test.each(['किला', 'சைனாடவுன்', 'ಬೆಂಗಳೂರ
   },
 );
 
-test('22. The bundled map draws no border before the server has supplied the states', async () => {
+test('the bundled map draws no border before the server has supplied the states', async () => {
   const app = await renderApp({ isOnline: false });
   expect(await app.findByTestId('map-source-base-states')).toHaveProp('features', []);
 });

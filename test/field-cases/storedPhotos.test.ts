@@ -20,7 +20,7 @@ async function listServerPhotoKeys() {
   return (await listServerObservations(owner)).flatMap((observation) => observation.photoKeys);
 }
 
-test('a record with two photos costs three requests, the photos first', async () => {
+test('a record with two photos makes three requests, the photos first', async () => {
   const photos = await device.storePhotos(2);
   await device.services.catalogueUpdater.updateNow();
   const earlierRequestCount = device.adapters.http.requests.length;
@@ -32,7 +32,7 @@ test('a record with two photos costs three requests, the photos first', async ()
   expect(device.listWrites()).toEqual(['POST /media', 'POST /media', 'PUT /observations']);
 });
 
-test('case 7: unsent photos survive an emptied cache and a restart', async () => {
+test('unsent photos survive an emptied cache and a restart', async () => {
   await device.setOnline(false);
   const photos = await device.storePhotos(2);
   device.adapters.files.purgeCache();
@@ -45,7 +45,7 @@ test('case 7: unsent photos survive an emptied cache and a restart', async () =>
   expect(await listServerPhotoKeys()).toHaveLength(2);
 });
 
-test('case 7: a photo file that is gone is named, and the record can be sent without it', async () => {
+test('a missing photo file is reported, and the record can be sent without it', async () => {
   const photos = await device.storePhotos(2);
   await device.adapters.files.deleteFile(photos[0]?.path ?? '');
   await device.saveObservation({ photos });
@@ -59,8 +59,8 @@ test('case 7: a photo file that is gone is named, and the record can be sent wit
   expect(await listServerPhotoKeys()).toHaveLength(1);
 });
 
-test('case 8: clean-up bounds the uploaded copies and keeps every unsent file', async () => {
-  // Reporting a camera-sized file for each small fixture spares uploading 160 MB.
+test('clean-up bounds the uploaded copies and keeps every unsent file', async () => {
+  // Reporting a camera-sized file for each small fixture avoids uploading 160 MB.
   const { files } = device.adapters;
   const { listFiles } = files;
   files.listFiles = async (directory) =>

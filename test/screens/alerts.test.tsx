@@ -69,7 +69,7 @@ test('a push that launches the app opens its record', async () => {
   expect(await app.findByText('Panthera tigris')).toBeOnTheScreen();
 });
 
-test('a push whose record has gone says so', async () => {
+test('a push for a missing record shows the not-found state', async () => {
   const app = await renderApp({ server, account: await server.createAccount(), route: 'Alerts' });
   const push = { notificationId: randomUUID(), kind: 'observation', targetId: randomUUID() };
 

@@ -153,7 +153,7 @@ describe('drafts', () => {
     expect(await app.services.drafts.get('observation:new')).toBeNull();
   });
 
-  test('a form that was left comes back, until the user starts over', async () => {
+  test('a closed form is restored from its draft, until the user starts over', async () => {
     const app = await openForm();
     await fillField(app, 'How many?', '7');
     await pressButton(app, 'Back');

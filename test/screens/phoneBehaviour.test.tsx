@@ -39,7 +39,7 @@ describe("Android's back button", () => {
     expect(app.queryByLabelText(SPECIES_SEARCH)).not.toBeOnTheScreen();
   });
 
-  test('is not taken by a screen that lies under another', async () => {
+  test('is not consumed by an unfocused screen', async () => {
     const app = await openForm();
     await pressButton(app, 'Search for a species');
 

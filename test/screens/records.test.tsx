@@ -37,7 +37,7 @@ describe('My Records', () => {
     expect(await app.findByRole('button', { name: 'Sign in to send 1 record' })).toBeOnTheScreen();
   });
 
-  test('the choice of the grid lasts through a restart', async () => {
+  test('the choice of the grid persists across a restart', async () => {
     const app = await renderApp({ route: 'Records' });
     await saveObservation(app);
     await pressButton(app, app.t('records.showGrid'));
@@ -74,7 +74,7 @@ describe('My Records', () => {
     expect(app.getByText('Unfinished sighting')).toBeOnTheScreen();
   });
 
-  test('Undo brings back a record that the swipe action deleted', async () => {
+  test('Undo restores a record that the swipe action deleted', async () => {
     const app = await renderApp({ route: 'Records' });
     await saveObservation(app, PEAFOWL);
     await fireEventAsync.press(await app.findByText('Delete', { includeHiddenElements: true }));

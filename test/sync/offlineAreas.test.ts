@@ -92,7 +92,7 @@ test('an area whose records cannot be fetched is incomplete', async () => {
   });
 });
 
-test('a stored record goes once its owner has deleted it', async () => {
+test('a stored record is removed once its owner has deleted it', async () => {
   const owner = await server.createAccount();
   const { id } = await putServerObservation(owner);
   const device = await startHeadlessDevice({ server });

@@ -115,7 +115,7 @@ describe('an edit that loses to a later one', () => {
     expect(await getServerCount()).toBe(2);
   });
 
-  test('gives way to the server’s version when it is discarded', async () => {
+  test('is replaced by the server’s version when it is discarded', async () => {
     await phone.services.queue.discard(await phone.getOnlyQueueEntry());
 
     expect(await phone.getObservation(observation.id)).toMatchObject({

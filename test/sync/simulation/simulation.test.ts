@@ -105,7 +105,7 @@ test.each(range(FIRST_SEED, FIRST_SEED + SEED_COUNT))(
   async (seed) => {
     const accounts = [await server.createAccount(), await server.createAccount()];
     const emails = accounts.map((account) => account.email);
-    const world: Omit<Step, 'device'> = {
+    const context: Omit<Step, 'device'> = {
       model: new Map(),
       random: createRandom(seed),
       server,
@@ -114,22 +114,22 @@ test.each(range(FIRST_SEED, FIRST_SEED + SEED_COUNT))(
     };
     const steps: Step[] = [];
     for (let index = 0; index < DEVICE_COUNT; index++) {
-      const account = await server.signIn(world.random.pickItem(emails));
+      const account = await server.signIn(context.random.pickItem(emails));
       const device = await startHeadlessDevice({ server, account, send: sendUnlessCatalogue });
-      steps.push({ ...world, device });
+      steps.push({ ...context, device });
     }
 
     for (let index = 0; index < STEP_COUNT; index++)
-      await runRandomStep(world.random.pickItem(steps));
+      await runRandomStep(context.random.pickItem(steps));
 
-    world.faultRemovers.forEach((removeFault) => removeFault());
+    context.faultRemovers.forEach((removeFault) => removeFault());
     for (const account of accounts) {
       for (const step of steps) {
         await signIn(step, account.email);
         await step.device.setOnline(true);
         await drainQueue(step);
       }
-      const serverRecords = await expectServerToMatchModel(account, world.model);
+      const serverRecords = await expectServerToMatchModel(account, context.model);
       const expectedRecords = serverRecords.map((record) => ({ ...record, status: 'synced' }));
       for (const { device } of steps) {
         await device.sync();

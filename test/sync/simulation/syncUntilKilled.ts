@@ -2,7 +2,7 @@ import type { HeadlessDevice } from '../../support/headlessDevice';
 
 /**
  * Lets the device sync, and kills it at its `statementCount`th write or transaction statement if it
- * gets that far. That statement never returns, which blocks the old process's connection for good.
+ * gets that far. That statement never returns, which blocks the old process's connection permanently.
  */
 export async function syncUntilKilled(device: HeadlessDevice, statementCount: number) {
   const { database } = device.adapters;
