@@ -79,7 +79,7 @@ test('a year or a month is a listed error, and never the first of the month', ()
   expect(parseText(text)).toMatchObject({ rows: [], errors: [error, error] });
 });
 
-test('indian scripts and digits survive an import', async () => {
+test('Indian scripts and digits survive an import', async () => {
   const device = await startDevice();
   await importText(device, `${HEADER},count,notes\nനീർക്കോലി sp,2024-07-01,12.97,77.59,१२,जिला`);
   expect(await device.listRecords()).toMatchObject([

@@ -101,7 +101,7 @@ describe('an old photo added at home', () => {
   });
 });
 
-describe('gPS fixes', () => {
+describe('GPS fixes', () => {
   test('a new fix leaves a pin that was placed by hand', async () => {
     const measuredAt = new Date(DEFAULT_START_TIME.getTime() - 40 * MINUTE_MS);
     const app = await startSighting({
