@@ -8,7 +8,7 @@ import { useIsNarrowLayout } from '~/hooks/useIsNarrowLayout';
 
 const STEPS = ['file', 'columns', 'preview', 'summary'] as const;
 
-export type ImportStep = (typeof STEPS)[number];
+type ImportStep = (typeof STEPS)[number];
 
 export function StepIndicator({ currentStep }: { currentStep: ImportStep }) {
   const { t } = useTranslation();

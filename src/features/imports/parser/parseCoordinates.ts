@@ -80,19 +80,19 @@ function combineAngles(firstText: string, secondText: string): Coordinates | nul
   return { lat: lat.degrees, lng: lng.degrees };
 }
 
-/** Every reading of `text` as two angles, split at a separator or beside a hemisphere letter. */
-function listReadings(text: string): Coordinates[] {
+/** Every way to parse `text` as two angles, split at a separator or beside a hemisphere letter. */
+function listCandidatePairs(text: string): Coordinates[] {
   return [...text.matchAll(/[,;/ ]|[nsew]/g)].flatMap(({ 0: separator, index }) => {
     const before = text.slice(0, index);
     const after = text.slice(index + 1);
-    const readings = /[nsew]/.test(separator)
+    const pairs = /[nsew]/.test(separator)
       ? [combineAngles(before + separator, after), combineAngles(before, separator + after)]
       : [combineAngles(before, after)];
-    return readings.filter((reading) => reading !== null);
+    return pairs.filter((pair) => pair !== null);
   });
 }
 
-/** Parses one cell that holds both coordinates. Text with two possible readings gives null. */
+/** Parses one cell that holds both coordinates. Ambiguous text gives null. */
 export function parseCoordinatePair(cell: string): Coordinates | null {
   const symbols = normalizeSymbols(cell);
   const [, wktLng, wktLat] = WKT_POINT.exec(symbols) ?? [];
@@ -105,11 +105,11 @@ export function parseCoordinatePair(cell: string): Coordinates | null {
   const halves = text.split(DECIMAL_COMMA_PAIR.test(text) ? ' ' : /[,;] /);
   if (halves.length > 2) return null;
   const [first = '', second] = halves;
-  const [position, ...others] = second ? [combineAngles(first, second)] : listReadings(text);
+  const [position, ...others] = second ? [combineAngles(first, second)] : listCandidatePairs(text);
   if (!position || others.some((other) => !isEqual(other, position))) return null;
 
   // GPS units show "N 28°35.035'", and people copy the minutes alone. Without a degree sign this
-  // form is therefore believed only inside India.
+  // form is therefore accepted only inside India.
   const isGpsDisplayForm = /^[nsew]/.test(text) && !text.includes('°');
   return isGpsDisplayForm && !isInsideIndia(position) ? null : position;
 }

@@ -55,7 +55,7 @@ describe('file layout', () => {
     expect(parseLines(...lines).rows.map((row) => row.rowNumber)).toEqual([5, 7]);
   });
 
-  test.each([',', '\t'])('a stray quote does not take the next rows with it (%j)', (delimiter) => {
+  test.each([',', '\t'])('a stray quote does not merge the next rows (%j)', (delimiter) => {
     const lines = [`${HEADER},notes`, `${ROW},"big one`, `${ROW},`, `${ROW},about 5"`];
     const { rows } = parseLines(...lines.map((line) => line.replaceAll(',', delimiter)));
     expect(rows.map((row) => row.rowNumber)).toEqual([2, 3, 4]);
@@ -102,7 +102,7 @@ describe('suggested columns', () => {
     expect(parseLines(header.toUpperCase(), ROW).rows).toMatchObject([EXPECTED_ROW]);
   });
 
-  test('the date of identification is passed over', () => {
+  test('the date of identification is not suggested', () => {
     const { columnMap } = parseLines(
       'dateIdentified,name,Survey date,lat,lng',
       `2024-07-02,${ROW}`,
@@ -110,7 +110,7 @@ describe('suggested columns', () => {
     expect(columnMap.date).toBe('Survey date');
   });
 
-  test('an empty scientific name column gives way to the common name', () => {
+  test('an empty scientific name column is ranked below the common name', () => {
     const { columnMap } = parseLines('Scientific name,Common name,date,lat,lng', `,${ROW}`);
     expect(columnMap.name).toBe('Common name');
   });

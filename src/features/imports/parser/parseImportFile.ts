@@ -3,8 +3,8 @@ import mapValues from 'lodash/mapValues';
 import { createRowParser } from './createRowParser';
 import { detectDateOrder } from './parseDate';
 import { readTable } from './readTable';
-import { listColumnValues, listMissingFields, suggestColumns } from './suggestColumns';
-import type { ColumnMap, DateOrder, RowResult, Table } from './types';
+import { listColumnValues, suggestColumns } from './suggestColumns';
+import type { ColumnMap, DateOrder, ImportField, RowResult, Table } from './types';
 
 /** Null when the order of day and month makes no difference to the file. */
 export function detectTableDateOrder(table: Table, { date }: ColumnMap): DateOrder | null {
@@ -26,6 +26,13 @@ function resolveColumns({ columns }: Table, columnMap: ColumnMap): ColumnMap {
       ? name
       : (columns.find((column) => toKey(column) === toKey(name)) ?? name),
   );
+}
+
+/** The required fields that have no column. */
+function listMissingFields(columnMap: ColumnMap): ImportField[] {
+  const dateField = columnMap.date === undefined && columnMap.year !== undefined ? 'year' : 'date';
+  const requiredFields = ['name', dateField, 'lat', 'lng'] as const;
+  return requiredFields.filter((field) => columnMap[field] === undefined);
 }
 
 function assertUsableColumns({ columns }: Table, columnMap: ColumnMap): void {

@@ -26,7 +26,7 @@ export function parseTime(text: string): TimeOfDay | null {
   const secondOfDay = hourOfDay * 3600 + minute * 60 + second;
   if (!sign) return { secondOfDay, offsetMinutes: zone && zone !== 'ist' ? 0 : null };
 
-  // "10:00-11:00" is a range: a negative offset is believed only after seconds or a zone name.
+  // "10:00-11:00" is a range: a negative offset is accepted only after seconds or a zone name.
   const isRange = sign === '-' && !secondText && !zone;
   if (isRange || Number(offsetHour) > 14 || !OFFSET_MINUTES.includes(offsetMinute ?? '00')) {
     return null;

@@ -11,7 +11,7 @@ import { splitRecords } from './splitRecords';
 import { countRecognizedFields } from './suggestColumns';
 import type { Table } from './types';
 
-export const MAX_FILE_MEGABYTES = 20;
+const MAX_FILE_MEGABYTES = 20;
 export const MAX_ROW_COUNT = fieldLimits.ImportInput.rows.maxItems;
 
 const DELIMITERS = ['\t', ';', ',', '|'];
@@ -43,7 +43,7 @@ function countFilledCells(cells: string[]): number {
 
 /**
  * The header is the first record that names the most fields. Where no record names two, it is the
- * first that is more than half as wide as the widest, which passes over titles.
+ * first that is more than half as wide as the widest, which skips title rows.
  */
 function findHeader(text: string, delimiter: string) {
   const candidates = splitRecords(text, delimiter, SAMPLE_RECORD_COUNT).map((cells, index) => ({
@@ -52,8 +52,8 @@ function findHeader(text: string, delimiter: string) {
     width: countFilledCells(cells),
     fieldCount: countRecognizedFields(cells),
   }));
-  const bestNamed = maxBy(candidates, 'fieldCount');
-  if (bestNamed && bestNamed.fieldCount >= 2) return bestNamed;
+  const bestMatch = maxBy(candidates, 'fieldCount');
+  if (bestMatch && bestMatch.fieldCount >= 2) return bestMatch;
   const maxWidth = maxBy(candidates, 'width')?.width ?? 0;
   const firstWide = candidates.find(({ width }) => width > maxWidth / 2);
   return firstWide && { ...firstWide, fieldCount: 0 };

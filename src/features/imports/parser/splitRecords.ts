@@ -6,11 +6,11 @@ const CHUNK_LENGTH = 32_767;
 /** A name, a date and a position. */
 const MIN_RECORD_WIDTH = 3;
 
-/** Whether every further line of `cell` is as wide as a record, as after two stray quotes. */
+/** Whether every line of `cell` after the first is as wide as a record, as after two stray quotes. */
 function containsRecords(cell: string, delimiter: string, recordWidth: number): boolean {
   if (!cell.includes('\n')) return false;
-  const furtherLines = cell.split('\n').slice(1);
-  return furtherLines.every(
+  const continuationLines = cell.split('\n').slice(1);
+  return continuationLines.every(
     (line) => line.split(delimiter).length >= Math.max(recordWidth, MIN_RECORD_WIDTH),
   );
 }
@@ -48,7 +48,7 @@ function readValidRecords(lines: string, delimiter: string) {
 
 /**
  * Splits `text`, whose lines end in LF, into records. A line with a stray quote is read without
- * quoting, as GBIF's tab-separated files require, so it cannot take other rows with it.
+ * quoting, as GBIF's tab-separated files require, so the next rows are not merged into it.
  */
 export function splitRecords(text: string, delimiter: string, maxCount = Infinity): string[][] {
   const records: string[][] = [];

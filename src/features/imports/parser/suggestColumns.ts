@@ -110,7 +110,7 @@ export function listColumnValues({ columns, rows }: Table, column: string): stri
   return rows.map(({ cells }) => cleanCell(cells[index])).filter((value) => value !== '');
 }
 
-/** Takes the best-named candidate, unless it has under half as many values as the fullest. */
+/** Returns the first candidate that has at least half as many values as any other. */
 function chooseColumn(table: Table, candidates: string[]): string | undefined {
   if (candidates.length < 2) return candidates[0];
   const valueCounts = candidates.map((column) => listColumnValues(table, column).length);
@@ -125,11 +125,11 @@ function matchHeaders(table: Table) {
     .filter(({ words }) => !EXCLUDED_HEADER.test(words));
 
   for (const [field, patterns] of HEADER_PATTERNS) {
-    const takenColumns = Object.values(matches);
+    const mappedColumns = Object.values(matches);
     const candidates = patterns
       .flatMap((pattern) => headers.filter(({ words }) => pattern.test(words)))
       .map(({ column }) => column)
-      .filter((column) => !takenColumns.includes(column))
+      .filter((column) => !mappedColumns.includes(column))
       // "Location" more often holds the name of a place.
       .filter((column) => field !== 'coordinates' || hasCoordinatePairs(table, column));
     const column = chooseColumn(table, [...new Set(candidates)]);
@@ -154,11 +154,4 @@ export function suggestColumns(table: Table): ColumnMap {
   const dateColumns =
     year && month && !hasWholeDates ? { year, month, day: day ?? date } : { date };
   return { ...columnMap, ...position, ...dateColumns };
-}
-
-/** The required fields that have no column. */
-export function listMissingFields(columnMap: ColumnMap): ImportField[] {
-  const dateField = columnMap.date === undefined && columnMap.year !== undefined ? 'year' : 'date';
-  const requiredFields = ['name', dateField, 'lat', 'lng'] as const;
-  return requiredFields.filter((field) => columnMap[field] === undefined);
 }

@@ -51,7 +51,7 @@ export function PreviewList({ preview, header, speciesChoices, onChooseSpecies }
   const [selectedTab, setSelectedTab] = useState<Tab>('firstRows');
   const tabs = useMemo(() => listTabs(preview), [preview]);
   const current = tabs.find(({ tab }) => tab === selectedTab) ?? tabs[0];
-  const hasOpenNames = current?.tab === 'ambiguous' || current?.tab === 'unmatched';
+  const hasUnresolvedNames = current?.tab === 'ambiguous' || current?.tab === 'unmatched';
 
   function renderItem({ item }: { item: RowResult | NameMatch }) {
     if (!('outcome' in item)) return <RowResultCard result={item} />;
@@ -86,7 +86,7 @@ export function PreviewList({ preview, header, speciesChoices, onChooseSpecies }
               />
             ))}
           </View>
-          {hasOpenNames && (
+          {hasUnresolvedNames && (
             <Text variant="small" tone="muted" className="px-1">
               {t('imports.names.hint')} {!preview.isFromServer && t('imports.names.offlineHint')}
             </Text>

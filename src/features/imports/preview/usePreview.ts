@@ -17,12 +17,12 @@ const ROWS_PER_FRAME = 250;
 /** The share of the progress bar that parsing fills. Matching names takes the rest. */
 const PARSING_FRACTION = 0.9;
 
-export type ReadingOptions = Omit<ParseOptions, 'now'>;
+export type PreviewOptions = Omit<ParseOptions, 'now'>;
 
 export type Preview = NonNullable<ReturnType<typeof usePreview>['query']['data']>;
 
-/** Parses every row, a part in each frame, then matches the names. Leaving the step cancels it. */
-export function usePreview({ table, fileFingerprint }: ImportFile, options: ReadingOptions) {
+/** Parses every row, one chunk per frame, then matches the names. Leaving the step cancels it. */
+export function usePreview({ table, fileFingerprint }: ImportFile, options: PreviewOptions) {
   const { clock } = useAdapters();
   const { api, database, databaseQueryClient } = useServices();
   const [progress, setProgress] = useState(0);

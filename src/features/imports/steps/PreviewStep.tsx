@@ -18,10 +18,10 @@ import type { MatchedSpecies, NameMatch } from '../names/matchNames';
 import { SpeciesChoiceSheet } from '../names/SpeciesChoiceSheet';
 import { detectTableDateOrder } from '../parser/parseImportFile';
 import { DestinationRows } from '../preview/DestinationRows';
+import { ParseOptionRows } from '../preview/ParseOptionRows';
 import { PreviewList } from '../preview/PreviewList';
 import { PreviewNotices } from '../preview/PreviewNotices';
-import { ReadingControls } from '../preview/ReadingControls';
-import { type Preview, type ReadingOptions, usePreview } from '../preview/usePreview';
+import { type Preview, type PreviewOptions, usePreview } from '../preview/usePreview';
 import { RowCounts } from '../RowCounts';
 import { StepButtons } from './StepButtons';
 
@@ -38,7 +38,7 @@ export function PreviewStep({ file, choices, onChange, onBack, onQueued }: Props
   const { ids } = useAdapters();
   const { runWrite } = useServices();
   const runAction = useReportedAction();
-  const [options, setOptions] = useState<ReadingOptions>(() => ({
+  const [options, setOptions] = useState<PreviewOptions>(() => ({
     columnMap: choices.columnMap,
     dateOrder: detectTableDateOrder(file.table, choices.columnMap) ?? 'dayFirst',
     swapsCoordinates: false,
@@ -83,7 +83,7 @@ export function PreviewStep({ file, choices, onChange, onBack, onQueued }: Props
       <PreviewNotices preview={preview} fileFingerprint={file.fileFingerprint} />
       <Card className="overflow-hidden">
         <View className="-mb-px">
-          <ReadingControls
+          <ParseOptionRows
             table={file.table}
             preview={preview}
             options={options}

@@ -8,7 +8,7 @@ import { useFormat } from '~/hooks/useFormat';
 import { cleanCell } from '../parser/cells';
 import { detectDateOrder } from '../parser/parseDate';
 import type { Table } from '../parser/types';
-import type { Preview, ReadingOptions } from './usePreview';
+import type { Preview, PreviewOptions } from './usePreview';
 
 /** The first numeric date of the file, and the day that it became, if its row was accepted. */
 function findDateExample(table: Table, dateColumn: string | undefined, { results }: Preview) {
@@ -23,12 +23,12 @@ function findDateExample(table: Table, dateColumn: string | undefined, { results
 type Props = {
   table: Table;
   preview: Preview;
-  options: ReadingOptions;
-  onChange: (options: ReadingOptions) => void;
+  options: PreviewOptions;
+  onChange: (options: PreviewOptions) => void;
 };
 
-/** Switches for what the file leaves open. Each shows only where it makes a difference. */
-export function ReadingControls({ table, preview, options, onChange }: Props) {
+/** Switches for the date order and the axis order. Each shows only if it affects a row. */
+export function ParseOptionRows({ table, preview, options, onChange }: Props) {
   const { t } = useTranslation();
   const { formatDate } = useFormat();
   const dateColumn = options.columnMap.date;
