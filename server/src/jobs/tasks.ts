@@ -6,6 +6,7 @@ import { removeMediaFiles, removeOrphanedMedia } from '../features/media/removal
 import { sendInvitation } from '../features/projects/sendInvitation.js';
 import { checkPushReceipts } from '../features/push/receipts.js';
 import { sendPushes } from '../features/push/sendPushes.js';
+import { unlockAbandonedJobs } from './unlockAbandonedJobs.js';
 
 declare global {
   // eslint-disable-next-line @typescript-eslint/no-namespace -- graphile-worker's way to type payloads
@@ -20,6 +21,7 @@ declare global {
       checkPushReceipts: Record<string, never>;
       removeOrphanedMedia: Record<string, never>;
       deleteExpiredCredentials: Record<string, never>;
+      unlockAbandonedJobs: Record<string, never>;
     }
   }
 }
@@ -29,6 +31,7 @@ export const CRONTAB = `
 30 21 * * * removeOrphanedMedia
 10 * * * * deleteExpiredCredentials
 */15 * * * * checkPushReceipts ?max=1
+* * * * * unlockAbandonedJobs
 `;
 
 /** A task that rejects is retried with backoff, so every task is idempotent. */
@@ -44,5 +47,6 @@ export function createTasks(dependencies: Dependencies): TaskList {
     checkPushReceipts: () => checkPushReceipts(dependencies),
     removeOrphanedMedia: () => removeOrphanedMedia(database, clock.now()),
     deleteExpiredCredentials: () => deleteExpiredCredentials(database, clock.now()),
+    unlockAbandonedJobs: () => unlockAbandonedJobs(database),
   };
 }
