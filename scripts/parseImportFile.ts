@@ -1,7 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 
-import { describeRowError } from '~/features/imports/describeRowError';
+import { formatRowError } from '~/features/imports/describeRowError';
 import { parseImportFile } from '~/features/imports/parser/parseImportFile';
 import { createI18n } from '~/i18n/createI18n';
 
@@ -42,10 +42,10 @@ runCommandLine(async () => {
     rows: rows.map(({ rowNumber, name, date, lat, lng, count }) => {
       return { rowNumber, name, date, lat, lng, count };
     }),
-    errors: errors.map((error) => {
-      const { problem, cell } = describeRowError(error, t);
-      return { rowNumber: error.rowNumber, message: `${problem} (${cell})` };
-    }),
+    errors: errors.map((error) => ({
+      rowNumber: error.rowNumber,
+      message: formatRowError(error, t),
+    })),
   };
   console.log(JSON.stringify(output, null, 2));
 });

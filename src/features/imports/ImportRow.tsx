@@ -7,15 +7,15 @@ import { RecordStatusBadge } from '~/features/records/RecordStatusBadge';
 import { useFormat } from '~/hooks/useFormat';
 
 import { FileHeading } from './FileHeading';
+import { hasQueuedUndo } from './hasQueuedUndo';
 
 /** An import in My Records. */
 export function ImportRow({ ownImport }: { ownImport: OwnImport }) {
   const { t } = useTranslation();
   const { formatDate } = useFormat();
   const navigation = useNavigation();
-  const { id, fileName, rowsAccepted, createdAt, state, status } = ownImport;
-  const isUndoQueued = state === 'done' && status !== 'synced';
-  const detail = isUndoQueued
+  const { id, fileName, rowsAccepted, createdAt, status } = ownImport;
+  const detail = hasQueuedUndo(ownImport)
     ? t('imports.summary.undoing')
     : `${t('imports.rowCount', { count: rowsAccepted })} · ${formatDate(createdAt)}`;
 

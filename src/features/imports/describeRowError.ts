@@ -9,3 +9,8 @@ export function describeRowError({ code, column, value }: RowError, t: TFunction
     cell: [column, value].filter(Boolean).join(': '),
   };
 }
+
+export function formatRowError(error: RowError, t: TFunction): string {
+  const { problem, cell } = describeRowError(error, t);
+  return `${problem} (${cell})`;
+}

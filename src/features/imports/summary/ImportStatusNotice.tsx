@@ -12,14 +12,16 @@ import { Text } from '~/components/Text';
 import type { OwnImport } from '~/db/imports';
 import { useServices } from '~/services/useServices';
 
+import { hasQueuedUndo } from '../hasQueuedUndo';
+
 export function ImportStatusNotice({ ownImport }: { ownImport: OwnImport }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { id, state, status, errorCode } = ownImport;
+  const { id, status, errorCode } = ownImport;
   const isSending = useStore(useServices().syncEngine.senderStore, ({ sendingItems }) =>
     sendingItems.some((item) => item.targetId === id),
   );
-  const isUndoQueued = state === 'done' && status !== 'synced';
+  const isUndoQueued = hasQueuedUndo(ownImport);
 
   if (status === 'synced' || isSending) {
     const sendingKey = isUndoQueued ? 'imports.summary.undoing' : 'imports.summary.sending';
