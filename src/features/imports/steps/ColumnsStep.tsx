@@ -3,40 +3,21 @@ import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Icon, type IconName } from '~/components/Icon';
 import { ScrollContent } from '~/components/layout/ScrollContent';
-import { Row } from '~/components/lists/Row';
 import { RowGroup } from '~/components/lists/RowGroup';
 import { SwitchRow } from '~/components/lists/SwitchRow';
 import { ChoiceSheet } from '~/components/overlays/ChoiceSheet';
-import { Text } from '~/components/Text';
-import { useIsNarrowLayout } from '~/hooks/useIsNarrowLayout';
 
 import { DuplicateNotice } from '../DuplicateNotice';
 import { FileHeading } from '../FileHeading';
 import type { ImportFile } from '../importFile';
 import { cleanCell } from '../parser/cells';
 import type { ColumnMap, ImportField, Table } from '../parser/types';
+import { FieldRow } from './FieldRow';
 import { StepButtons } from './StepButtons';
 
 const DATE_PART_FIELDS = ['year', 'month', 'day'] as const;
 const OPTIONAL_FIELDS = ['count', 'time', 'notes', 'lifeStage', 'licence', 'credit'] as const;
-
-const FIELD_ICONS: Record<ImportField, IconName> = {
-  name: 'leaf-outline',
-  date: 'calendar-outline',
-  year: 'calendar-outline',
-  month: 'calendar-outline',
-  day: 'calendar-outline',
-  lat: 'swap-vertical-outline',
-  lng: 'swap-horizontal-outline',
-  count: 'calculator-outline',
-  time: 'time-outline',
-  notes: 'create-outline',
-  lifeStage: 'flower-outline',
-  licence: 'ribbon-outline',
-  credit: 'person-outline',
-};
 
 const EXAMPLE_LENGTH = 60;
 
@@ -59,7 +40,6 @@ type Props = {
 
 export function ColumnsStep({ file, columnMap, onChange, onBack, onContinue }: Props) {
   const { t } = useTranslation();
-  const isNarrow = useIsNarrowLayout();
   const choices = useMemo(() => listColumnChoices(file.table), [file]);
   const [isDateSplit, setIsDateSplit] = useState(columnMap.year !== undefined);
   const [editedField, setEditedField] = useState<ImportField>('name');
@@ -73,42 +53,12 @@ export function ColumnsStep({ file, columnMap, onChange, onBack, onContinue }: P
   }
 
   function renderField(field: ImportField) {
-    const choice = choices.find(({ value }) => value === columnMap[field]);
-    const isMissing = !choice && requiredFields.includes(field);
-    const placeholder = isMissing ? t('imports.columns.choose') : t('imports.columns.none');
-    const placeholderTone = isMissing ? 'warning' : 'muted';
-    const chevron = <Icon name="chevron-forward" size={18} tone="muted" />;
     return (
-      <Row
+      <FieldRow
         key={field}
-        label={t(`imports.fields.${field}`)}
-        leading={<Icon name={FIELD_ICONS[field]} size={22} tone={choice ? 'brand' : 'muted'} />}
-        description={isNarrow ? (choice?.label ?? placeholder) : undefined}
-        trailing={
-          isNarrow ? (
-            chevron
-          ) : (
-            <View className="w-1/2 flex-row items-center gap-1.5">
-              <View className="flex-1 items-end">
-                <Text
-                  variant="small"
-                  weight={choice ? 'semibold' : undefined}
-                  tone={choice ? 'primary' : placeholderTone}
-                  numberOfLines={2}
-                  className="max-w-full text-right"
-                >
-                  {choice?.label ?? placeholder}
-                </Text>
-                {choice?.description ? (
-                  <Text variant="caption" tone="muted" numberOfLines={1} className="max-w-full">
-                    {choice.description}
-                  </Text>
-                ) : null}
-              </View>
-              {chevron}
-            </View>
-          )
-        }
+        field={field}
+        choice={choices.find(({ value }) => value === columnMap[field])}
+        isRequired={requiredFields.includes(field)}
         onPress={() => {
           setEditedField(field);
           setIsSheetOpen(true);
