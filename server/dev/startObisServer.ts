@@ -1,7 +1,7 @@
 import { once } from 'node:events';
 import express from 'express';
 import { getLoopbackPort } from './getLoopbackPort.js';
-import { createRandom } from './samples/random.js';
+import { createRandom } from './random.js';
 
 const OCCURRENCES_PER_SEA_AREA = 45;
 

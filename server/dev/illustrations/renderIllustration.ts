@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 import sharp from 'sharp';
 import { z } from 'zod';
-import { createRandom } from '../samples/random.js';
+import { createRandom } from '../random.js';
 import { DEER_PATH } from './deerPath.js';
 import { type Landscape, palettesByLandscape } from './palettes.js';
 import { GROUND_Y, drawScene } from './scenes.js';

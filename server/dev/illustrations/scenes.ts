@@ -1,4 +1,4 @@
-import type { Random } from '../samples/random.js';
+import type { Random } from '../random.js';
 import type { Landscape, Palette } from './palettes.js';
 import {
   SCENE_HEIGHT,

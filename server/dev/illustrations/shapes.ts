@@ -1,4 +1,4 @@
-import type { Random } from '../samples/random.js';
+import type { Random } from '../random.js';
 
 export const SCENE_WIDTH = 960;
 export const SCENE_HEIGHT = 720;
@@ -44,7 +44,7 @@ export function drawPlants(
   row: { plant: keyof typeof plantPaths; count: number; y: number; height: number; color: string },
 ): string {
   return repeatShape(row.count, (index) => {
-    const x = ((index + random.getNumber(0, 1)) * SCENE_WIDTH) / row.count;
+    const x = ((index + random.getFraction()) * SCENE_WIDTH) / row.count;
     const scale = (row.height / 100) * random.getNumber(0.65, 1.2);
     return `<path d="${plantPaths[row.plant]}" fill="${row.color}"
       transform="translate(${x} ${row.y}) scale(${scale})"/>`;

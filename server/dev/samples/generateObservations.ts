@@ -1,7 +1,7 @@
 import { MINUTE_MS, getIndiaDayStart } from '../../src/lib/dates.js';
+import { createRandom, type Random } from '../random.js';
 import { flockingSpeciesIds, speciesIdsByCommunity } from './communities.js';
 import { pickIllustrations, type SampleObservation } from './illustrations.js';
-import { createRandom, type Random } from './random.js';
 import type { SampleSpecies, SpeciesLookup } from './sampleSpecies.js';
 import { CALM_SEA_MONTHS, getLifeStage, listActiveMonths } from './seasonality.js';
 import { sites, type Site } from './sites.js';
@@ -32,7 +32,7 @@ function pickTime(random: Random, month: number, now: Date): string {
 
 /** Denser towards the site's centre. */
 export function pickPosition(random: Random, site: Site) {
-  const distance = site.radius * random.getNumber(0, 1);
+  const distance = site.radius * random.getFraction();
   const angle = random.getNumber(0, 2 * Math.PI);
   return {
     lat: Number((site.lat + distance * Math.sin(angle)).toFixed(5)),

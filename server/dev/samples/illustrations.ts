@@ -3,7 +3,7 @@ import { storePhoto } from '../../src/features/media/service.js';
 import type { NewObservation } from '../../src/features/observations/bulkInsert.js';
 import { palettesByLandscape, type Landscape } from '../illustrations/palettes.js';
 import { renderIllustration, type Illustration } from '../illustrations/renderIllustration.js';
-import { createRandom, type Random } from './random.js';
+import { createRandom, type Random } from '../random.js';
 import type { SampleSpecies } from './sampleSpecies.js';
 
 const ATTRIBUTION = {

@@ -4,10 +4,10 @@ import {
 } from '../../src/features/observations/bulkInsert.js';
 import { DAY_MS, MINUTE_MS, getIndiaDay, getIndiaDayStart } from '../../src/lib/dates.js';
 import type { DataContext } from '../loadDataSets.js';
+import { createRandom } from '../random.js';
 import { ensureAccount, testLogins } from '../testLogins.js';
 import { pickPosition } from './generateObservations.js';
 import { pickIllustrations, storeIllustrations, type SampleObservation } from './illustrations.js';
-import { createRandom } from './random.js';
 import { createSpeciesLookup, type SpeciesLookup } from './sampleSpecies.js';
 import { getSite } from './sites.js';
 

@@ -4,9 +4,9 @@ import type { AnnotationInput } from '../../src/features/annotations/schemas.js'
 import { DAY_MS } from '../../src/lib/dates.js';
 import { reserveChangeVersions } from '../../src/records/changeVersions.js';
 import type { DataContext } from '../loadDataSets.js';
+import { createRandom } from '../random.js';
 import { ensureAccount, testLogins } from '../testLogins.js';
 import { parsePositions, parseRing } from './parsePositions.js';
-import { createRandom } from './random.js';
 
 interface SampleAnnotation extends Pick<
   AnnotationInput,

@@ -4,10 +4,10 @@ import { insertProject, updateProjectRow } from '../../src/features/projects/que
 import { projectInputSchema } from '../../src/features/projects/schemas.js';
 import { DAY_MS, getIndiaDay } from '../../src/lib/dates.js';
 import type { DataContext } from '../loadDataSets.js';
+import { createRandom } from '../random.js';
 import { ensureAccount, testLogins } from '../testLogins.js';
 import { pickPosition } from './generateObservations.js';
 import { pickIllustrations, storeIllustrations, type SampleObservation } from './illustrations.js';
-import { createRandom } from './random.js';
 import { createSpeciesLookup } from './sampleSpecies.js';
 import { getSite } from './sites.js';
 

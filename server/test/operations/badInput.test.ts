@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { getLoopbackPort } from '../../dev/getLoopbackPort.js';
-import { createRandom } from '../../benchmark/random.js';
+import { createRandom } from '../../dev/random.js';
 import { startStandIns } from '../support/serverProcess.js';
 import { createTestContext } from '../support/testContext.js';
 import { listBadCursors, listBadValues } from './badValues.js';
@@ -57,7 +57,7 @@ async function listMutations(operation: Operation): Promise<Mutation[]> {
   }
   return mutations.filter(
     (mutation) =>
-      random() < INVALID_REQUEST_SAMPLE_RATE ||
+      random.getBoolean(INVALID_REQUEST_SAMPLE_RATE) ||
       passesValidation(operation, buildRequest(operation, readFixtures, mutation)),
   );
 }

@@ -1,6 +1,8 @@
-import { createHash } from 'node:crypto';
+import { computeSha256 } from '../src/lib/hashes.js';
 
 export interface Random {
+  /** A number from 0 up to, but not including, 1. */
+  getFraction(): number;
   /** A number from `minimum` up to, but not including, `maximum`. */
   getNumber(minimum: number, maximum: number): number;
   /** An integer from `minimum` to `maximum`, inclusive. */
@@ -18,15 +20,16 @@ function getItem<Item>(items: readonly Item[], fraction: number): Item {
   return item;
 }
 
-/** The same seed gives the same sequence, so every developer sees the same samples. */
+/** The sequence depends only on `seed`, so samples, tests and benchmarks are reproducible. */
 export function createRandom(seed: string): Random {
   let drawCount = 0;
-  const getBytes = () => createHash('sha256').update(`${seed}:${drawCount++}`).digest();
+  const getBytes = () => computeSha256(`${seed}:${drawCount++}`);
   const getFraction = () => getBytes().readUInt32BE() / 2 ** 32;
   const getNumber = (minimum: number, maximum: number) =>
     minimum + getFraction() * (maximum - minimum);
 
   return {
+    getFraction,
     getNumber,
     getInteger: (minimum, maximum) => Math.floor(getNumber(minimum, maximum + 1)),
     getBoolean: (probability) => getFraction() < probability,
