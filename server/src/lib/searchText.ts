@@ -22,9 +22,3 @@ export function normalizeSearchText(text: string): string {
     .match(/[\p{L}\p{M}\p{N}]+/gu);
   return words?.map((word) => ` ${word}`).join('') ?? '';
 }
-
-/** One LIKE pattern for each word of `query`. Normalisation leaves no wildcard in them. */
-export function listWordPatterns(query: string): string[] {
-  const words = normalizeSearchText(query).match(/ \S+/g) ?? [];
-  return words.map((word) => `%${word}%`);
-}

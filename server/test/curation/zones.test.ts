@@ -42,6 +42,10 @@ test('a zone is found by its local name', async () => {
   expect((await getZonePage({ q: 'कबि' })).items).toMatchObject([{ id: 'loaded' }]);
 });
 
+test('a search without a word finds no zone', async () => {
+  expect((await getZonePage({ q: '%' })).items).toEqual([]);
+});
+
 test('the list pages through zones only, by name', async () => {
   await saveAreas(database, [buildArea('another')]);
 

@@ -2,8 +2,9 @@ import sql, { empty, raw, type Sql } from 'sql-template-tag';
 import type { Queryable } from '../../db/pool.js';
 import { queryOptionalRow, queryRows } from '../../db/queries.js';
 import { makeEnvelope, selectBounds } from '../../geometry/fragments.js';
+import { buildSearchCondition } from '../../lib/buildSearchCondition.js';
 import type { BoundingBox } from '../../lib/coordinates.js';
-import { listWordPatterns, normalizeSearchText } from '../../lib/searchText.js';
+import { normalizeSearchText } from '../../lib/searchText.js';
 import { FULL_DETAIL, getDetailLevel, type DetailLevel } from './detailLevels.js';
 import type { Area, AreaKind, AreaSummary } from './schemas.js';
 
@@ -44,19 +45,17 @@ export function findArea(database: Queryable, id: string): Promise<Area | undefi
   return queryOptionalRow<Area>(database, sql`${selectAreas(FULL_DETAIL)} AND id = ${id}`);
 }
 
-/** Every word of `q` must start a word of a name. The table is small enough to scan. */
-export async function searchAreas(
+/** Exact names come first, then names that start with `q`. The table is small enough to scan. */
+export function searchAreas(
   database: Queryable,
   { q, kind, limit }: { q: string; kind?: AreaKind; limit: number },
 ): Promise<AreaSummary[]> {
   const text = normalizeSearchText(q);
-  const wordPatterns = listWordPatterns(q);
-  if (wordPatterns.length === 0) return [];
   return queryRows<AreaSummary>(
     database,
     sql`
       SELECT ${areaSummaryColumns} FROM areas
-      WHERE NOT is_deleted AND search_text LIKE ALL (${wordPatterns})
+      WHERE NOT is_deleted AND ${buildSearchCondition(q)}
         ${kind ? sql`AND kind = ${kind}` : empty}
       ORDER BY
         search_text LIKE ${`%|${text}|%`} DESC,

@@ -2,7 +2,7 @@ import sql, { empty, type Sql } from 'sql-template-tag';
 import type { Queryable } from '../../db/pool.js';
 import { queryOptionalRow, queryRows } from '../../db/queries.js';
 import { createPage } from '../../http/paging.js';
-import { listWordPatterns } from '../../lib/searchText.js';
+import { buildSearchCondition } from '../../lib/buildSearchCondition.js';
 import type { Article, ArticleSummary, EditableQuery, PublishedQuery } from './schemas.js';
 
 function formatTimestamp(column: Sql): Sql {
@@ -16,13 +16,6 @@ const summaryColumns = sql`
   ${formatTimestamp(sql`updated_at`)} AS "updatedAt"`;
 
 export const articleColumns = sql`${summaryColumns}, body_rich AS "bodyRich"`;
-
-/** Every word of `q` must start a word of the article. A query without words matches nothing. */
-function buildSearchCondition(q: string | undefined): Sql {
-  if (!q) return sql`true`;
-  const wordPatterns = listWordPatterns(q);
-  return wordPatterns.length > 0 ? sql`search_text LIKE ALL (${wordPatterns})` : sql`false`;
-}
 
 /** Ordered by the position of an article's language in `lang`, then newest first. */
 export async function listPublishedArticles(

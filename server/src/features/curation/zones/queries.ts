@@ -2,7 +2,7 @@ import sql, { empty } from 'sql-template-tag';
 import type { Queryable } from '../../../db/pool.js';
 import { queryRows } from '../../../db/queries.js';
 import { createPage } from '../../../http/paging.js';
-import { listWordPatterns } from '../../../lib/searchText.js';
+import { buildSearchCondition } from '../../../lib/buildSearchCondition.js';
 import { UNSTATED_LICENCE } from '../../../reference-data/geoSources.js';
 import { areaSummaryColumns } from '../../areas/queries.js';
 import { buildSearchText } from '../../areas/saveAreas.js';
@@ -13,8 +13,7 @@ export async function listZones(database: Queryable, { q, cursor, limit }: ZoneL
   const items = await queryRows<AreaSummary>(
     database,
     sql`SELECT ${areaSummaryColumns} FROM areas
-        WHERE kind = 'zone' AND NOT is_deleted
-          ${q ? sql`AND search_text LIKE ALL (${listWordPatterns(q)}::text[])` : empty}
+        WHERE kind = 'zone' AND NOT is_deleted AND ${buildSearchCondition(q)}
           ${cursor ? sql`AND (name, id) > (${cursor[0]}, ${cursor[1]})` : empty}
         ORDER BY name, id LIMIT ${limit + 1}`,
   );
