@@ -22,7 +22,7 @@ import {
 } from './exportFormats';
 import { useExport } from './useExport';
 
-/** The bar waits here when the file turns out larger than its estimate. */
+/** Caps the progress of a file that is larger than its estimate. */
 const MAX_ESTIMATED_FRACTION = 0.95;
 
 type Props = { selection: ExportSelection; onShared?: () => void };

@@ -8,7 +8,7 @@ import { ScrollContent } from '~/components/layout/ScrollContent';
 import { ErrorState } from '~/components/states/ErrorState';
 import { SkeletonRows } from '~/components/states/Skeleton';
 import { Text } from '~/components/Text';
-import { listInsightSections } from '~/features/reports/document/buildReportDocument';
+import { listInsightSections } from '~/features/reports/document/listInsightSections';
 import { describeArea, formatPeriod, getAreaName } from '~/features/reports/document/scopeText';
 import { useDocumentLocale } from '~/features/reports/document/useDocumentLocale';
 import { DocumentSections } from '~/features/reports/view/DocumentSections';

@@ -10,7 +10,7 @@ import { Spinner } from '~/components/Spinner';
 import { EmptyState } from '~/components/states/EmptyState';
 import { QueryContent } from '~/components/states/QueryContent';
 import { SignedOutState } from '~/components/states/SignedOutState';
-import { loadNextPage } from '~/services/paging';
+import { listPageItems, loadNextPage } from '~/services/paging';
 import { useSession } from '~/services/useSession';
 
 import { ReportCard } from './ReportCard';
@@ -34,10 +34,10 @@ function ReportList({ scope }: { scope: ReportScope }) {
   );
   return (
     <QueryContent query={query}>
-      {({ pages }) => (
+      {(data) => (
         <List
           hasCards
-          data={pages.flatMap((page) => page.items)}
+          data={listPageItems(data)}
           keyExtractor={({ id }) => id}
           renderItem={({ item }) => <ReportCard report={item} />}
           ListEmptyComponent={emptyState}

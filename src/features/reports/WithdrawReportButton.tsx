@@ -1,11 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { getErrorMessage } from '~/api/getErrorMessage';
 import type { Schemas } from '~/api/schemas';
 import { IconButton } from '~/components/IconButton';
-import { useToast } from '~/components/overlays/ToastProvider';
 import { useAdapters } from '~/hooks/useAdapters';
+import { useErrorToast } from '~/hooks/useErrorToast';
 
 import { useWithdrawReport } from './reportQueries';
 
@@ -14,7 +13,7 @@ export function WithdrawReportButton({ report }: { report: Schemas['Report'] }) 
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { dialogs } = useAdapters();
-  const showToast = useToast();
+  const showError = useErrorToast();
   const withdrawal = useWithdrawReport(report.id);
 
   async function withdrawReport() {
@@ -27,7 +26,7 @@ export function WithdrawReportButton({ report }: { report: Schemas['Report'] }) 
     });
     if (!isConfirmed) return;
     withdrawal.mutate(undefined, {
-      onError: (error) => showToast({ message: getErrorMessage(error, t) }),
+      onError: showError,
       onSuccess: () => navigation.goBack(),
     });
   }

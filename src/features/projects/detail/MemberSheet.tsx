@@ -8,7 +8,7 @@ import { useConfirmedChange } from './useConfirmedChange';
 
 type Props = { projectId: string; member: Schemas['ProjectMember'] | null; onClose: () => void };
 
-/** What the lead can do about another member. */
+/** The lead's actions on another member. */
 export function MemberSheet({ projectId: id, member, onClose }: Props) {
   const { t } = useTranslation();
   const getMemberName = useMemberName();
@@ -17,19 +17,19 @@ export function MemberSheet({ projectId: id, member, onClose }: Props) {
 
   const name = getMemberName(member);
   const userId = member.id;
-  const buildQuestion = (action: 'handOver' | 'remove') => ({
+  const buildConfirmation = (action: 'handOver' | 'remove') => ({
     title: t(`projects.${action}.title`, { name }),
     message: t(`projects.${action}.message`),
     confirmLabel: t(`projects.${action}.label`),
   });
   const handOver = () =>
-    applyChange(buildQuestion('handOver'), (api) =>
+    applyChange(buildConfirmation('handOver'), (api) =>
       api.request((client) =>
         client.PUT('/projects/{id}/lead', { params: { path: { id } }, body: { userId } }),
       ),
     );
   const removeMember = () =>
-    applyChange(buildQuestion('remove'), (api) =>
+    applyChange(buildConfirmation('remove'), (api) =>
       api.request((client) =>
         client.DELETE('/projects/{id}/members/{userId}', { params: { path: { id, userId } } }),
       ),

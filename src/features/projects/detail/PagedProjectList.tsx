@@ -5,7 +5,7 @@ import { List } from '~/components/lists/List';
 import { EmptyState } from '~/components/states/EmptyState';
 import { QueryContent } from '~/components/states/QueryContent';
 import { SkeletonRows } from '~/components/states/Skeleton';
-import type { Page } from '~/services/paging';
+import { listPageItems, type Page } from '~/services/paging';
 import type { useRefreshableList } from '~/services/useRefreshableList';
 
 type Props<Item> = {
@@ -19,9 +19,9 @@ export function PagedProjectList<Item extends { id: string }>({ list, renderRow 
   const { query, listProps } = list;
   return (
     <QueryContent query={query}>
-      {({ pages }) => (
+      {(data) => (
         <List
-          data={pages.flatMap(({ items }) => items)}
+          data={listPageItems(data)}
           keyExtractor={({ id }) => id}
           renderItem={({ item }) => renderRow(item)}
           {...listProps}

@@ -22,13 +22,13 @@ export function ProjectExitRow({
   if (!user) return null;
 
   const exitProject = async () => {
-    const question = {
+    const confirmation = {
       title: t(`projects.${action}.title`, { name }),
       message: t(`projects.${action}.message`),
       confirmLabel: t(`projects.${action}.label`),
     };
     const path = { id, userId: user.id };
-    const hasExited = await applyChange(question, (api) =>
+    const hasExited = await applyChange(confirmation, (api) =>
       api.request((client) =>
         isLead
           ? client.DELETE('/projects/{id}', { params: { path: { id } } })

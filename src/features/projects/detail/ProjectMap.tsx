@@ -22,7 +22,7 @@ import type { Project } from '../projectQueries';
 
 const MAP_HEIGHT = 200;
 
-function toData(geometries: Geometry[]) {
+function toFeatureCollection(geometries: Geometry[]) {
   return toCollection(geometries.map((geometry) => toFeature(geometry)));
 }
 
@@ -45,13 +45,13 @@ export function ProjectMap({ areaGeo, positions }: Pick<Project, 'areaGeo' | 'po
         geometries: [...areas, ...cells, ...points],
       }),
       sources: [
-        { id: 'area', data: toData(areas), layers: areaLayers },
+        { id: 'area', data: toFeatureCollection(areas), layers: areaLayers },
         {
           id: 'cells',
-          data: toData(cells),
+          data: toFeatureCollection(cells),
           layers: buildObscuredCellLayers('cells', colors.selection),
         },
-        { id: 'points', data: toData(points), layers: pointLayers },
+        { id: 'points', data: toFeatureCollection(points), layers: pointLayers },
       ] satisfies MapSource[],
     };
   }, [areaGeo, positions, colors]);

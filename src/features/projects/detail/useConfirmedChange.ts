@@ -9,15 +9,15 @@ import { useProjectMutation } from '../projectQueries';
 
 type SendChange = (api: Api) => Promise<unknown>;
 
-/** Returns a function that asks, sends the change, reports a failure and resolves to its success. */
+/** Returns a function that confirms and sends a change. It resolves to false if declined or failed. */
 export function useConfirmedChange() {
   const { t } = useTranslation();
   const { dialogs } = useAdapters();
   const showError = useErrorToast();
   const change = useProjectMutation((api, send: SendChange) => send(api));
 
-  return async (question: Omit<ConfirmOptions, 'cancelLabel'>, send: SendChange) => {
-    const options = { isDestructive: true, cancelLabel: t('common.cancel'), ...question };
+  return async (confirmation: Omit<ConfirmOptions, 'cancelLabel'>, send: SendChange) => {
+    const options = { isDestructive: true, cancelLabel: t('common.cancel'), ...confirmation };
     if (!(await dialogs.confirm(options))) return false;
     try {
       await change.mutateAsync(send);

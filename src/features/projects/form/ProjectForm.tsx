@@ -33,7 +33,7 @@ export function ProjectForm({ project }: { project?: Project }) {
     defaultValues: getInitialValues(project, getIndiaDay(clock.now())),
   });
 
-  // Leaving happens in an effect, after the render that has lifted the discard confirmation.
+  // Navigation runs in an effect, after the render that removes the discard confirmation.
   const savedId = saving.data?.id;
   const isNew = project === undefined;
   useDiscardConfirmation(formState.isDirty && !savedId);

@@ -17,7 +17,7 @@ export function InvitationCard({ invitation }: { invitation: Schemas['Invitation
   const showToast = useToast();
   const { id, name, description, leadName } = invitation;
   const params = { path: { id } };
-  const answer = useProjectMutation(async (api, choice: 'accept' | 'decline') => {
+  const reply = useProjectMutation(async (api, choice: 'accept' | 'decline') => {
     if (choice === 'accept') {
       await api.request((client) => client.POST('/invitations/{id}/acceptance', { params }));
       showToast({ message: t('projects.invitation.joined', { name }) });
@@ -25,7 +25,7 @@ export function InvitationCard({ invitation }: { invitation: Schemas['Invitation
       await api.request((client) => client.DELETE('/invitations/{id}', { params }));
     }
   });
-  const isBusy = answer.isPending || answer.isSuccess;
+  const isBusy = reply.isPending || reply.isSuccess;
 
   return (
     <Card className="gap-3 p-3">
@@ -48,16 +48,16 @@ export function InvitationCard({ invitation }: { invitation: Schemas['Invitation
         </Text>
       )}
       <ProjectTerms terms={invitation} />
-      <ErrorNotice error={answer.error} />
+      <ErrorNotice error={reply.error} />
       <View className="flex-row gap-2">
         {(['decline', 'accept'] as const).map((choice) => (
           <Button
             key={choice}
             variant={choice === 'accept' ? 'primary' : 'outline'}
             label={t(`projects.invitation.${choice}`)}
-            isLoading={isBusy && answer.variables === choice}
-            isDisabled={isBusy && answer.variables !== choice}
-            onPress={() => answer.mutate(choice)}
+            isLoading={isBusy && reply.variables === choice}
+            isDisabled={isBusy && reply.variables !== choice}
+            onPress={() => reply.mutate(choice)}
             className="flex-1"
           />
         ))}
