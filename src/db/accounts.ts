@@ -30,6 +30,14 @@ export async function setCurrentUser(transaction: SqlExecutor, user: User): Prom
   );
 }
 
+/** Replaces the stored profile without changing which account is current. */
+export async function updateStoredUser(db: SqlExecutor, user: User): Promise<void> {
+  await db.run('UPDATE accounts SET user_json = ? WHERE account_id = ?', [
+    JSON.stringify(user),
+    user.id,
+  ]);
+}
+
 /** A visitor's draft stays with the visitor when the account has its own under the same key. */
 export async function adoptVisitorData(transaction: SqlExecutor, accountId: string): Promise<void> {
   for (const table of ADOPTED_TABLES) {

@@ -47,6 +47,15 @@ test('signing out works offline and lasts through a restart', async () => {
   expect(getState()).toMatchObject({ status: 'signedOut', user: null, token: null });
 });
 
+test('a profile that arrives during sign-out does not restore the account', async () => {
+  const { session } = device.services;
+
+  await Promise.all([session.signOut(), session.updateUser(owner.user)]);
+  await device.restart();
+
+  expect(getState()).toMatchObject({ status: 'signedOut', user: null });
+});
+
 test('a late 401 for an earlier session does not end the current one', async () => {
   const earlierApi = getState().api;
   await device.signIn(buildCredentials());

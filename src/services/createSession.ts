@@ -8,6 +8,7 @@ import {
   deleteAccountData,
   getCurrentUser,
   setCurrentUser,
+  updateStoredUser,
   type User,
   VISITOR_ACCOUNT_ID,
 } from '~/db/accounts';
@@ -142,7 +143,7 @@ export async function createSession(adapters: ServiceAdapters, database: Databas
     async updateUser(user: User): Promise<void> {
       if (user.id !== store.getState().accountId) return;
       store.setState({ user });
-      await database.transaction((transaction) => setCurrentUser(transaction, user));
+      await updateStoredUser(database, user);
     },
 
     onSignIn: (listener: SessionListener) => addListener(signInListeners, listener),
