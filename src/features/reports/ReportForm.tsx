@@ -9,6 +9,7 @@ import { fieldLimits } from '~/api/generated/limits';
 import type { Schemas } from '~/api/schemas';
 import { Button } from '~/components/Button';
 import { ControlledTextField } from '~/components/forms/ControlledTextField';
+import { createTextSchema } from '~/components/forms/textSchema';
 import { BottomBar } from '~/components/layout/BottomBar';
 import { ScrollContent } from '~/components/layout/ScrollContent';
 import { Section } from '~/components/layout/Section';
@@ -39,8 +40,11 @@ export function ReportForm({
 }: Props) {
   const { t } = useTranslation();
   const schema = z.object({
-    title: z.string().trim().min(LIMITS.title.minLength, t('reports.titleRequired')),
-    notes: z.string(),
+    title: createTextSchema(t, LIMITS.title).min(
+      LIMITS.title.minLength,
+      t('reports.titleRequired'),
+    ),
+    notes: createTextSchema(t, LIMITS.notes),
   });
   const { control, handleSubmit, formState } = useForm({
     defaultValues: {

@@ -21,7 +21,7 @@ import { createProjectSchema, getInitialValues, toProjectInput } from './project
 import { TermsFields } from './TermsFields';
 import { useSaveProject } from './useSaveProject';
 
-const limits = fieldLimits.ProjectInput;
+const LIMITS = fieldLimits.ProjectInput;
 
 export function ProjectForm({ project }: { project?: Project }) {
   const { t } = useTranslation();
@@ -51,14 +51,14 @@ export function ProjectForm({ project }: { project?: Project }) {
             control={control}
             name="name"
             label={t('projects.form.name')}
-            maxLength={limits.name.maxLength}
+            maxLength={LIMITS.name.maxLength}
           />
           <ControlledTextField
             multiline
             control={control}
             name="description"
             label={t('projects.form.description')}
-            maxLength={limits.description.maxLength}
+            maxLength={LIMITS.description.maxLength}
           />
           <AreaField control={control} />
         </View>

@@ -15,7 +15,7 @@ import { getIndiaDay, toIndiaInstant } from '~/lib/dates';
 
 import type { ProjectValues } from './projectValues';
 
-const limits = fieldLimits.ProjectInput;
+const LIMITS = fieldLimits.ProjectInput;
 
 export function TermsFields({ control }: { control: Control<ProjectValues> }) {
   const { t } = useTranslation();
@@ -52,7 +52,7 @@ export function TermsFields({ control }: { control: Control<ProjectValues> }) {
           name="consentNote"
           label={t('projects.consentNote')}
           hint={t('projects.form.consentHint')}
-          maxLength={limits.consentNote.maxLength}
+          maxLength={LIMITS.consentNote.maxLength}
           className="border-b border-divider bg-surface p-4"
         />
         <SwitchRow
@@ -67,7 +67,7 @@ export function TermsFields({ control }: { control: Control<ProjectValues> }) {
               control={control}
               name="communityName"
               label={t('projects.form.community')}
-              maxLength={limits.communityName.maxLength}
+              maxLength={LIMITS.communityName.maxLength}
             />
             <DateField
               label={t('projects.form.consentedOn')}

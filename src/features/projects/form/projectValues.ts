@@ -1,19 +1,22 @@
 import type { TFunction } from 'i18next';
 import { z } from 'zod';
 
-import { enumValues } from '~/api/generated/limits';
+import { enumValues, fieldLimits } from '~/api/generated/limits';
 import type { Schemas } from '~/api/schemas';
+import { createTextSchema } from '~/components/forms/textSchema';
+
+const LIMITS = fieldLimits.ProjectInput;
 
 export function createProjectSchema(t: TFunction) {
   return z
     .object({
-      name: z.string().trim().min(1, t('projects.form.nameRequired')),
-      description: z.string(),
+      name: createTextSchema(t, LIMITS.name).min(1, t('projects.form.nameRequired')),
+      description: createTextSchema(t, LIMITS.description),
       areaGeo: z.custom<Schemas['Project']['areaGeo']>(),
       defaultSharing: z.enum(enumValues.Sharing),
-      consentNote: z.string(),
+      consentNote: createTextSchema(t, LIMITS.consentNote),
       allowsLocalKnowledge: z.boolean(),
-      communityName: z.string().trim(),
+      communityName: createTextSchema(t, LIMITS.communityName),
       consentedOn: z.string(),
     })
     .refine((values) => !values.allowsLocalKnowledge || values.communityName !== '', {
