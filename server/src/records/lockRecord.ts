@@ -2,8 +2,7 @@ import sql, { type Sql } from 'sql-template-tag';
 import type { Queryable } from '../db/pool.js';
 import { queryOptionalRow } from '../db/queries.js';
 import { reserveChangeVersions } from './changeVersions.js';
-import { tablesByKind } from './ownership.js';
-import type { RecordKind } from './tombstones.js';
+import { tablesByKind, type RecordKind } from './kinds.js';
 
 export interface RecordKey {
   kind: RecordKind;

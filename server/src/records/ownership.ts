@@ -1,13 +1,11 @@
-import sql, { raw } from 'sql-template-tag';
+import sql from 'sql-template-tag';
 import type { Queryable } from '../db/pool.js';
 import { queryOptionalRow } from '../db/queries.js';
 import { ApiError } from '../http/problems.js';
 import { buildVisibleCondition } from '../visibility/scopes.js';
 import type { Account } from '../visibility/viewer.js';
 import type { EditState } from './edits.js';
-import type { RecordKind } from './tombstones.js';
-
-export const tablesByKind = { observation: raw('observations'), annotation: raw('annotations') };
+import { tablesByKind, type RecordKind } from './kinds.js';
 
 /** Returns undefined for an unused id, and throws when the record is another account's. */
 export async function findOwnEditState(

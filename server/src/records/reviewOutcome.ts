@@ -1,7 +1,7 @@
 import sql, { raw } from 'sql-template-tag';
 import { z } from 'zod';
 import type { Queryable } from '../db/pool.js';
-import type { RecordKind } from './tombstones.js';
+import type { RecordKind } from './kinds.js';
 
 export const reviewStateSchema = z
   .enum(['pending', 'edit_requested', 'edited', 'approved', 'hidden'])

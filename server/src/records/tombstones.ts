@@ -3,8 +3,7 @@ import type { Queryable } from '../db/pool.js';
 import { queryOptionalRow, queryRows } from '../db/queries.js';
 import { ApiError } from '../http/problems.js';
 import { selectChangeRange, type ChangeRange } from './changeVersions.js';
-
-export type RecordKind = 'observation' | 'annotation';
+import type { RecordKind } from './kinds.js';
 
 interface Tombstone {
   kind: RecordKind;

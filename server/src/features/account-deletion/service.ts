@@ -5,9 +5,10 @@ import { withTransaction } from '../../db/transaction.js';
 import type { Dependencies } from '../../dependencies.js';
 import { ApiError } from '../../http/problems.js';
 import { reserveChangeVersions } from '../../records/changeVersions.js';
+import { RECORD_TABLES } from '../../records/kinds.js';
 import type { Account } from '../../visibility/viewer.js';
 import { deleteUnattachedMedia } from '../media/removal.js';
-import { RECORD_TABLES, removeProject, transferLead } from '../projects/membership.js';
+import { removeProject, transferLead } from '../projects/membership.js';
 import type { DeletionInput } from './schemas.js';
 
 /** Tables that are not named here are emptied by their foreign key to `users`. */

@@ -4,9 +4,7 @@ import type { Queryable } from '../../db/pool.js';
 import { queryOptionalRow, queryRow, queryRows } from '../../db/queries.js';
 import { ApiError } from '../../http/problems.js';
 import { reserveChangeVersions } from '../../records/changeVersions.js';
-import { tablesByKind } from '../../records/ownership.js';
-
-export const RECORD_TABLES = Object.values(tablesByKind);
+import { RECORD_TABLES } from '../../records/kinds.js';
 
 export function createProjectNotFoundError(projectId: string): ApiError {
   return new ApiError('not_found', `The caller belongs to no project with the id ${projectId}`);
