@@ -1,5 +1,5 @@
 import clamp from 'lodash/clamp';
-import { memo, useState } from 'react';
+import { memo, useEffect, useEffectEvent, useState } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Svg, { G } from 'react-native-svg';
@@ -52,16 +52,20 @@ const MapDrawing = memo(function MapDrawing({ camera, sources, onPress, size }: 
 export function FallbackMapView(props: MapViewProps) {
   const [size, setSize] = useState({ width: 0, height: 0 });
   const [transform, setTransform] = useState(NO_TRANSFORM);
-  const [moved, setMoved] = useState({ from: props.camera, to: props.camera });
-  const camera = moved.from === props.camera ? moved.to : props.camera;
+  const [movement, setMovement] = useState({ from: props.camera, to: props.camera });
+  const camera = movement.from === props.camera ? movement.to : props.camera;
   const project = (position: LngLat) => projectToScreen(position, camera, size);
+
+  // A requested camera applies without an animation, so it is at rest immediately.
+  const reportCamera = useEffectEvent(props.onCameraChange);
+  useEffect(() => reportCamera(props.camera), [props.camera]);
 
   function applyTransform({ x, y, scale }: typeof NO_TRANSFORM) {
     const nextCamera = {
       center: unprojectFromScreen({ x: size.width / 2 - x, y: size.height / 2 - y }, camera, size),
       zoom: clamp(camera.zoom + Math.log2(scale), MIN_MAP_ZOOM, MAX_MAP_ZOOM),
     };
-    setMoved({ from: props.camera, to: nextCamera });
+    setMovement({ from: props.camera, to: nextCamera });
     setTransform(NO_TRANSFORM);
     props.onCameraChange(nextCamera);
   }

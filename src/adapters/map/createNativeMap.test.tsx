@@ -86,6 +86,14 @@ test('without a token the fallback draws pressable features and Mapbox is never 
   expect(Mapbox.setAccessToken).not.toHaveBeenCalled();
 });
 
+test('without a token the fallback reports a requested camera', async () => {
+  const onCameraChange = jest.fn();
+  const camera: MapViewProps['camera'] = { center: [93, 26], zoom: 10 };
+  const { update } = await renderMap({ onCameraChange }, {});
+  update({ camera });
+  expect(onCameraChange).toHaveBeenLastCalledWith(camera);
+});
+
 test('a style URL without a token gives no hosted style', () => {
   expect(createNativeMap({ ...CONFIG, accessToken: '' }).styleUrls).toBeNull();
 });
