@@ -2,6 +2,7 @@ import { once } from 'node:events';
 import { createServer } from 'node:http';
 
 import getPort from 'get-port';
+import memoize from 'lodash/memoize';
 
 import { DEVICE_PAGE_PATH } from '../device/devicePage';
 
@@ -25,13 +26,7 @@ async function downloadResponse(url: string): Promise<CachedResponse> {
  * not change what the run sees.
  */
 export async function startPreviewCache(bundlerUrl: string) {
-  const responsesByPath = new Map<string, Promise<CachedResponse>>();
-
-  function getResponse(path: string): Promise<CachedResponse> {
-    const response = responsesByPath.get(path) ?? downloadResponse(bundlerUrl + path);
-    responsesByPath.set(path, response);
-    return response;
-  }
+  const getResponse = memoize((path: string) => downloadResponse(bundlerUrl + path));
 
   // A cold bundle can take minutes, and a build error is clearer here than as a blank page.
   const page = await getResponse(DEVICE_PAGE_PATH);

@@ -1,10 +1,8 @@
+import kebabCase from 'lodash/kebabCase';
 import type { LayerSpecification, StyleSpecification } from 'maplibre-gl';
 
 import { GEOMETRY_FILTERS } from '~/adapters/map/geometryFilters';
 import type { MapLayer, MapSource } from '~/adapters/map/types';
-
-const toKebabCase = (name: string) =>
-  name.replace(/[A-Z]/g, (letter) => `-${letter.toLowerCase()}`);
 
 function toStyleLayer(layer: MapLayer, sourceId: string): LayerSpecification {
   // The names of the paint properties are computed, which the specification's types cannot follow.
@@ -17,7 +15,7 @@ function toStyleLayer(layer: MapLayer, sourceId: string): LayerSpecification {
     maxzoom: layer.maxZoom ?? 24,
     layout: layer.type === 'line' ? { 'line-join': 'round' } : {},
     paint: Object.fromEntries(
-      Object.entries(layer.paint).map(([name, value]) => [toKebabCase(name), value]),
+      Object.entries(layer.paint).map(([name, value]) => [kebabCase(name), value]),
     ),
   } as unknown as LayerSpecification;
 }

@@ -1,21 +1,29 @@
 /** @jsxImportSource react */
+import { QueryClient, useQuery } from '@tanstack/react-query';
+
 import { API_URL } from '../apiUrl';
 import { listEmailMessages, listTestLogins } from '../serverClient';
 import { CopyRow } from './CopyRow';
-import { usePolledValue } from './usePolledValue';
 
 const MAX_CODE_COUNT = 2;
+const POLL_INTERVAL_MS = 1500;
 
-const loadLogins = () => listTestLogins(API_URL);
-const loadMessages = () => listEmailMessages(API_URL);
+const queryClient = new QueryClient({
+  defaultOptions: {
+    queries: { refetchInterval: POLL_INTERVAL_MS, retry: false, networkMode: 'always' },
+  },
+});
 
 export function TestLoginsPanel() {
-  const { value: logins = [], hasFailed } = usePolledValue(loadLogins);
+  const { data: logins = [], isError } = useQuery(
+    { queryKey: ['logins'], queryFn: () => listTestLogins(API_URL) },
+    queryClient,
+  );
   return (
     <section>
       <h2>Test logins</h2>
       <div className="card">
-        {hasFailed && <p className="row notice">The server at {API_URL} is not answering.</p>}
+        {isError && <p className="row notice">The server at {API_URL} is not answering.</p>}
         {logins.map(({ email, description }) => (
           <CopyRow key={email} value={email}>
             <strong>{email}</strong>
@@ -28,7 +36,10 @@ export function TestLoginsPanel() {
 }
 
 export function EmailedCodesPanel() {
-  const { value: messages = [] } = usePolledValue(loadMessages);
+  const { data: messages = [] } = useQuery(
+    { queryKey: ['messages'], queryFn: () => listEmailMessages(API_URL) },
+    queryClient,
+  );
   const codeMessages = messages.flatMap(({ code, ...message }) =>
     code ? [{ ...message, code }] : [],
   );
