@@ -4,8 +4,9 @@ import { migrations } from '~/db/migrations';
 import type { SettingsStore } from '~/stores/settingsStore';
 import { createCatalogueUpdater } from '~/sync/createCatalogueUpdater';
 import { createQueueActions } from '~/sync/createQueueActions';
-import { createRecordStore, createWriteRunner } from '~/sync/createRecordStore';
+import { createRecordStore } from '~/sync/createRecordStore';
 import { createSyncEngine } from '~/sync/createSyncEngine';
+import { createWriteRunner } from '~/sync/createWriteRunner';
 
 import { createDatabaseQueryClient } from './createDatabaseQueryClient';
 import { createDrafts } from './createDrafts';

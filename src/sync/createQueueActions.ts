@@ -5,8 +5,9 @@ import type { OwnRecord, RecordPhoto } from '~/db/recordTypes';
 import { purgeRecord } from '~/db/recordWrites';
 import { listItemsWithErrors } from '~/db/syncQueue';
 
-import { enqueueEdit, type RunWrite, toRecordEdit } from './createRecordStore';
+import type { RunWrite } from './createWriteRunner';
 import { outboxHandlers } from './handlers';
+import { enqueueEdit, toRecordEdit } from './recordQueue';
 import type { WriteContext } from './types';
 
 /** What the user can do about a failed item, besides discarding it. */
@@ -87,7 +88,7 @@ export function createQueueActions(files: Files, runWrite: RunWrite) {
         return enqueueEdit(context, { ...toRecordEdit(record), photos });
       }),
 
-    /** An edit returns to the server's copy, a new record is deleted, a deletion is taken back. */
+    /** An edit returns to the server's copy, a new record is deleted, a deletion is cancelled. */
     discard: (item: OutboxItem) =>
       runWrite(async (context) => {
         const { transaction } = context;

@@ -12,6 +12,7 @@ const CHANGE_PAGE_TIMEOUT_MS = 90_000;
 
 function storeChange(db: SqlExecutor, accountId: string, change: Schemas['Change']) {
   if (!change.record) return storeTombstone(db, change.id);
+  // The identical branches let TypeScript pair each `kind` with its `fields`.
   return change.kind === 'observation'
     ? storeServerCopy(db, accountId, { kind: change.kind, fields: change.record })
     : storeServerCopy(db, accountId, { kind: change.kind, fields: change.record });

@@ -5,7 +5,7 @@ import { listRecordsById } from '~/db/recordQueries';
 import type { OwnRecord, ServerRecord } from '~/db/recordTypes';
 import { revertToServerCopy, storeServerCopy, storeTombstone } from '~/db/recordWrites';
 
-import { enqueueDeletion } from '../createRecordStore';
+import { enqueueDeletion } from '../recordQueue';
 import type { SendResult, SyncContext, WriteContext } from '../types';
 
 /** Resolves to the record as `item` saved it, or null when a newer edit has replaced the item. */
