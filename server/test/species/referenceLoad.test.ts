@@ -1,7 +1,7 @@
 import { describe, expect, test } from 'vitest';
+import { listSpeciesCredits } from '../../src/features/credits/queries.js';
 import { loadSeedSpecies } from '../../src/features/species/loadSeedSpecies.js';
 import { findSpecies } from '../../src/features/species/queries.js';
-import { listSpeciesCredits } from '../../src/features/species/sources.js';
 import { createTestContext } from '../support/testContext.js';
 import { loadSpeciesFiles, type SpeciesFiles } from './referenceFiles.js';
 

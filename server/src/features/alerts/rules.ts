@@ -6,7 +6,7 @@ import type { Dependencies } from '../../dependencies.js';
 import { assertValidGeometry } from '../../geometry/assertValidGeometry.js';
 import { ApiError } from '../../http/problems.js';
 import { limits } from '../../limits.js';
-import { resolveSpeciesKey } from '../observations/writeQueries.js';
+import { resolveSpeciesKey } from '../species/speciesKeys.js';
 import { selectAreaJson, selectSpeciesJson } from './fragments.js';
 import type { AlertRule, AlertRuleInput } from './schemas.js';
 

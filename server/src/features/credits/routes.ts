@@ -1,6 +1,5 @@
 import { defineRoute } from '../../http/defineRoute.js';
-import { listSpeciesCredits } from '../species/sources.js';
-import { listGeographyCredits } from './queries.js';
+import { listGeographyCredits, listSpeciesCredits } from './queries.js';
 import { creditListSchema } from './schemas.js';
 
 export const creditsRoutes = [

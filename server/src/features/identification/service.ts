@@ -6,7 +6,7 @@ import { lockRecord } from '../../records/lockRecord.js';
 import { buildVisibleCondition } from '../../visibility/scopes.js';
 import { isCurator, type Account } from '../../visibility/viewer.js';
 import { enqueueObservationAlerts } from '../alerts/triggers.js';
-import { resolveSpeciesKey } from '../observations/writeQueries.js';
+import { resolveSpeciesKey } from '../species/speciesKeys.js';
 import { findSuggestion } from './queries.js';
 import type { SuggestionInput } from './schemas.js';
 

@@ -14,6 +14,7 @@ import { enqueueObservationAlerts } from '../alerts/triggers.js';
 import { keepIdentification } from '../identification/keepIdentification.js';
 import { limitSharing } from '../imports/licences.js';
 import { deleteUnattachedMedia } from '../media/removal.js';
+import { resolveSpeciesKey } from '../species/speciesKeys.js';
 import { attachPhotos, detachPhotos } from './photos.js';
 import { getOwnObservation } from './queries.js';
 import type { ObservationInput, OwnObservation } from './schemas.js';
@@ -21,7 +22,6 @@ import {
   deleteObservationRow,
   findSourceLicence,
   hasOpenSharing,
-  resolveSpeciesKey,
   upsertObservation,
 } from './writeQueries.js';
 

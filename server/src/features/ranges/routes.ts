@@ -1,6 +1,6 @@
 import { defineRoute } from '../../http/defineRoute.js';
 import { ApiError } from '../../http/problems.js';
-import { findSpeciesKey } from '../observations/writeQueries.js';
+import { findSpeciesKey } from '../species/speciesKeys.js';
 import { deriveRange, findStoredRange } from './queries.js';
 import { rangeParamsSchema, speciesRangeSchema, type SpeciesRange } from './schemas.js';
 

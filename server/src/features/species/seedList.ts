@@ -1,7 +1,7 @@
 import { fileURLToPath } from 'node:url';
 import { z } from 'zod';
 import { readCsvFile } from '../../lib/readCsvFile.js';
-import { booleanSchema, speciesColumns, toSpeciesFields } from './loading/columnSchemas.js';
+import { booleanSchema, speciesColumnSchemas, toSpeciesFields } from './loading/columnSchemas.js';
 import type { IncomingName, IncomingSpecies } from './loading/types.js';
 import { nameLanguageSchema } from './schemas.js';
 import { MODEL_SOURCE } from './sources.js';
@@ -10,7 +10,7 @@ const SEED_LIST_PATH = fileURLToPath(new URL('../../../data/seed_species.csv', i
 
 /** Each language has a column of names, separated by `|`, with the preferred one first. */
 const seedRowSchema = z
-  .object({ ...speciesColumns, is_sensitive: booleanSchema })
+  .object({ ...speciesColumnSchemas, is_sensitive: booleanSchema })
   .catchall(z.string());
 
 export async function readSeedList(): Promise<{

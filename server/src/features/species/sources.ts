@@ -1,7 +1,3 @@
-import sql from 'sql-template-tag';
-import type { Queryable } from '../../db/pool.js';
-import { queryRows } from '../../db/queries.js';
-
 /** The source of rows that a language model wrote. They never replace rows of another source. */
 export const MODEL_SOURCE = 'model-labelled';
 
@@ -12,7 +8,7 @@ const WCVP = [
 const MDD = ['Mammal Diversity Database, American Society of Mammalogists', 'MIT'] as const;
 
 /** The credit and licence of the `source` values that the documented data sets use. */
-const KNOWN_SOURCES: Record<string, readonly [credit: string, licence: string | null]> = {
+export const KNOWN_SOURCES: Record<string, readonly [credit: string, licence: string | null]> = {
   alar: ['V. Krishna, Alar Kannada-English dictionary', 'ODbL 1.0'],
   amphibiaweb: ['AmphibiaWeb, University of California, Berkeley', 'CC BY 4.0'],
   curator: ['Vanika curators', null],
@@ -48,42 +44,4 @@ export function getSourceCredit(source: string): string {
 
 export function getSourceLicence(source: string): string | null {
   return KNOWN_SOURCES[source]?.[1] ?? null;
-}
-
-export interface SpeciesCredit {
-  topic: 'species' | 'local_names';
-  source: string;
-  licence: string | null;
-  rowCount: number;
-}
-
-/** Every source in use. `species` counts species, their categories and their synonyms. */
-export async function listSpeciesCredits(database: Queryable): Promise<SpeciesCredit[]> {
-  const knownSources = Object.entries(KNOWN_SOURCES).map(([source, [credit, licence]]) => ({
-    source,
-    credit,
-    licence,
-  }));
-  return queryRows<SpeciesCredit>(
-    database,
-    sql`WITH known AS (
-          SELECT * FROM json_to_recordset(${JSON.stringify(knownSources)})
-            AS (source text, credit text, licence text)
-        ), uses AS (
-          SELECT 'species' AS topic, source, licence FROM species
-          UNION ALL
-          SELECT 'species', status_source, known.licence
-          FROM species LEFT JOIN known ON known.source = status_source
-          WHERE status_source <> species.source
-          UNION ALL
-          SELECT 'species', source, licence FROM species_synonyms
-          UNION ALL
-          SELECT 'local_names', source, licence FROM species_names
-        )
-        SELECT topic, coalesce(known.credit, uses.source) AS source, uses.licence,
-               count(*) AS "rowCount"
-        FROM uses LEFT JOIN known USING (source)
-        GROUP BY 1, 2, 3
-        ORDER BY topic DESC, count(*) DESC, 2`,
-  );
 }

@@ -4,7 +4,7 @@ import {
   booleanSchema,
   optionalTextSchema,
   requiredTextSchema,
-  speciesColumns,
+  speciesColumnSchemas,
   toSpeciesFields,
 } from '../../features/species/loading/columnSchemas.js';
 import type {
@@ -15,9 +15,9 @@ import type {
 import { nameLanguageSchema } from '../../features/species/schemas.js';
 import { getSourceLicence, MODEL_SOURCE } from '../../features/species/sources.js';
 
-const provenanceColumns = { source: requiredTextSchema, licence: optionalTextSchema };
+const provenanceColumnSchemas = { source: requiredTextSchema, licence: optionalTextSchema };
 
-const nameColumns = {
+const nameColumnSchemas = {
   scientific_name: binomialSchema,
   language: nameLanguageSchema,
   name: requiredTextSchema,
@@ -29,12 +29,16 @@ function toProvenance({ source, licence }: { source: string; licence: string | n
   return { source, licence: licence ?? getSourceLicence(source) };
 }
 
-function toNameFields(row: z.infer<z.ZodObject<typeof nameColumns>>) {
+function toNameFields(row: z.infer<z.ZodObject<typeof nameColumnSchemas>>) {
   return { scientificName: row.scientific_name, language: row.language, name: row.name };
 }
 
 export const speciesRowSchema = z
-  .object({ ...speciesColumns, ...provenanceColumns, status_source: optionalTextSchema })
+  .object({
+    ...speciesColumnSchemas,
+    ...provenanceColumnSchemas,
+    status_source: optionalTextSchema,
+  })
   .transform((row): IncomingSpecies => ({
     ...toSpeciesFields(row),
     ...toProvenance(row),
@@ -42,33 +46,39 @@ export const speciesRowSchema = z
     isSensitive: false,
   }));
 
-export const modelSpeciesRowSchema = z.object(speciesColumns).transform((row): IncomingSpecies => ({
-  ...toSpeciesFields(row),
-  ...MODEL_PROVENANCE,
-  statusSource: MODEL_SOURCE,
-  isSensitive: true,
-}));
+export const modelSpeciesRowSchema = z
+  .object(speciesColumnSchemas)
+  .transform((row): IncomingSpecies => ({
+    ...toSpeciesFields(row),
+    ...MODEL_PROVENANCE,
+    statusSource: MODEL_SOURCE,
+    isSensitive: true,
+  }));
 
 export const sensitiveRowSchema = z
   .object({ scientific_name: binomialSchema })
   .transform((row) => ({ scientificName: row.scientific_name }));
 
 export const nameRowSchema = z
-  .object({ ...nameColumns, ...provenanceColumns, is_preferred: booleanSchema })
+  .object({ ...nameColumnSchemas, ...provenanceColumnSchemas, is_preferred: booleanSchema })
   .transform((row): IncomingName => ({
     ...toNameFields(row),
     ...toProvenance(row),
     isPreferred: row.is_preferred,
   }));
 
-export const modelNameRowSchema = z.object(nameColumns).transform((row): IncomingName => ({
+export const modelNameRowSchema = z.object(nameColumnSchemas).transform((row): IncomingName => ({
   ...toNameFields(row),
   ...MODEL_PROVENANCE,
   isPreferred: true,
 }));
 
 export const synonymRowSchema = z
-  .object({ synonym: requiredTextSchema, scientific_name: binomialSchema, ...provenanceColumns })
+  .object({
+    synonym: requiredTextSchema,
+    scientific_name: binomialSchema,
+    ...provenanceColumnSchemas,
+  })
   .transform((row): IncomingSynonym => ({
     synonym: row.synonym,
     scientificName: row.scientific_name,

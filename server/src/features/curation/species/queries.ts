@@ -12,11 +12,6 @@ const CURATOR_SOURCE = 'curator';
 /** An entry of `species.curator_fields`, which loaders leave alone. */
 export type CuratorField = 'classification' | 'status' | 'sensitive' | `names:${NameLanguage}`;
 
-/** Makes curators and loaders take turns. Readers and foreign keys are not blocked. */
-export async function lockSpeciesTable(transaction: Queryable): Promise<void> {
-  await transaction.query('LOCK TABLE species IN SHARE ROW EXCLUSIVE MODE');
-}
-
 export function findEditableSpecies(database: Queryable, id: string) {
   return queryOptionalRow<Species>(
     database,

@@ -2,12 +2,12 @@ import type pg from 'pg';
 import type { Queryable } from '../../../db/pool.js';
 import { withTransaction } from '../../../db/transaction.js';
 import { ApiError } from '../../../http/problems.js';
+import { lockSpeciesTable } from '../../species/lockSpeciesTable.js';
 import { nameLanguageSchema, type Species } from '../../species/schemas.js';
 import {
   findEditableSpecies,
   findNameHolderId,
   insertSpecies,
-  lockSpeciesTable,
   recordRename,
   setDisplayedName,
   updateSpecies,

@@ -18,7 +18,7 @@ export const binomialSchema = requiredTextSchema.regex(
 );
 
 /** The columns that every file of species has. */
-export const speciesColumns = {
+export const speciesColumnSchemas = {
   scientific_name: binomialSchema,
   kingdom: kingdomSchema,
   group: taxonGroupSchema,
@@ -26,7 +26,7 @@ export const speciesColumns = {
   iucn_status: z.preprocess((value) => (value === '' ? 'NE' : value), redListStatusSchema),
 };
 
-export function toSpeciesFields(row: z.infer<z.ZodObject<typeof speciesColumns>>) {
+export function toSpeciesFields(row: z.infer<z.ZodObject<typeof speciesColumnSchemas>>) {
   const { scientific_name: scientificName, kingdom, group, family, iucn_status: status } = row;
   return { scientificName, kingdom, group, family, status };
 }

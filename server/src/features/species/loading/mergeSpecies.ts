@@ -1,6 +1,7 @@
 import type pg from 'pg';
 import sql from 'sql-template-tag';
 import { queryRows } from '../../../db/queries.js';
+import { lockSpeciesTable } from '../lockSpeciesTable.js';
 import { MODEL_SOURCE } from '../sources.js';
 import { assignSpeciesIds } from './assignSpeciesIds.js';
 import type { IncomingSpecies, IncomingSynonym, SpeciesIds } from './types.js';
@@ -22,8 +23,8 @@ export async function mergeSpecies(
   species: IncomingSpecies[],
   synonyms: IncomingSynonym[] = [],
 ): Promise<SpeciesIds> {
-  // Concurrent loaders would both find a species absent. Readers and foreign keys are not blocked.
-  await transaction.query('LOCK TABLE species IN SHARE ROW EXCLUSIVE MODE');
+  // Concurrent loaders would both find a species absent.
+  await lockSpeciesTable(transaction);
   const scientificNames = species.map((row) => row.scientificName);
   const ids = assignSpeciesIds(scientificNames, await getStoredSpeciesIds(transaction), synonyms);
   const rows = species.map((row, index) => ({ ...row, index, id: ids.get(row.scientificName) }));
