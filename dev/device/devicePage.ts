@@ -52,7 +52,7 @@ export interface DeviceAutomation {
   startApp(): Promise<void>;
   navigate(route: string, params?: object): void;
   translate(key: string, values: object): string;
-  /** Resolves once requests, queries, maps, images and rendering have all come to rest. */
+  /** Resolves once requests, queries, maps, images and rendering are all idle. */
   waitUntilIdle(): Promise<void>;
 }
 

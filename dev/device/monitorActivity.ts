@@ -1,7 +1,7 @@
 import type { Adapters } from '~/adapters/types';
 
 /** Longer than a frame on a busy machine and than the debounce of a search field. */
-const QUIET_PERIOD_MS = 350;
+const MIN_IDLE_DURATION_MS = 350;
 const POLL_INTERVAL_MS = 50;
 const IDLE_TIMEOUT_MS = 30_000;
 
@@ -13,7 +13,7 @@ function isPageLoading(): boolean {
   return [...loadingMaps, ...loadingImages].some((element) => element.checkVisibility());
 }
 
-/** Watches the page and the slow adapters, so that a driver can wait for the app to come to rest. */
+/** Watches the page and the slow adapters, so that a driver can wait until the app is idle. */
 export function monitorActivity() {
   let pendingCallCount = 0;
   let lastActivityTime = performance.now();
@@ -60,7 +60,7 @@ export function monitorActivity() {
   async function waitUntilIdle(): Promise<void> {
     const deadline = performance.now() + IDLE_TIMEOUT_MS;
     recordActivity();
-    while (performance.now() - lastActivityTime < QUIET_PERIOD_MS) {
+    while (performance.now() - lastActivityTime < MIN_IDLE_DURATION_MS) {
       if (performance.now() > deadline) {
         console.error(`The app is still active after ${IDLE_TIMEOUT_MS} ms`);
         return;

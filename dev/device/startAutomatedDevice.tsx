@@ -75,7 +75,7 @@ async function launchApp(adapters: Adapters, setup: AutomationSetup): Promise<Ap
 
 /**
  * Lets Chromium's driver install the app any number of times in one page, which is several times
- * faster than a reload. It takes the steps of `App` itself, in order to hand over the runtime.
+ * faster than a reload. It repeats the start-up of `App`, in order to expose the runtime.
  */
 export async function startAutomatedDevice(): Promise<void> {
   // The driver reports console errors, and the overlay would cover the screen.

@@ -4,9 +4,10 @@ import os from 'node:os';
 import path from 'node:path';
 
 import getPort from 'get-port';
-import { Client, escapeIdentifier } from 'pg';
+import { escapeIdentifier } from 'pg';
 
 import { readDatabaseUrl } from './readDatabaseUrl';
+import { runSql } from './runSql';
 import { startServer } from './startServer';
 
 export interface TemporaryServer {
@@ -20,17 +21,6 @@ function replaceDatabaseName(databaseUrl: string, databaseName: string): string 
   const url = new URL(databaseUrl);
   url.pathname = databaseName;
   return url.href;
-}
-
-/** Runs one statement on a connection of its own. */
-export async function runSql(databaseUrl: string, sql: string, parameters: unknown[] = []) {
-  const client = new Client({ connectionString: databaseUrl });
-  await client.connect();
-  try {
-    return (await client.query(sql, parameters)).rows;
-  } finally {
-    await client.end();
-  }
 }
 
 /** Starts the server on a free port, with a new database on the cluster at DATABASE_URL. */

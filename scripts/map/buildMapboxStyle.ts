@@ -1,5 +1,5 @@
-import type { ColorScheme } from '../../src/theme/colors';
-import { MAP_COLORS } from '../../src/theme/mapColors';
+import type { ColorScheme } from '~/theme/colors';
+import { MAP_COLORS } from '~/theme/mapColors';
 
 const isOneOf = (property: string, values: (string | number)[]) => [
   'match',

@@ -6,7 +6,7 @@ import type { Geometry, Position } from 'geojson';
 import { feature } from 'topojson-client';
 import type { GeometryCollection, Topology } from 'topojson-specification';
 
-import { containsPosition, toLngLat, type Bounds, type LngLat } from '../../src/lib/mercator';
+import { containsPosition, toLngLat, type Bounds, type LngLat } from '~/lib/mercator';
 
 const OUTPUT_PATH = 'assets/map/base-map.json';
 const PRECISION = 3;
@@ -46,7 +46,7 @@ function getMinSpacingDegrees(position: LngLat): number {
 }
 
 /** Keeps every vertex in India and fewer with distance from it. */
-function thinPath(path: LngLat[]): LngLat[] {
+function simplifyPath(path: LngLat[]): LngLat[] {
   const kept: LngLat[] = [];
   for (const [index, position] of path.entries()) {
     const previous = kept.at(-1);
@@ -66,7 +66,7 @@ function encodePaths(geometries: Geometry[], bounds: Bounds, minVertexCount: num
     .flatMap(listPaths)
     .map((path) => path.map(toLngLat).map(unwrapLongitude))
     .filter((path) => path.some((position) => containsPosition(bounds, position)))
-    .map(thinPath)
+    .map(simplifyPath)
     .filter((path) => path.length >= minVertexCount)
     .map((path) => encode(path, PRECISION));
 }

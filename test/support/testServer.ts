@@ -7,11 +7,8 @@ import {
   type ApiClient,
   type Credentials,
 } from '../../dev/serverClient';
-import {
-  runSql,
-  startTemporaryServer,
-  type TemporaryServer,
-} from '../../dev/stack/startTemporaryServer';
+import { runSql } from '../../dev/stack/runSql';
+import { startTemporaryServer, type TemporaryServer } from '../../dev/stack/startTemporaryServer';
 
 export { getResponseBody } from '../../dev/serverClient';
 
