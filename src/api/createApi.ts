@@ -74,8 +74,8 @@ export function createApi(
   { http, clock, connectivity }: Pick<Adapters, 'http' | 'clock' | 'connectivity'>,
   credentials: Credentials,
 ): Api {
-  async function send<Result extends ClientResult>(
-    start: (
+  async function sendRequest<Result extends ClientResult>(
+    startRequest: (
       headers: Record<string, string>,
       signal: AbortSignal,
       restartTimeout: () => void,
@@ -95,7 +95,7 @@ export function createApi(
     callerSignal?.addEventListener('abort', abortRequest);
 
     try {
-      const work = start(getAuthorizationHeaders(token), controller.signal, restartTimeout);
+      const work = startRequest(getAuthorizationHeaders(token), controller.signal, restartTimeout);
       const result = await rejectOnAbort(work, controller.signal);
       if (result.response.ok) return result;
       if (result.response.status === 401 && token) credentials.onTokenRejected(token);
@@ -116,17 +116,17 @@ export function createApi(
       call: (client: Client<paths>) => Promise<Result>,
       options: RequestOptions = {},
     ) {
-      const result = await send((headers, signal) => {
+      const result = await sendRequest((headers, signal) => {
         const fetch = (request: Request) => http.fetch(request);
         return call(createClient<paths>({ baseUrl: http.apiBaseUrl, headers, signal, fetch }));
       }, options);
-      // `send` has excluded the error variant, which TypeScript cannot narrow on a type parameter.
+      // `sendRequest` has excluded the error variant, which TypeScript cannot narrow on a type parameter.
       return result.data as SuccessBody<Result>;
     },
 
     async uploadPhoto(fileUri, sizeBytes) {
       const timeoutMs = getUploadTimeoutMs(sizeBytes);
-      const { data } = await send(
+      const { data } = await sendRequest(
         async (headers, signal) => {
           const url = `${http.apiBaseUrl}/media`;
           const response = await http.uploadPhoto({ url, fileUri, headers, signal });
@@ -141,7 +141,7 @@ export function createApi(
     },
 
     async downloadFile(path, { fileName, signal: callerSignal, onProgress }) {
-      const { response } = await send(
+      const { response } = await sendRequest(
         async (headers, signal, restartTimeout) => ({
           response: await http.downloadFile({
             url: `${http.apiBaseUrl}${path}`,

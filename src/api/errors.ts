@@ -35,7 +35,7 @@ const problemSchema = z.object({
   errors: z.array(z.object({ field: z.string() })).default([]),
 });
 
-/** A proxy in front of the server answers with HTML or nothing, so the status alone must do. */
+/** A proxy in front of the server answers with HTML or nothing, so the code derives from `status`. */
 function getFallbackCode(status: number): string {
   if (status === 408) return 'timeout';
   if (status === 413) return 'body_too_large';

@@ -8,7 +8,7 @@ export type User = Schemas['User'];
 export const VISITOR_ACCOUNT_ID = 'visitor';
 
 /** A visitor's rows in these tables pass to the account that signs in. */
-const ADOPTED_TABLES = ['own_records', 'outbox_items', 'photo_files', 'drafts'];
+const TRANSFERRED_TABLES = ['own_records', 'outbox_items', 'photo_files', 'drafts'];
 
 export async function getCurrentUser(db: SqlExecutor): Promise<User | null> {
   const row = await db.getFirst<{ user_json: string }>(
@@ -39,8 +39,11 @@ export async function updateStoredUser(db: SqlExecutor, user: User): Promise<voi
 }
 
 /** A visitor's draft stays with the visitor when the account has its own under the same key. */
-export async function adoptVisitorData(transaction: SqlExecutor, accountId: string): Promise<void> {
-  for (const table of ADOPTED_TABLES) {
+export async function transferVisitorData(
+  transaction: SqlExecutor,
+  accountId: string,
+): Promise<void> {
+  for (const table of TRANSFERRED_TABLES) {
     await transaction.run(`UPDATE OR IGNORE ${table} SET account_id = ? WHERE account_id = ?`, [
       accountId,
       VISITOR_ACCOUNT_ID,

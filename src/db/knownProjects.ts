@@ -21,7 +21,7 @@ export async function updateKnownProjects(
 
 /**
  * Deletes the project and every saved response that may hold its data, and returns their keys. An
- * obscured annotation does not name its project, so its sharing level has to stand for it.
+ * obscured annotation does not name its project, so it is matched by its sharing level.
  */
 export async function deleteKnownProject(
   transaction: SqlExecutor,

@@ -59,8 +59,8 @@ export function buildNoDeletionCondition(idExpression: string): string {
     WHERE deletions.target_id = ${idExpression} AND deletions.kind = 'deletion')`;
 }
 
-/** An unsent edit is held back while its record's deletion can still be undone. */
-export const IS_NOT_HELD_SQL = `(items.kind = 'deletion' OR ${buildNoDeletionCondition('items.target_id')})`;
+/** An unsent edit is blocked while its record's deletion can still be undone. */
+export const IS_NOT_BLOCKED_SQL = `(items.kind = 'deletion' OR ${buildNoDeletionCondition('items.target_id')})`;
 
 /** Replaces the item of the same kind and target, so only the latest edit is sent. */
 export async function enqueueItem(db: SqlExecutor, item: NewOutboxItem): Promise<void> {
@@ -105,7 +105,7 @@ export interface DueItemFilter {
 export async function listDueItems(db: SqlExecutor, filter: DueItemFilter): Promise<OutboxItem[]> {
   const rows = await db.getAll<OutboxRow>(
     `SELECT * FROM outbox_items items
-     WHERE account_id = ? AND has_uploads = ? AND due_at <= ? AND ${IS_NOT_HELD_SQL}
+     WHERE account_id = ? AND has_uploads = ? AND due_at <= ? AND ${IS_NOT_BLOCKED_SQL}
        AND kind IN (SELECT value FROM json_each(?))
        AND target_id NOT IN (SELECT value FROM json_each(?))
      ORDER BY due_at, rowid LIMIT ?`,

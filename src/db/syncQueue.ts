@@ -1,5 +1,5 @@
 import type { SqlExecutor } from './connection';
-import { IS_NOT_HELD_SQL, type OutboxItem, type OutboxRow, parseOutboxItem } from './outbox';
+import { IS_NOT_BLOCKED_SQL, type OutboxItem, type OutboxRow, parseOutboxItem } from './outbox';
 import { listRecordsById } from './recordQueries';
 import type { OwnRecord } from './recordTypes';
 
@@ -7,7 +7,7 @@ import type { OwnRecord } from './recordTypes';
  * The items that the user is told about. Deleting a record that the server never acknowledged
  * still sends a request, in case only the response was lost, but it is not unsent work.
  */
-const IS_LISTED_SQL = `items.account_id = ? AND ${IS_NOT_HELD_SQL}
+const IS_LISTED_SQL = `items.account_id = ? AND ${IS_NOT_BLOCKED_SQL}
   AND (items.kind <> 'deletion' OR items.due_at IS NULL OR EXISTS (
     SELECT 1 FROM own_records WHERE id = items.target_id AND server_copy_json IS NOT NULL))`;
 

@@ -3,11 +3,11 @@ import { createStore } from 'zustand/vanilla';
 import { type Api, createApi } from '~/api/createApi';
 import type { Schemas } from '~/api/schemas';
 import {
-  adoptVisitorData,
   clearCurrentUser,
   deleteAccountData,
   getCurrentUser,
   setCurrentUser,
+  transferVisitorData,
   updateStoredUser,
   type User,
   VISITOR_ACCOUNT_ID,
@@ -94,7 +94,7 @@ export async function createSession(adapters: ServiceAdapters, database: Databas
     await secureStorage.setItem(SESSION_STORAGE_KEY, JSON.stringify({ userId: user.id, token }));
     await database.transaction(async (transaction) => {
       await setCurrentUser(transaction, user);
-      await adoptVisitorData(transaction, user.id);
+      await transferVisitorData(transaction, user.id);
     });
     store.setState(buildState(user, token));
     void notifyListeners(signInListeners, user, store.getState().api);

@@ -10,7 +10,7 @@ export const REVALIDATION_BATCH_SIZE = 1_000;
 
 type ObservationState = Schemas['ObservationState'];
 
-/** What the phone holds of an observation: all of it, or the part that another response quotes. */
+/** What the phone holds of an observation: all of it, or the part that another response embeds. */
 export type ObservationCopy = Pick<ObservationState, 'id'> & Partial<ObservationState>;
 
 export interface OutdatedIds {

@@ -13,12 +13,12 @@ export function getObservationQueryKey(id: string) {
   return ['observation', id] as const;
 }
 
-/** The query key of a species' page, which quotes observations and is revalidated with them. */
+/** The query key of a species' page, which embeds observations and is revalidated with them. */
 export function getSpeciesQueryKey(id: string) {
   return ['species', id] as const;
 }
 
-function listQuotedCopies(species: Schemas['SpeciesDetail']): ObservationCopy[] {
+function listEmbeddedCopies(species: Schemas['SpeciesDetail']): ObservationCopy[] {
   return [
     ...species.recentPhotos.map(({ observationId }) => ({ id: observationId })),
     ...species.localKnowledge.map(({ observationId, text }) => ({
@@ -54,7 +54,7 @@ export async function revalidateCachedObservations(
     ...(await listSavedQueries(database, accountId, 'observation', (copy: ObservationCopy) => [
       copy,
     ])),
-    ...(await listSavedQueries(database, accountId, 'species', listQuotedCopies)),
+    ...(await listSavedQueries(database, accountId, 'species', listEmbeddedCopies)),
   ];
   const { removedIds, changedIds } = await findOutdatedCopies(
     api,

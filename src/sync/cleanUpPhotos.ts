@@ -27,7 +27,7 @@ function unregisterUnusedFiles(database: Database, storedPhotos: Map<string, Sto
     const draftPaths = new Set(await listDraftPhotoPaths(transaction));
     const usages = await listPhotoFileUsages(transaction);
     const registeredPaths = new Set(usages.map(({ path }) => path));
-    const releasedPaths = [...storedPhotos]
+    const deletablePaths = [...storedPhotos]
       .filter(([path, { isOld }]) => isOld && !registeredPaths.has(path) && !draftPaths.has(path))
       .map(([path]) => path);
 
@@ -42,9 +42,9 @@ function unregisterUnusedFiles(database: Database, storedPhotos: Map<string, Sto
         await markPhotoEvicted(transaction, path);
         await updatePhotos(transaction, recordId);
       }
-      releasedPaths.push(path);
+      deletablePaths.push(path);
     }
-    return releasedPaths;
+    return deletablePaths;
   });
 }
 

@@ -77,7 +77,7 @@ export function createCatalogueUpdater(
 
   return {
     store,
-    /** Checks whenever the last check was. It never rejects: a failure is in `store`. */
+    /** Checks regardless of `CATALOGUE_CHECK_INTERVAL_MS`. It never rejects: a failure is in `store`. */
     updateNow(): Promise<void> {
       nextCheckAt = 0;
       return updateIfDue();

@@ -45,10 +45,10 @@ export function createOutboxSender({ clock, getContext, canUpload, onIdle }: Sen
 
   function scheduleResume(delayMs: number) {
     cancelTimer();
-    cancelTimer = clock.startTimer(() => void resume(), delayMs);
+    cancelTimer = clock.startTimer(() => void resumeSending(), delayMs);
   }
 
-  function pause(pauseCode: string) {
+  function pauseSending(pauseCode: string) {
     store.setState({ pauseCode });
     if (getContext()) scheduleResume(FIRST_RETRY_DELAY_MS);
   }
@@ -57,17 +57,18 @@ export function createOutboxSender({ clock, getContext, canUpload, onIdle }: Sen
     try {
       const outcome = await sendItem(context, outboxHandlers[item.kind], item);
       outcomes.add(outcome);
-      if (outcome === 'unreachable' || outcome === 'unauthorized') pauseAccount(context, outcome);
+      if (outcome === 'unreachable' || outcome === 'unauthorized')
+        pauseIfSameSession(context, outcome);
     } catch (error) {
-      pause(getErrorCode(error));
+      pauseSending(getErrorCode(error));
     }
     attempts.delete(item);
-    void dispatch();
+    void dispatchItems();
   }
 
   /** A request that outlives its session says nothing about the session that followed it. */
-  function pauseAccount(context: SyncContext, pauseCode: string) {
-    if (getContext()?.api === context.api) pause(pauseCode);
+  function pauseIfSameSession(context: SyncContext, pauseCode: string) {
+    if (getContext()?.api === context.api) pauseSending(pauseCode);
   }
 
   async function fillSlots(context: SyncContext, hasUploads: boolean, now: number) {
@@ -97,10 +98,10 @@ export function createOutboxSender({ clock, getContext, canUpload, onIdle }: Sen
     }
   }
 
-  const dispatch = createCoalescedTask(async () => {
+  const dispatchItems = createCoalescedTask(async () => {
     const context = getContext();
     if (context && !store.getState().pauseCode) {
-      await startDueItems(context).catch((error: unknown) => pause(getErrorCode(error)));
+      await startDueItems(context).catch((error: unknown) => pauseSending(getErrorCode(error)));
     }
     store.setState({ sendingItems: [...attempts.keys()] });
     if (attempts.size === 0 && outcomes.size > 0) {
@@ -110,20 +111,20 @@ export function createOutboxSender({ clock, getContext, canUpload, onIdle }: Sen
   });
 
   /** Ends a pause and starts the items that are due. */
-  function resume(): Promise<void> {
+  function resumeSending(): Promise<void> {
     cancelTimer();
     store.setState({ pauseCode: null });
-    return dispatch();
+    return dispatchItems();
   }
 
   return {
     store,
-    resume,
+    resumeSending,
     cancelTimer: () => cancelTimer(),
     async waitUntilIdle(): Promise<void> {
       do {
         await Promise.all(attempts.values());
-        await dispatch();
+        await dispatchItems();
       } while (attempts.size > 0);
     },
   };

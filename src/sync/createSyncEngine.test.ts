@@ -5,7 +5,7 @@ import { UNDO_DURATION_MS } from './createRecordStore';
 
 let device: HeadlessDevice;
 
-function refuseEdits(status: number, code = 'test_problem', count = Infinity) {
+function rejectEdits(status: number, code = 'test_problem', count = Infinity) {
   const respond = async () => Response.json({ code }, { status });
   return device.adapters.http.intercept('PUT /observations', respond, count);
 }
@@ -27,7 +27,7 @@ beforeEach(async () => {
 test.each([500, 503, 408, 429])(
   'status %i is retried after 30 s, 2 min and 10 min',
   async (status) => {
-    refuseEdits(status);
+    rejectEdits(status);
     await saveAndSend();
 
     for (const [retryIndex, delayMs] of [30_000, 120_000, 600_000].entries()) {
@@ -40,7 +40,7 @@ test.each([500, 503, 408, 429])(
 );
 
 test('after the third retry an item fails and waits for the user', async () => {
-  refuseEdits(500);
+  rejectEdits(500);
   const { id } = await saveAndSend();
 
   for (let hour = 0; hour < 5; hour++) await device.advanceClock(3_600_000);
@@ -50,7 +50,7 @@ test('after the third retry an item fails and waits for the user', async () => {
 });
 
 test('another 4xx fails the item at once with its code', async () => {
-  refuseEdits(422, 'unknown_species');
+  rejectEdits(422, 'unknown_species');
 
   await saveAndSend();
 
@@ -58,7 +58,7 @@ test('another 4xx fails the item at once with its code', async () => {
 });
 
 test('a 401 pauses the queue for sign-in and counts no failure', async () => {
-  refuseEdits(401);
+  rejectEdits(401);
 
   await saveAndSend();
   await device.advanceClock(3_600_000);
@@ -104,7 +104,7 @@ test('a stalled request does not block another item', async () => {
 });
 
 test('a restart keeps an item’s position in the retry schedule', async () => {
-  refuseEdits(500, 'internal_error', 1);
+  rejectEdits(500, 'internal_error', 1);
   const { id } = await saveAndSend();
 
   await device.restart();
@@ -116,7 +116,7 @@ test('a restart keeps an item’s position in the retry schedule', async () => {
 });
 
 test('setting the clock back does not postpone a retry', async () => {
-  refuseEdits(500, 'internal_error', 1);
+  rejectEdits(500, 'internal_error', 1);
   const { id } = await saveAndSend();
   device.adapters.clock.setTime(new Date('2020-01-01'));
 
@@ -126,15 +126,15 @@ test('setting the clock back does not postpone a retry', async () => {
 });
 
 test('retry all sends failed items again, except those that need a decision', async () => {
-  refuseEdits(403, 'forbidden', 1);
-  const refused = await saveAndSend();
-  refuseEdits(409, 'edit_conflict', 1);
+  rejectEdits(403, 'forbidden', 1);
+  const rejected = await saveAndSend();
+  rejectEdits(409, 'edit_conflict', 1);
   const conflicted = await saveAndSend();
 
   await device.services.queue.retryAll();
   await device.waitUntilIdle();
 
-  expect([await getStatus(refused.id), await getStatus(conflicted.id)]).toEqual([
+  expect([await getStatus(rejected.id), await getStatus(conflicted.id)]).toEqual([
     'synced',
     'failed',
   ]);
@@ -158,7 +158,7 @@ test('a full phone pauses sending with a named error and keeps the record', asyn
   expect(await getStatus(id)).toBe('synced');
 });
 
-test('a change feed error is forgotten when its account signs out', async () => {
+test('a change feed error is cleared when its account signs out', async () => {
   device.adapters.http.failRequest('GET /changes');
   await device.sync();
   expect(device.services.syncEngine.feedStore.getState().errorCode).toBe('unreachable');

@@ -46,11 +46,11 @@ export function createSyncEngine(options: SyncEngineOptions) {
   }
 
   // A failed clean-up loses nothing, and the next one repeats its work.
-  const cleanUp = createCoalescedTask(async () => {
+  const runCleanUp = createCoalescedTask(async () => {
     if (!isStopped) await cleanUpPhotos({ database, files, clock }).catch(() => undefined);
   });
 
-  const pull = createCoalescedTask(async () => {
+  const pullFeed = createCoalescedTask(async () => {
     cancelPullTimer();
     const context = getContext();
     if (!context || context.accountId === VISITOR_ACCOUNT_ID) {
@@ -67,7 +67,7 @@ export function createSyncEngine(options: SyncEngineOptions) {
     feedStore.setState({ isPulling: false, errorCode });
     if (isStopped || !appState.isForeground()) return;
     const delayMs = errorCode ? FIRST_RETRY_DELAY_MS : PULL_INTERVAL_MS;
-    cancelPullTimer = clock.startTimer(() => void pull(), delayMs);
+    cancelPullTimer = clock.startTimer(() => void pullFeed(), delayMs);
   });
 
   const sender = createOutboxSender({
@@ -77,10 +77,10 @@ export function createSyncEngine(options: SyncEngineOptions) {
       connectivity.getState().isWifi || !settingsStore.getState().uploadPhotosOnWifiOnly,
     onIdle(outcomes) {
       // "Apply again" and "discard" both need the version that won.
-      if (outcomes.has('conflicted') || outcomes.has('needsPull')) void pull();
+      if (outcomes.has('conflicted') || outcomes.has('needsPull')) void pullFeed();
       if (!outcomes.has('completed')) return;
       onServerChange();
-      void cleanUp();
+      void runCleanUp();
     },
   });
 
@@ -88,14 +88,14 @@ export function createSyncEngine(options: SyncEngineOptions) {
     const latestDueAt = clock.now().getTime() + MAX_RETRY_DELAY_MS;
     // On a full phone this write fails, and the sender then reports the same error.
     await resetDueTimesAfter(database, latestDueAt).catch(() => undefined);
-    await sender.resume();
+    await sender.resumeSending();
     await sender.waitUntilIdle();
   }
 
   /** Sends what is due and reads the change feed. Resolves when both have finished or failed. */
   async function syncNow(): Promise<void> {
-    await Promise.all([sendDueItems(), pull()]);
-    await cleanUp();
+    await Promise.all([sendDueItems(), pullFeed()]);
+    await runCleanUp();
   }
 
   const unsubscribers = [
@@ -104,7 +104,8 @@ export function createSyncEngine(options: SyncEngineOptions) {
     sessionStore.subscribe((state, previous) => state.api !== previous.api && void syncNow()),
     settingsStore.subscribe(
       (state, previous) =>
-        state.uploadPhotosOnWifiOnly !== previous.uploadPhotosOnWifiOnly && void sender.resume(),
+        state.uploadPhotosOnWifiOnly !== previous.uploadPhotosOnWifiOnly &&
+        void sender.resumeSending(),
     ),
   ];
 
@@ -112,9 +113,9 @@ export function createSyncEngine(options: SyncEngineOptions) {
     senderStore: sender.store,
     feedStore,
     syncNow,
-    pullChanges: pull,
+    pullChanges: pullFeed,
     /** Starts due items without reading the feed. Call it after adding an item to the outbox. */
-    startSending: () => void sender.resume(),
+    startSending: () => void sender.resumeSending(),
     /** Resolves when no item is being sent. */
     waitUntilIdle: sender.waitUntilIdle,
     stop() {

@@ -6,8 +6,8 @@ import { PICKER_TIME_ZONE, type DateTimePickerProps } from './types';
 /** The library's own component reopens the dialog on each render, which resets the selection. */
 export function AndroidPickerDialog(props: DateTimePickerProps) {
   const { mode } = props;
-  const confirm = useEffectEvent(props.onConfirm);
-  const cancel = useEffectEvent(props.onCancel);
+  const handleConfirm = useEffectEvent(props.onConfirm);
+  const handleCancel = useEffectEvent(props.onCancel);
 
   const openDialog = useEffectEvent(() =>
     DateTimePickerAndroid.open({
@@ -18,8 +18,8 @@ export function AndroidPickerDialog(props: DateTimePickerProps) {
       timeZoneName: PICKER_TIME_ZONE,
       positiveButton: { label: props.confirmLabel },
       negativeButton: { label: props.cancelLabel },
-      onValueChange: (_event, date) => confirm(date),
-      onDismiss: () => cancel(),
+      onValueChange: (_event, date) => handleConfirm(date),
+      onDismiss: () => handleCancel(),
     }),
   );
 

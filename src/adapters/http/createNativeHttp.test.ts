@@ -27,7 +27,7 @@ test('a photo is sent as the multipart field "file" with the headers and abort s
   );
 });
 
-test('a refused upload resolves with the status, headers and body of the refusal', async () => {
+test('an upload resolves with the status, headers and body of an error response', async () => {
   upload.mockResolvedValue({
     status: 429,
     body: '{"code":"rate_limited"}',
@@ -58,7 +58,7 @@ describe('a download', () => {
   });
 
   test.each(['response has status 429', 'response has status: 429'])(
-    'resolves with the status of the refusal "%s"',
+    'resolves with the status in the error message "%s"',
     async (message) => {
       download.mockRejectedValue(new Error(`Unable to download a file: ${message}`));
 

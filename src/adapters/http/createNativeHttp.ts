@@ -3,8 +3,8 @@ import { File, UploadType } from 'expo-file-system';
 import { getCacheFile } from '../files/getCacheFile';
 import type { Http } from './types';
 
-/** expo-file-system reports a refused download only in its error message. */
-const REFUSAL_PATTERN = /response has status:? ([45]\d\d)/;
+/** expo-file-system reports a download's HTTP error status only in its error message. */
+const ERROR_STATUS_PATTERN = /response has status:? ([45]\d\d)/;
 
 export function createNativeHttp(apiBaseUrl: string): Http {
   return {
@@ -37,7 +37,7 @@ export function createNativeHttp(apiBaseUrl: string): Http {
       } catch (error) {
         // Android leaves the part that has arrived.
         if (file.exists) file.delete();
-        const status = REFUSAL_PATTERN.exec(String(error))?.[1];
+        const status = ERROR_STATUS_PATTERN.exec(String(error))?.[1];
         if (!status) throw error;
         return new Response(null, { status: Number(status) });
       }

@@ -1,3 +1,5 @@
+import { setImmediate as flushPromises } from 'node:timers/promises';
+
 import Mapbox from '@rnmapbox/maps';
 
 import { createNativeMap } from '../map/createNativeMap';
@@ -31,8 +33,6 @@ const COMPLETE = {
   requiredResourceCount: 9,
   completedResourceSize: 900,
 };
-
-const flushPromises = () => new Promise((resolve) => setImmediate(resolve));
 
 async function startDownload(config: Parameters<typeof createNativeOfflinePacks>[0] = CONFIG) {
   const controller = new AbortController();

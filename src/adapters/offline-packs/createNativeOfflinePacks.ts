@@ -45,9 +45,9 @@ async function loadPack(
   let started: Promise<void> = Promise.resolve();
   try {
     return await new Promise<number>((resolve, reject) => {
-      const abort = () => reject(new Error(`download of pack ${request.id} was aborted`));
-      if (signal.aborted) return abort();
-      signal.addEventListener('abort', abort, { once: true });
+      const rejectAsAborted = () => reject(new Error(`download of pack ${request.id} was aborted`));
+      if (signal.aborted) return rejectAsAborted();
+      signal.addEventListener('abort', rejectAsAborted, { once: true });
 
       let reportedPercentage = -1;
       const onStatus: ProgressListener = (_pack, status) => {

@@ -52,7 +52,7 @@ export async function deleteSpecies(
   }
 }
 
-/** Replaces the species of a page. Rows travel as one JSON parameter, not as a call each. */
+/** Replaces the species of a page. All rows are bound as one JSON parameter. */
 export async function saveSpecies(
   transaction: SqlExecutor,
   pageIndex: number,

@@ -1,3 +1,4 @@
+import { clsx } from 'clsx';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -39,7 +40,7 @@ function getFrame({ camera, size }: MapViewport) {
   return { bounds, style: { left, top, width: side, height: side } };
 }
 
-/** Lies over the map while the user frames an area, and starts its download. */
+/** Overlays the map while the user selects an area, and starts its download. */
 export function OfflineAreaSelector({
   viewport,
   onClose,
@@ -59,23 +60,23 @@ export function OfflineAreaSelector({
   useBackButton(onClose);
 
   const frame = getFrame(viewport);
-  const { sizeBytes, verdict } = estimateDownload(frame.bounds, areas);
-  const problem = isOnline ? verdict : 'needsSignal';
-  const statusText =
-    problem === 'fits'
-      ? t('offlineAreas.estimate', { size: formatSize(sizeBytes) })
-      : t(`offlineAreas.${problem}`);
+  const estimate = estimateDownload(frame.bounds, areas);
+  const status = isOnline ? estimate.status : 'needsSignal';
+  const canDownload = status === 'fits';
+  const statusText = canDownload
+    ? t('offlineAreas.estimate', { size: formatSize(estimate.sizeBytes) })
+    : t(`offlineAreas.${status}`);
   useAnnouncement(statusText);
 
-  async function findName(): Promise<string> {
+  async function findAreaName(): Promise<string> {
     const [lng, lat] = viewport.camera.center;
     const result = await api
       .request((client) => client.GET('/areas/at-point', { params: { query: { lat, lng } } }), {
         timeoutMs: NAME_LOOKUP_TIMEOUT_MS,
       })
       .catch(() => undefined);
-    const findKind = (kind: string) => result?.items.find((area) => area.kind === kind);
-    const area = findKind('zone') ?? findKind('district');
+    const findAreaOfKind = (kind: string) => result?.items.find((area) => area.kind === kind);
+    const area = findAreaOfKind('zone') ?? findAreaOfKind('district');
     return area
       ? getAreaName(area)
       : t('offlineAreas.unnamed', { coordinates: `${lat.toFixed(2)}, ${lng.toFixed(2)}` });
@@ -84,7 +85,7 @@ export function OfflineAreaSelector({
   async function startDownload() {
     setIsStarting(true);
     try {
-      await offlineAreas.startDownload(await findName(), frame.bounds);
+      await offlineAreas.startDownload(await findAreaName(), frame.bounds);
       onClose();
     } catch (error) {
       setIsStarting(false);
@@ -99,7 +100,10 @@ export function OfflineAreaSelector({
     >
       <View
         pointerEvents="none"
-        className={`absolute rounded-2xl border-[3px] ${problem === 'fits' ? 'border-brand' : 'border-warning'}`}
+        className={clsx(
+          'absolute rounded-2xl border-[3px]',
+          canDownload ? 'border-brand' : 'border-warning',
+        )}
         style={[frame.style, { boxShadow: FRAME_SCRIM }]}
       />
       <View
@@ -120,9 +124,9 @@ export function OfflineAreaSelector({
         style={{ boxShadow: FLOATING_SHADOW }}
       >
         <Text
-          variant={problem === 'fits' ? 'body' : 'small'}
+          variant={canDownload ? 'body' : 'small'}
           weight="semibold"
-          tone={problem === 'fits' ? 'primary' : 'warning'}
+          tone={canDownload ? 'primary' : 'warning'}
           className="text-center"
         >
           {statusText}
@@ -139,7 +143,7 @@ export function OfflineAreaSelector({
             isCompact
             label={t('offlineAreas.start')}
             className="flex-1"
-            isDisabled={problem !== 'fits'}
+            isDisabled={!canDownload}
             isLoading={isStarting}
             onPress={startDownload}
           />

@@ -57,7 +57,7 @@ export function createOfflineAreaDownloader(
     );
   }
 
-  async function download({ id, bounds, maxZoom }: AreaRequest, signal: AbortSignal) {
+  async function downloadArea({ id, bounds, maxZoom }: AreaRequest, signal: AbortSignal) {
     const tileController = new AbortController();
     signal.addEventListener('abort', () => tileController.abort());
 
@@ -88,7 +88,7 @@ export function createOfflineAreaDownloader(
   }
 
   function resumeDownload(area: AreaRequest): void {
-    void runTask(area.id, (signal) => download(area, signal));
+    void runTask(area.id, (signal) => downloadArea(area, signal));
   }
 
   return {

@@ -26,30 +26,28 @@ function buildArea(overrides: Partial<OfflineArea>): OfflineArea {
 test('an estimate scales the size of the areas already downloaded', () => {
   expect(estimateDownload(TWO_TILES, [buildArea({ sizeBytes: 4000 })])).toEqual({
     sizeBytes: 8000,
-    verdict: 'fits',
+    status: 'fits',
   });
 });
 
 test('an area over 500 MB is too large', () => {
-  expect(estimateDownload(TWO_TILES, [buildArea({ sizeBytes: 251_000_000 })]).verdict).toBe(
+  expect(estimateDownload(TWO_TILES, [buildArea({ sizeBytes: 251_000_000 })]).status).toBe(
     'tooLarge',
   );
 });
 
 test('an area over 750 packs is too large, however few bytes it has', () => {
-  expect(estimateDownload(FIVE_DEGREES, [buildArea({ sizeBytes: 1 })]).verdict).toBe('tooLarge');
+  expect(estimateDownload(FIVE_DEGREES, [buildArea({ sizeBytes: 1 })]).status).toBe('tooLarge');
 });
 
-test('there is no room when the total would pass 500 MB', () => {
-  expect(estimateDownload(ONE_TILE, [buildArea({ sizeBytes: 251_000_000 })]).verdict).toBe(
-    'noRoom',
-  );
+test('the status is noRoom when the total would exceed 500 MB', () => {
+  expect(estimateDownload(ONE_TILE, [buildArea({ sizeBytes: 251_000_000 })]).status).toBe('noRoom');
 });
 
 test('an unfinished area reserves its whole estimate', () => {
   const bounds: Bounds = [75, 10, 77.5, 12.5];
-  expect(estimateDownload(bounds, []).verdict).toBe('fits');
-  expect(estimateDownload(bounds, [buildArea({ bounds, state: 'downloading' })]).verdict).toBe(
+  expect(estimateDownload(bounds, []).status).toBe('fits');
+  expect(estimateDownload(bounds, [buildArea({ bounds, state: 'downloading' })]).status).toBe(
     'noRoom',
   );
 });

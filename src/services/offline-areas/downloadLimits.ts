@@ -17,7 +17,7 @@ const DEFAULT_BYTES_PER_DETAIL_PACK = 1_500_000;
 export interface DownloadEstimate {
   sizeBytes: number;
   /** `tooLarge` would not fit on an empty phone; `noRoom` would after deleting other areas. */
-  verdict: 'fits' | 'tooLarge' | 'noRoom';
+  status: 'fits' | 'tooLarge' | 'noRoom';
 }
 
 function countTiles([west, south, east, north]: Bounds, zoom: number): number {
@@ -54,7 +54,7 @@ export function estimateDownload(bounds: Bounds, areas: OfflineArea[]): Download
   const sizeBytes = estimateBytes(bounds);
   const packCount = countPacks(bounds);
   if (sizeBytes > MAX_TOTAL_BYTES || packCount > MAX_PACK_COUNT)
-    return { sizeBytes, verdict: 'tooLarge' };
+    return { sizeBytes, status: 'tooLarge' };
 
   // An unfinished area keeps its whole estimate reserved.
   const reservedBytes = sumBy(areas, (area) =>
@@ -63,7 +63,7 @@ export function estimateDownload(bounds: Bounds, areas: OfflineArea[]): Download
       : Math.max(area.sizeBytes, estimateBytes(area.bounds)),
   );
   const reservedPackCount = sumBy(areas, (area) => countPacks(area.bounds));
-  const hasRoom =
+  const hasCapacity =
     reservedBytes + sizeBytes <= MAX_TOTAL_BYTES && reservedPackCount + packCount <= MAX_PACK_COUNT;
-  return { sizeBytes, verdict: hasRoom ? 'fits' : 'noRoom' };
+  return { sizeBytes, status: hasCapacity ? 'fits' : 'noRoom' };
 }

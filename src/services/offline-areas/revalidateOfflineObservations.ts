@@ -11,7 +11,7 @@ import type { SyncAccount } from '~/sync/types';
 
 import { findOutdatedCopies, REVALIDATION_BATCH_SIZE } from '../findOutdatedCopies';
 
-/** The old copy may show what is withheld now, so it goes even if no new one can be fetched. */
+/** The old copy may show what is withheld now, so it is deleted if the request fails. */
 async function replaceCopy(database: Database, { accountId, api }: SyncAccount, id: string) {
   const observation = await api
     .request((client) => client.GET('/observations/{id}', { params: { path: { id } } }))
