@@ -4,6 +4,13 @@ import { findGeometryDefect } from './findGeometryDefect.js';
 import { listPositions } from './listPositions.js';
 import type { Geometry } from './schemas.js';
 
+/** The codes that `assertValidGeometry` throws, for the `problems` of a route. */
+export const GEOMETRY_PROBLEMS = [
+  'invalid_geometry',
+  'self_intersecting_geometry',
+  'too_many_vertices',
+] as const;
+
 /** The position that closes a ring is not a vertex of its own. */
 function countVertices(geometry: Geometry): number {
   const positionCount = listPositions(geometry).length;

@@ -1,9 +1,9 @@
-import { createHash } from 'node:crypto';
 import path from 'node:path';
 import { z } from 'zod';
 import type { Queryable } from '../db/pool.js';
 import { saveAreas, type AreaRow } from '../features/areas/saveAreas.js';
 import type { AreaKind, ZoneType } from '../features/areas/schemas.js';
+import { computeSha256 } from '../lib/hashes.js';
 import { getLocalNames, optionalTextSchema, requiredTextSchema } from './featureProperties.js';
 import { UNSTATED_LICENCE } from './geoSources.js';
 import { readFeatureFile } from './readFeatureFile.js';
@@ -40,7 +40,7 @@ function createPropertiesSchema({ nameProperty, idProperty, stateProperty }: Pub
 
 /** Ids derive from the source and the feature's key, so that a second load updates the first. */
 function createAreaId(kind: AreaKind, source: string, key: string): string {
-  const hash = createHash('sha256').update(`${source}\n${key}`).digest('hex');
+  const hash = computeSha256(`${source}\n${key}`).toString('hex');
   return `${kind}-${hash.slice(0, 16)}`;
 }
 

@@ -1,3 +1,4 @@
+import { GEOMETRY_PROBLEMS } from '../../geometry/assertValidGeometry.js';
 import { defineRoute } from '../../http/defineRoute.js';
 import { createPageSchema } from '../../http/paging.js';
 import { idParamsSchema } from '../../http/schemas.js';
@@ -40,14 +41,7 @@ export const alertsRoutes = [
     params: idParamsSchema,
     body: alertRuleInputSchema,
     response: alertRuleSchema,
-    problems: [
-      'not_found',
-      'unknown_species',
-      'too_many_alert_rules',
-      'invalid_geometry',
-      'self_intersecting_geometry',
-      'too_many_vertices',
-    ],
+    problems: ['not_found', 'unknown_species', 'too_many_alert_rules', ...GEOMETRY_PROBLEMS],
     handler: ({ params, body, viewer, dependencies }) =>
       saveRule(dependencies, viewer.id, params.id, body),
   }),

@@ -1,3 +1,4 @@
+import { GEOMETRY_PROBLEMS } from '../../geometry/assertValidGeometry.js';
 import { defineRoute } from '../../http/defineRoute.js';
 import { createPageSchema } from '../../http/paging.js';
 import { ApiError } from '../../http/problems.js';
@@ -57,15 +58,7 @@ export const annotationsRoutes = [
     params: idParamsSchema,
     body: annotationInputSchema,
     response: ownAnnotationSchema,
-    problems: [
-      'forbidden',
-      'not_found',
-      'edit_conflict',
-      'record_deleted',
-      'invalid_geometry',
-      'self_intersecting_geometry',
-      'too_many_vertices',
-    ],
+    problems: ['forbidden', 'not_found', 'edit_conflict', 'record_deleted', ...GEOMETRY_PROBLEMS],
     handler: ({ params, body, viewer, dependencies }) =>
       saveAnnotation(dependencies, viewer, params.id, body),
   }),

@@ -2,11 +2,12 @@ import sql, { empty } from 'sql-template-tag';
 import type { Queryable } from '../../db/pool.js';
 import { queryOptionalRow, queryRows } from '../../db/queries.js';
 import { createPage } from '../../http/paging.js';
+import { selectIsoTimestamp } from '../../lib/selectIsoTimestamp.js';
 import type { ImportInput, ImportJob, ImportListQuery, ImportSummary } from './schemas.js';
 
 const summaryColumns = sql`
   id, CASE WHEN is_undone THEN 'undone' ELSE 'done' END AS state,
-  to_char(created_at AT TIME ZONE 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"') AS "createdAt",
+  ${selectIsoTimestamp(sql`created_at`)} AS "createdAt",
   project_id AS "projectId", file_name AS "fileName", file_fingerprint AS "fileFingerprint",
   rows_total AS "rowsTotal", rows_accepted AS "rowsAccepted"`;
 

@@ -1,19 +1,16 @@
-import sql, { empty, type Sql } from 'sql-template-tag';
+import sql, { empty } from 'sql-template-tag';
 import type { Queryable } from '../../db/pool.js';
 import { queryOptionalRow, queryRows } from '../../db/queries.js';
 import { createPage } from '../../http/paging.js';
 import { buildSearchCondition } from '../../lib/buildSearchCondition.js';
+import { selectIsoTimestamp } from '../../lib/selectIsoTimestamp.js';
 import type { Article, ArticleSummary, EditableQuery, PublishedQuery } from './schemas.js';
-
-function formatTimestamp(column: Sql): Sql {
-  return sql`to_char(${column} AT TIME ZONE 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
-}
 
 const summaryColumns = sql`
   id, kind, title, lang, topic, summary, reading_minutes AS "readingMinutes",
   is_published AS "isPublished", is_unreviewed AS "isUnreviewed",
-  ${formatTimestamp(sql`published_at`)} AS "publishedAt",
-  ${formatTimestamp(sql`updated_at`)} AS "updatedAt"`;
+  ${selectIsoTimestamp(sql`published_at`)} AS "publishedAt",
+  ${selectIsoTimestamp(sql`updated_at`)} AS "updatedAt"`;
 
 export const articleColumns = sql`${summaryColumns}, body_rich AS "bodyRich"`;
 

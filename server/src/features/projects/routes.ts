@@ -1,3 +1,4 @@
+import { GEOMETRY_PROBLEMS } from '../../geometry/assertValidGeometry.js';
 import { defineRoute } from '../../http/defineRoute.js';
 import { createPageSchema } from '../../http/paging.js';
 import { idParamsSchema } from '../../http/schemas.js';
@@ -19,14 +20,7 @@ const memberAccess = {
   rule: 'Only projects of which the caller is a member.',
 } as const;
 
-const writeProblems = [
-  'forbidden',
-  'not_found',
-  'date_in_future',
-  'invalid_geometry',
-  'self_intersecting_geometry',
-  'too_many_vertices',
-] as const;
+const writeProblems = ['forbidden', 'not_found', 'date_in_future', ...GEOMETRY_PROBLEMS] as const;
 
 export const projectsRoutes = [
   defineRoute({

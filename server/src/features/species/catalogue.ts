@@ -1,7 +1,7 @@
-import { createHash } from 'node:crypto';
 import sql from 'sql-template-tag';
 import type { Queryable } from '../../db/pool.js';
 import { queryRow, queryRows } from '../../db/queries.js';
+import { computeSha256 } from '../../lib/hashes.js';
 import { listCommonSpeciesIds } from './activity.js';
 import { listCatalogueSpecies } from './queries.js';
 import type { CatalogueManifest, CataloguePage } from './schemas.js';
@@ -28,7 +28,7 @@ export async function getCataloguePage(database: Queryable, index: number): Prom
     index * PAGE_SIZE,
     (index + 1) * PAGE_SIZE - 1,
   );
-  const version = createHash('sha256').update(JSON.stringify(items)).digest('base64url');
+  const version = computeSha256(JSON.stringify(items)).toString('base64url');
   return { index, version: version.slice(0, 16), items };
 }
 

@@ -1,15 +1,14 @@
 import { z } from 'zod';
 import { createCursorSchema, createPageSchema } from '../../http/paging.js';
 import { pageLimitSchema } from '../../http/schemas.js';
+import { languageSchema } from '../../i18n/languages.js';
 
 const MAX_NAME_LENGTH = 200;
 
 /** One import file's worth of names. */
 const MAX_MATCHED_NAMES = 5000;
 
-export const nameLanguageSchema = z
-  .enum(['en', 'hi', 'bn', 'ta', 'te', 'mr', 'kn', 'ml', 'gu', 'or'])
-  .meta({ id: 'NameLanguage' });
+export const nameLanguageSchema = z.enum(languageSchema.options).meta({ id: 'NameLanguage' });
 
 export const kingdomSchema = z.enum(['plant', 'animal', 'fungi', 'other']).meta({ id: 'Kingdom' });
 

@@ -1,4 +1,4 @@
-import { assertValidGeometry } from '../../../geometry/assertValidGeometry.js';
+import { assertValidGeometry, GEOMETRY_PROBLEMS } from '../../../geometry/assertValidGeometry.js';
 import { defineRoute } from '../../../http/defineRoute.js';
 import { ApiError } from '../../../http/problems.js';
 import { limits } from '../../../limits.js';
@@ -19,12 +19,6 @@ import {
 const MAX_ENCODED_FILE_BYTES = Math.ceil(limits.zoneFileBytes / 3) * 4 + 1024;
 
 const access = { level: 'curator', rule: 'Every zone, and no other kind of area.' } as const;
-
-const GEOMETRY_PROBLEMS = [
-  'invalid_geometry',
-  'self_intersecting_geometry',
-  'too_many_vertices',
-] as const;
 
 export const zoneRoutes = [
   defineRoute({
