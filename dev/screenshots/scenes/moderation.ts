@@ -1,5 +1,6 @@
 import type { AppDriver } from '../../browser/AppDriver';
 import { getResponseBody } from '../../serverClient';
+import { openObservation } from '../observationSteps';
 import type { Scene } from '../scene';
 import { stubResponse } from '../stubResponse';
 
@@ -15,14 +16,8 @@ const FLAG_FORM = {
   },
 };
 
-async function openOwnRecord(app: AppDriver, taxon: string) {
-  const { items } = await getResponseBody(
-    app.api.GET('/observations', { params: { query: { taxon, limit: 200 } } }),
-  );
-  const record = items.find(({ isOwner }) => isOwner);
-  if (!record) throw new Error(`The account has no sample observation of taxon ${taxon}`);
-  await app.navigate('ObservationDetail', { observationId: record.id });
-}
+const openOwnRecord = (app: AppDriver, taxon: string) =>
+  openObservation(app, taxon, ({ isOwner }) => isOwner);
 
 async function sendFlag(app: AppDriver) {
   await app.tap('moderation.reasons.wrong_place');

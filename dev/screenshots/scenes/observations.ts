@@ -1,35 +1,14 @@
-import type { Schemas } from '~/api/schemas';
-
 import type { AppDriver } from '../../browser/AppDriver';
-import { getResponseBody } from '../../serverClient';
+import { chooseSpecies, openObservation } from '../observationSteps';
 import type { Scene } from '../scene';
 
 const FORM = { user: 'contributor', route: 'ObservationForm' };
 
-async function chooseSpecies(app: AppDriver, scientificName: string) {
-  await app.tap('observations.species.search');
-  await app.fill('species.searchPlaceholder', scientificName);
-  await app.tapText(new RegExp(`^${scientificName}$`));
-}
-
-async function openDetail(
-  app: AppDriver,
-  taxon: string,
-  isMatch: (observation: Schemas['Observation']) => boolean,
-) {
-  const { items } = await getResponseBody(
-    app.api.GET('/observations', { params: { query: { taxon, limit: 200 } } }),
-  );
-  const observation = items.find(isMatch);
-  if (!observation) throw new Error(`No sample observation of taxon ${taxon} matches`);
-  await app.navigate('ObservationDetail', { observationId: observation.id });
-}
-
 const openOwnTiger = (app: AppDriver) =>
-  openDetail(app, 'panthera-tigris', ({ isOwner }) => isOwner);
+  openObservation(app, 'panthera-tigris', ({ isOwner }) => isOwner);
 
 const openPublicBird = (app: AppDriver) =>
-  openDetail(
+  openObservation(
     app,
     'birds',
     ({ isOwner, isObscured, photoKeys }) => !isOwner && !isObscured && photoKeys.length > 0,
@@ -131,7 +110,8 @@ export const scenes: Scene[] = [
   { name: 'detail-public', steps: openPublicBird },
   {
     name: 'detail-obscured',
-    steps: (app) => openDetail(app, 'panthera-tigris', ({ photoKeys }) => photoKeys.length > 0),
+    steps: (app) =>
+      openObservation(app, 'panthera-tigris', ({ photoKeys }) => photoKeys.length > 0),
   },
   {
     name: 'detail-photo-viewer',
@@ -145,7 +125,7 @@ export const scenes: Scene[] = [
     name: 'detail-facts',
     user: 'contributor',
     async steps(app) {
-      await openDetail(app, 'plants', ({ localKnowledge }) => localKnowledge !== null);
+      await openObservation(app, 'plants', ({ localKnowledge }) => localKnowledge !== null);
       await app.scrollTo('observations.localKnowledge.label');
     },
   },

@@ -1,4 +1,5 @@
 import type { AppDriver } from '../../browser/AppDriver';
+import { chooseSpecies } from '../observationSteps';
 import type { Scene } from '../scene';
 
 const SWIPE_STEP_COUNT = 10;
@@ -8,7 +9,7 @@ const RECORDS = { user: 'contributor', route: 'Records' };
 interface QueuedRecord {
   isNew?: boolean;
   errorCode?: string;
-  /** Failed for good, unless it is given. */
+  /** Without it, the failure is permanent. */
   retryDelayMs?: number;
 }
 
@@ -57,9 +58,7 @@ async function saveSighting(app: AppDriver, photoCount: number) {
     await app.pickSamplePhotos('observations.photos.choose', photoCount);
     await app.tap('observations.photos.confirmAccept');
   }
-  await app.tap('observations.species.search');
-  await app.fill('species.searchPlaceholder', 'Pavo cristatus');
-  await app.tapText(/^Pavo cristatus$/);
+  await chooseSpecies(app, 'Pavo cristatus');
   await app.tap('common.save');
 }
 
