@@ -1,5 +1,4 @@
 import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
-import { useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '~/components/Button';
@@ -8,14 +7,13 @@ import { Screen } from '~/components/layout/Screen';
 import { QueryContent } from '~/components/states/QueryContent';
 import { SkeletonDocument } from '~/components/states/Skeleton';
 import type { OwnObservation } from '~/db/recordTypes';
-import { getObservationQueryKey } from '~/services/observationCache';
 import { useOwnObservation } from '~/services/useOwnObservation';
-import { useServices } from '~/services/useServices';
 
 import { ObservationContent } from './detail/ObservationContent';
 import { toOwnView, toServerView } from './detail/observationView';
 import { OwnerActions } from './detail/OwnerActions';
 import { ServerRecordContent } from './detail/ServerRecordContent';
+import { useServerObservation } from './useServerObservation';
 
 /** The server is asked only for a record that is not the user's own, so no public copy replaces one. */
 export function ObservationDetailScreen({ route }: StaticScreenProps<{ observationId: string }>) {
@@ -61,14 +59,7 @@ function OwnObservationDetail({ record }: { record: OwnObservation }) {
 }
 
 function ServerObservationDetail({ id }: { id: string }) {
-  const { api } = useServices();
-  const query = useQuery({
-    queryKey: getObservationQueryKey(id),
-    queryFn: ({ signal }) =>
-      api.request((client) => client.GET('/observations/{id}', { params: { path: { id } } }), {
-        signal,
-      }),
-  });
+  const query = useServerObservation(id);
 
   return (
     <ServerRecordContent query={query}>

@@ -1,17 +1,13 @@
-import { useQuery } from '@tanstack/react-query';
-
 import { hasStatus } from '~/api/errors';
 import { getOfflineObservation, OFFLINE_OBSERVATION_TABLES } from '~/db/offlineAreaData';
 import { getOwnObservation, RECORD_TABLES } from '~/db/recordQueries';
-import { getObservationQueryKey } from '~/services/observationCache';
+import { useServerObservation } from '~/features/observations/useServerObservation';
 import { useDatabaseQuery } from '~/services/useDatabaseQuery';
-import { useServices } from '~/services/useServices';
 
 import { summarizeObservation, summarizeOwnObservations } from './recordSummary';
 
 /** One record: the owner's copy, else the server's, else the one in an offline area. */
 export function useRecordSummary(id: string) {
-  const { api } = useServices();
   const { data: local } = useDatabaseQuery({
     queryKey: ['map-record', id],
     tables: [...RECORD_TABLES, ...OFFLINE_OBSERVATION_TABLES],
@@ -21,14 +17,7 @@ export function useRecordSummary(id: string) {
       return { own, downloaded: await getOfflineObservation(db, accountId, id) };
     },
   });
-  const serverQuery = useQuery({
-    queryKey: getObservationQueryKey(id),
-    queryFn: ({ signal }) =>
-      api.request((client) => client.GET('/observations/{id}', { params: { path: { id } } }), {
-        signal,
-      }),
-    enabled: local !== undefined && !local.own,
-  });
+  const serverQuery = useServerObservation(id, local !== undefined && !local.own);
 
   const observation = hasStatus(serverQuery.error, 404, 410)
     ? undefined
