@@ -12,7 +12,7 @@ export interface DataContext {
 export interface DataSet {
   /** Recorded in the database once the data set is loaded. */
   name: string;
-  /** Data sets that this one takes the place of. They are not loaded after it. */
+  /** Data sets that this one replaces. They are not loaded after it. */
   replaces?: string[];
   load: (context: DataContext) => Promise<void>;
 }

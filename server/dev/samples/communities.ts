@@ -78,8 +78,7 @@ export const winterVisitorIds = splitIds(`
   anser-indicus anas-acuta tadorna-ferruginea fulica-atra grus-virgo aquila-nipalensis
   pastor-roseus hirundo-rustica`);
 
-export const flockingSpeciesIds = [
-  ...splitIds(`axis-axis rucervus-duvaucelii pseudois-nayaur pteropus-medius mycteria-leucocephala
-    dendrocygna-javanica rastrelliger-kanagurta pantala-flavescens psittacula-krameri`),
-  ...splitIds('anser-indicus anas-acuta fulica-atra grus-virgo pastor-roseus'),
-];
+export const flockingSpeciesIds = splitIds(`
+  axis-axis rucervus-duvaucelii pseudois-nayaur pteropus-medius mycteria-leucocephala
+  dendrocygna-javanica rastrelliger-kanagurta pantala-flavescens psittacula-krameri anser-indicus
+  anas-acuta fulica-atra grus-virgo pastor-roseus`);

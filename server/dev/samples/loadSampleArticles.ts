@@ -1,6 +1,6 @@
 import type { ArticleInput } from '../../src/features/library/schemas.js';
 import { saveArticle } from '../../src/features/library/service.js';
-import type { DataSet } from '../loadDataSets.js';
+import type { DataContext } from '../loadDataSets.js';
 
 const SAMPLE_ARTICLES: Record<string, Omit<ArticleInput, 'isReviewed'>> = {
   '5a3f1e00-0000-4000-8000-000000000001': {
@@ -29,8 +29,8 @@ const SAMPLE_ARTICLES: Record<string, Omit<ArticleInput, 'isReviewed'>> = {
   },
 };
 
-export const loadSampleArticles: DataSet['load'] = async ({ dependencies }) => {
+export async function loadSampleArticles({ dependencies }: DataContext): Promise<void> {
   for (const [id, article] of Object.entries(SAMPLE_ARTICLES)) {
     await saveArticle(dependencies, id, { ...article, isReviewed: false });
   }
-};
+}

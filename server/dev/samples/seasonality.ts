@@ -1,8 +1,7 @@
-import type { Observation } from '../../src/features/observations/schemas.js';
+import type { LifeStage } from '../../src/features/observations/schemas.js';
 import { winterVisitorIds } from './communities.js';
 import type { SampleSpecies } from './sampleSpecies.js';
 
-type LifeStage = NonNullable<Observation['lifeStage']>;
 type StagesByMonth = Partial<Record<number, LifeStage>>;
 
 /** Month numbers start at 1, and a repeated month is drawn more often. */

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import type { BoundingBox } from '../lib/coordinates.js';
 
-export interface ObisOccurrence {
+interface ObisOccurrence {
   id: string;
   scientificName: string;
   lat: number;

@@ -25,18 +25,18 @@ const requiredValuesSchema = z.object({
 });
 
 function readOptions(): PublishedAreaOptions {
-  const text = { type: 'string' } as const;
+  const stringOption = { type: 'string' } as const;
   try {
     const { values, positionals } = parseArgs({
       allowPositionals: true,
       options: {
-        kind: text,
-        'name-property': text,
-        'id-property': text,
-        'state-property': text,
-        'zone-type': text,
-        source: text,
-        licence: text,
+        kind: stringOption,
+        'name-property': stringOption,
+        'id-property': stringOption,
+        'state-property': stringOption,
+        'zone-type': stringOption,
+        source: stringOption,
+        licence: stringOption,
         repair: { type: 'boolean' },
       },
     });

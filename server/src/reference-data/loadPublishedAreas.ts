@@ -60,10 +60,10 @@ export async function loadPublishedAreas(database: Queryable, options: Published
   const countsByName = new Map<string, number>();
   const areas = features.map(({ properties, geometry }): AreaRow => {
     const { publishedId, ...names } = properties;
-    const occurrence = (countsByName.get(names.name) ?? 0) + 1;
-    countsByName.set(names.name, occurrence);
+    const nameOrdinal = (countsByName.get(names.name) ?? 0) + 1;
+    countsByName.set(names.name, nameOrdinal);
     return {
-      id: createAreaId(kind, source, publishedId ?? `${names.name}\n${occurrence}`),
+      id: createAreaId(kind, source, publishedId ?? `${names.name}\n${nameOrdinal}`),
       kind,
       ...names,
       zoneType: kind === 'zone' ? zoneType : undefined,

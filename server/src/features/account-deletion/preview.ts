@@ -9,7 +9,7 @@ export async function getDeletionPreview(
   database: Queryable,
   account: Account,
 ): Promise<DeletionPreview> {
-  const getRecordCounts = await countRecordsByProject(database, account.id);
+  const getRecordCounts = await createRecordCountLookup(database, account.id);
   const projects = [];
   for (const { id, name, isLead } of await listOwnProjects(database, account)) {
     const members = isLead ? await listMembers(database, account, id) : [];
@@ -29,7 +29,7 @@ export async function getDeletionPreview(
   return { projects, recordsWithoutProject: getRecordCounts(null), ...totals };
 }
 
-async function countRecordsByProject(database: Queryable, userId: string) {
+async function createRecordCountLookup(database: Queryable, userId: string) {
   const rows = await queryRows<RecordCounts & { projectId: string | null }>(
     database,
     sql`SELECT project_id AS "projectId", count(*) FILTER (WHERE NOT is_public) AS "removedCount",

@@ -27,7 +27,7 @@ export async function listNotifications(
   return { ...page, items: page.items.map(toNotification) };
 }
 
-/** Without its target a row withholds its rule too, which would name the species or the place. */
+/** Without its target a row withholds its rule too, which would name the species or the area. */
 function toNotification({ id, ruleId, listedAt, read, target }: NotificationRow): Notification {
   const receivedOn = getIndiaDay(listedAt);
   return target

@@ -12,7 +12,7 @@ const POINT_ZONE_RADIUS_DEGREES = 0.05;
 export function selectRuleMatches(observationIds: string[]): Sql {
   const ruleColumns = sql`r.id AS rule_id, r.user_id, r.species_key, r.area_id`;
   const hasSpecies = sql`(r.species_key IS NULL OR r.species_key = o.species_key)`;
-  // One branch for each way of naming a place, because one OR of them could use no index.
+  // One branch for each kind of area, because one OR of them could use no index.
   return sql`
     WITH o AS MATERIALIZED (
       SELECT o.id, o.user_id, o.species_key, o.is_obscured, ${publicFootprint} AS footprint

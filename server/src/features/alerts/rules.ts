@@ -64,7 +64,7 @@ async function assertAreaExists(database: Queryable, areaId: string): Promise<vo
 }
 
 async function assertBelowRuleLimit(transaction: Queryable, userId: string, savedRuleId: string) {
-  // The lock makes concurrent saves of one account count in turn.
+  // The lock serialises the concurrent saves of one account.
   await transaction.query(sql`SELECT FROM users WHERE id = ${userId} FOR NO KEY UPDATE`);
   const { otherRuleCount } = await queryRow<{ otherRuleCount: number }>(
     transaction,

@@ -30,7 +30,7 @@ export function commitImport(
 ): Promise<ImportSummary> {
   const now = clock.now();
   return withTransaction(database, async (transaction) => {
-    // Reserving no versions still takes the account's lock, so concurrent retries run in turn.
+    // Reserving no versions still takes the account's lock, which serialises concurrent retries.
     await reserveChangeVersions(transaction, owner.id, 0);
     const stored = await findImportSummary(transaction, owner.id, input.id);
     if (stored) return stored;

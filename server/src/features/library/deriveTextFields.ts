@@ -2,7 +2,7 @@ import { lexer, type MarkedToken, type Token } from 'marked';
 import { normalizeSearchText } from '../../lib/searchText.js';
 import type { ArticleContent } from './schemas.js';
 
-/** A slow pace, because many readers read on a small screen or in their second language. */
+/** A low rate, because many readers read on a small screen or in their second language. */
 const WORDS_PER_MINUTE = 150;
 const MAX_SUMMARY_WORDS = 30;
 

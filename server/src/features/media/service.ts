@@ -20,8 +20,8 @@ export async function storePhoto(
 ): Promise<string> {
   const files = await encodePhoto(upload);
 
-  // The row comes first. If writing the files fails, a retry completes them, or else the row leads
-  // the orphan job to whatever was written.
+  // The row comes first. If writing the files fails, a retry completes them, or else
+  // `removeOrphanedMedia` finds them through the row.
   const { key } = await queryRow<{ key: string }>(
     database,
     sql`INSERT INTO media (user_id, content_hash, uploaded_at, credit, licence)

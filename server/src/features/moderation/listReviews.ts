@@ -49,7 +49,7 @@ function countReviews(database: Queryable, curator: Account) {
   );
 }
 
-/** The record that has waited longest comes first. Hidden records wait for nothing: newest first. */
+/** Oldest first, except in the queue `hidden`, which is newest first. */
 function listReviewRows(database: Queryable, curator: Account, query: ReviewListQuery) {
   const { queue, cursor, limit } = query;
   const [direction, isAfter] = queue === 'hidden' ? [sql`DESC`, sql`<`] : [sql`ASC`, sql`>`];
@@ -77,16 +77,16 @@ function listReviewRows(database: Queryable, curator: Account, query: ReviewList
 
 /** A record that its owner has just deleted or made private is left out. */
 async function attachRecords(database: Queryable, curator: Account, rows: ReviewRow[]) {
-  const selectIds = (ids: (string | null)[]) =>
+  const buildWhereClause = (ids: (string | null)[]) =>
     sql`WHERE o.id = ANY (${ids}) AND ${buildReviewableCondition(curator)}`;
   const observations = await queryRows<ObservationRow>(
     database,
     sql`${selectObservationRows(sql`observations`)}
-        ${selectIds(rows.map((row) => row.observationId))}`,
+        ${buildWhereClause(rows.map((row) => row.observationId))}`,
   );
   const annotations = await queryRows<AnnotationRow>(
     database,
-    sql`${selectAnnotationRows} ${selectIds(rows.map((row) => row.annotationId))}`,
+    sql`${selectAnnotationRows} ${buildWhereClause(rows.map((row) => row.annotationId))}`,
   );
 
   function findRecord({ observationId, annotationId }: ReviewRow): Review['record'] | undefined {

@@ -34,7 +34,7 @@ export async function flagRecord(
   now: Date,
 ): Promise<void> {
   const id = input.targetId;
-  // Clients choose ids, so one id can name both kinds. Neither record may shield the other.
+  // Clients choose ids, so one id can name both kinds. Each record with that id gets the flag.
   const records = [
     await lockRecord(transaction, { kind: 'observation', id }, buildVisibleCondition(author)),
     await lockRecord(transaction, { kind: 'annotation', id }, sql`o.is_public`),

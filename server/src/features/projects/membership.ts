@@ -10,7 +10,7 @@ export function createProjectNotFoundError(projectId: string): ApiError {
   return new ApiError('not_found', `The caller belongs to no project with the id ${projectId}`);
 }
 
-/** Returns the lead's id, or undefined if the project does not exist. Record writes go on. */
+/** Returns the lead's id, or undefined if the project does not exist. Record writes are not blocked. */
 export async function lockProject(transaction: Queryable, projectId: string) {
   const project = await queryOptionalRow<{ leadId: string }>(
     transaction,

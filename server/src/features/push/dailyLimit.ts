@@ -6,13 +6,13 @@ import { limits } from '../../limits.js';
 import { hasTarget } from '../alerts/targets.js';
 
 /**
- * Sets `push_day` to today on those of `notificationIds` that are still worth a push and fit their
- * user's daily limit. A retry on the same day keeps its reservation; on the next it needs a new one.
+ * Sets `push_day` to today on those of `notificationIds` that are unread, unsent and recent, and fit
+ * their user's daily limit. A retry on the same day keeps its reservation; on the next it needs a new one.
  */
 export function reserveDailyPushes(database: pg.Pool, notificationIds: string[], now: Date) {
   const today = getIndiaDay(now);
   return withTransaction(database, async (transaction) => {
-    // Every server process counts and reserves in turn. No network call happens under this lock.
+    // Serialises the reservations of all server processes. No network call happens under this lock.
     await transaction.query(`SELECT pg_advisory_xact_lock(hashtext('daily_push_limit'))`);
     await transaction.query(sql`
       WITH candidates AS (

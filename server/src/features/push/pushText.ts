@@ -17,11 +17,14 @@ export function getPushText(target: NotificationTarget, language: Language) {
     };
   }
 
-  const place = areaName && target.isObscured ? t('push.nearArea', { areaName }) : areaName;
-  const day = new Intl.DateTimeFormat(`${language}-IN`, { dateStyle: 'long', timeZone: 'UTC' });
+  const areaText = areaName && target.isObscured ? t('push.nearArea', { areaName }) : areaName;
+  const dayFormat = new Intl.DateTimeFormat(`${language}-IN`, {
+    dateStyle: 'long',
+    timeZone: 'UTC',
+  });
   return {
     title: t('push.sighting', { name: speciesName ?? target.freeTextName }),
-    body: joinParts([place, day.format(new Date(target.observedOn))]),
+    body: joinParts([areaText, dayFormat.format(new Date(target.observedOn))]),
   };
 }
 

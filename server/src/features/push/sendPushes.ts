@@ -18,7 +18,7 @@ import { handlePushError, insertTicket } from './receipts.js';
 const CHANNEL_ID = 'alerts';
 /** One job is one request, so a retry repeats no message that Expo has acknowledged. */
 const NOTIFICATIONS_PER_JOB = Math.floor(MAX_MESSAGES_PER_REQUEST / limits.devicesPerUser);
-/** After the default of 0, so that pushes that time out do not hold up the inbox. */
+/** After the default of 0, so that pushes that time out do not delay the matching jobs. */
 const PUSH_JOB_PRIORITY = 1;
 
 interface Delivery {

@@ -8,7 +8,7 @@ import type { CatalogueManifest, CataloguePage } from './schemas.js';
 
 /**
  * A page is a range of species_key, which never changes, so an edit changes one page only.
- * A phone stores a page in one transaction, which must be short enough not to hold up a save.
+ * A phone stores a page in one transaction, which must be short enough not to block a save.
  */
 const PAGE_SIZE = 500;
 

@@ -9,7 +9,7 @@ import { readSpeciesFiles } from './readSpeciesFiles.js';
 export async function loadReferenceSpecies(
   transaction: pg.ClientBase,
   directory: string,
-  reportProgress: (message: string) => void,
+  onProgress: (message: string) => void,
 ): Promise<void> {
   const files = await readSpeciesFiles(path.join(directory, 'species'));
 
@@ -24,16 +24,16 @@ export async function loadReferenceSpecies(
   ].map((row) => ({ ...row, isSensitive: sensitiveNames.has(row.scientificName) }));
 
   const ids = await mergeSpecies(transaction, species, files.synonyms);
-  reportProgress(`Species: ${species.length}, of which ${sensitiveNames.size} marked sensitive`);
+  onProgress(`Species: ${species.length}, of which ${sensitiveNames.size} marked sensitive`);
 
   await mergeNames(transaction, files.names, ids);
   await mergeNames(transaction, files.modelNames, ids);
-  reportProgress(
+  onProgress(
     `Local names: ${files.names.length} sourced, ${files.modelNames.length} model-labelled`,
   );
 
   await mergeSynonyms(transaction, files.synonyms, ids);
-  reportProgress(`Synonyms: ${files.synonyms.length}`);
+  onProgress(`Synonyms: ${files.synonyms.length}`);
 
   await transaction.query('ANALYZE species, species_names, species_synonyms');
 }

@@ -30,7 +30,7 @@ async function getSpecies(database: Queryable, id: string): Promise<Species> {
   return species;
 }
 
-async function assertNameIsFree(database: Queryable, scientificName: string, speciesId?: string) {
+async function assertNameIsUnused(database: Queryable, scientificName: string, speciesId?: string) {
   const holderId = await findNameHolderId(database, scientificName);
   if (holderId && holderId !== speciesId) {
     throw new ApiError(
@@ -49,7 +49,7 @@ async function applyChange(transaction: Queryable, stored: Species, change: Spec
   ).map(([, field]) => field);
 
   if (edited.scientificName !== stored.scientificName) {
-    await assertNameIsFree(transaction, edited.scientificName, stored.id);
+    await assertNameIsUnused(transaction, edited.scientificName, stored.id);
     await recordRename(transaction, stored, edited.scientificName);
   }
   for (const language of nameLanguageSchema.options) {
@@ -65,7 +65,7 @@ async function applyChange(transaction: Queryable, stored: Species, change: Spec
 export function addSpecies(pool: pg.Pool, species: NewSpecies): Promise<Species> {
   return withTransaction(pool, async (transaction) => {
     await lockSpeciesTable(transaction);
-    await assertNameIsFree(transaction, species.scientificName);
+    await assertNameIsUnused(transaction, species.scientificName);
     return applyChange(transaction, await insertSpecies(transaction, species), species);
   });
 }

@@ -9,7 +9,7 @@ import { extractOutlines } from './extractOutlines.js';
 import { readZoneDocument } from './readZoneDocument.js';
 import { MAX_ZONE_NAME_LENGTH, type Outline, type ZonePreview } from './schemas.js';
 
-/** A longer list is no use as a choice on a phone. */
+/** A file with more outlines is offered only as their union. */
 const MAX_PART_COUNT = 50;
 
 /** Matches `name`, `Name`, `NAME` and publishers' variants such as `PA_NAME`. */
