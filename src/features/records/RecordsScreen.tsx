@@ -9,6 +9,7 @@ import { QueryContent } from '~/components/states/QueryContent';
 import { RECORD_TABLES } from '~/db/recordQueries';
 import { useImportRefresh } from '~/features/imports/useImportRefresh';
 import { useBackButton } from '~/hooks/useBackButton';
+import { usePageLimit } from '~/hooks/usePageLimit';
 import { useSettings, useUpdateSettings } from '~/hooks/useSettings';
 import { useDatabaseQuery } from '~/services/useDatabaseQuery';
 
@@ -17,7 +18,8 @@ import { RecordFilterChips } from './list/RecordFilterChips';
 import { RecordListBody } from './list/RecordListBody';
 import type { RecordSelection } from './list/recordSelection';
 import { RecordsEmptyState } from './list/RecordsEmptyState';
-import { usePageLimit } from './usePageLimit';
+
+const PAGE_SIZE = 60;
 
 export function RecordsScreen() {
   const { t } = useTranslation();
@@ -26,7 +28,7 @@ export function RecordsScreen() {
   const [selection, setSelection] = useState<RecordSelection>({});
   // Null while the search field is closed.
   const [typedText, setTypedText] = useState<string | null>(null);
-  const { limit, extendLimit, resetLimit } = usePageLimit();
+  const { limit, extendLimit, resetLimit } = usePageLimit(PAGE_SIZE);
   useImportRefresh();
 
   const listQuery = { ...selection, searchText: typedText?.trim() ?? '', limit };

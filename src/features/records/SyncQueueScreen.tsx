@@ -10,6 +10,7 @@ import { EmptyState } from '~/components/states/EmptyState';
 import { QueryContent } from '~/components/states/QueryContent';
 import { RECORD_TABLES } from '~/db/recordQueries';
 import { listQueueEntries, type QueueEntry } from '~/db/syncQueue';
+import { usePageLimit } from '~/hooks/usePageLimit';
 import { useReportedAction } from '~/hooks/useReportedAction';
 import { useDatabaseQuery } from '~/services/useDatabaseQuery';
 import { useServices } from '~/services/useServices';
@@ -17,7 +18,8 @@ import { getResolution } from '~/sync/createQueueActions';
 
 import { QueueEntryCard } from './queue/QueueEntryCard';
 import { QueueNotice } from './queue/QueueNotice';
-import { usePageLimit } from './usePageLimit';
+
+const PAGE_SIZE = 60;
 
 function getSectionKey(entry: QueueEntry | undefined) {
   return entry && (entry.dueAt === null ? 'sync.needsAttention' : 'sync.waiting');
@@ -27,7 +29,7 @@ export function SyncQueueScreen() {
   const { t } = useTranslation();
   const { queue } = useServices();
   const runAction = useReportedAction();
-  const { limit, extendLimit } = usePageLimit();
+  const { limit, extendLimit } = usePageLimit(PAGE_SIZE);
   const query = useDatabaseQuery({
     queryKey: ['queueEntries', limit],
     tables: RECORD_TABLES,

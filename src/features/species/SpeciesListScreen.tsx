@@ -9,6 +9,7 @@ import { TabScreen } from '~/components/layout/TabScreen';
 import { List } from '~/components/lists/List';
 import { EmptyState } from '~/components/states/EmptyState';
 import { QueryContent } from '~/components/states/QueryContent';
+import { usePageLimit } from '~/hooks/usePageLimit';
 import { usePullToRefresh } from '~/hooks/usePullToRefresh';
 import type { TaxonGroup } from '~/lib/taxonGroups';
 import { useServices } from '~/services/useServices';
@@ -26,17 +27,17 @@ export function SpeciesListScreen() {
   const { catalogueUpdater } = useServices();
   const [text, setText] = useState('');
   const [group, setGroup] = useState<TaxonGroup | null>(null);
-  const [limit, setLimit] = useState(PAGE_SIZE);
+  const { limit, extendLimit, resetLimit } = usePageLimit(PAGE_SIZE);
   const resultsQuery = useSpeciesResults(text, group, limit);
 
   function changeText(nextText: string) {
     setText(nextText);
-    setLimit(PAGE_SIZE);
+    resetLimit();
   }
 
   function changeGroup(nextGroup: TaxonGroup | null) {
     setGroup(nextGroup);
-    setLimit(PAGE_SIZE);
+    resetLimit();
   }
 
   function openSpecies(speciesId: string) {
@@ -67,7 +68,7 @@ export function SpeciesListScreen() {
               renderItem={({ item }) => (
                 <SpeciesRow {...item} onPress={() => openSpecies(item.species.id)} />
               )}
-              onEndReached={() => results.length === limit && setLimit(limit + PAGE_SIZE)}
+              onEndReached={() => extendLimit(results.length)}
               {...refreshProps}
               ListEmptyComponent={
                 <EmptyState
