@@ -1,6 +1,7 @@
+import { isPositionDownloaded } from '~/features/offline-areas/isPositionDownloaded';
 import { useOfflineAreas } from '~/features/offline-areas/useOfflineAreas';
 import { useAdapters } from '~/hooks/useAdapters';
-import { containsPosition, type LngLat } from '~/lib/mercator';
+import type { LngLat } from '~/lib/mercator';
 import { useIsOnline } from '~/services/useIsOnline';
 import { useTheme } from '~/theme/ThemeProvider';
 
@@ -10,9 +11,6 @@ export function useStyleUrl(center: LngLat | null): string | null {
   const { scheme } = useTheme();
   const isOnline = useIsOnline();
   const { data: areas = [] } = useOfflineAreas();
-  const isDownloaded = areas.some(
-    ({ state, bounds }) =>
-      state === 'complete' && center !== null && containsPosition(bounds, center),
-  );
+  const isDownloaded = center !== null && isPositionDownloaded(areas, center);
   return styleUrls && (isOnline || isDownloaded) ? styleUrls[scheme] : null;
 }

@@ -2,8 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import type { OfflineArea } from '~/db/offlineAreas';
+import { isPositionDownloaded } from '~/features/offline-areas/isPositionDownloaded';
 import { useFormat } from '~/hooks/useFormat';
-import { containsPosition, type LngLat } from '~/lib/mercator';
+import type { LngLat } from '~/lib/mercator';
 import { useIsOnline } from '~/services/useIsOnline';
 import { useServices } from '~/services/useServices';
 
@@ -28,9 +29,6 @@ export function MapNotes({ center, filters, features, records, offlineAreas }: M
   const isOnline = useIsOnline();
   const { obisSample, range } = features;
 
-  const isDownloaded = offlineAreas.some(
-    ({ state, bounds }) => state === 'complete' && containsPosition(bounds, center),
-  );
   const unfinishedArea = offlineAreas.find(({ state }) => state !== 'complete');
   const hasSamples =
     range?.origin === 'sample' ||
@@ -39,7 +37,7 @@ export function MapNotes({ center, filters, features, records, offlineAreas }: M
 
   return (
     <>
-      {!isOnline && !isDownloaded && (
+      {!isOnline && !isPositionDownloaded(offlineAreas, center) && (
         <MapNote
           isWarning
           icon="cloud-offline-outline"

@@ -2,9 +2,10 @@ import { useInfiniteQuery } from '@tanstack/react-query';
 import uniqBy from 'lodash/uniqBy';
 import { useState } from 'react';
 
+import type { Schemas } from '~/api/schemas';
 import { listOfflineObservations, OFFLINE_OBSERVATION_TABLES } from '~/db/offlineAreaData';
 import type { Bounds } from '~/lib/mercator';
-import { createPagingOptions, loadNextPage } from '~/services/paging';
+import { createPagingOptions, listPageItems, loadNextPage } from '~/services/paging';
 import { useDatabaseQuery } from '~/services/useDatabaseQuery';
 import { useIsOnline } from '~/services/useIsOnline';
 import { useServices } from '~/services/useServices';
@@ -29,6 +30,7 @@ export function useRecordList(bounds: Bounds, filters: MapFilters) {
         { signal },
       ),
     ),
+    select: listPageItems<Schemas['Observation']>,
     enabled: isOnline,
     meta: { isPersisted: false },
   });
@@ -43,9 +45,7 @@ export function useRecordList(bounds: Bounds, filters: MapFilters) {
     keepsPreviousData: true,
   });
 
-  const observations = isServerAvailable
-    ? (serverQuery.data?.pages.flatMap(({ items }) => items) ?? [])
-    : downloaded;
+  const observations = isServerAvailable ? (serverQuery.data ?? []) : downloaded;
   return {
     records: uniqBy(
       [...local.unsent, ...local.sent, ...observations.map(summarizeObservation)],

@@ -1,10 +1,10 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Section } from '~/components/layout/Section';
 import { Notice } from '~/components/Notice';
 import { EmbeddedMap } from '~/features/map/EmbeddedMap';
+import { useOpenMap } from '~/features/map/useOpenMap';
 import type { ObscuringReason } from '~/features/sharing/obscuringReason';
 
 import { UNKNOWN_ACCURACY_M } from '../location/coordinates';
@@ -15,7 +15,7 @@ type Props = { observation: ObservationView; obscuringReason: ObscuringReason | 
 
 export function PlaceSection({ observation, obscuringReason }: Props) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const openMap = useOpenMap();
   const { lat, lng, isPositionRounded, isOwner, sharing } = observation;
   const pin = { lat, lng, accuracyM: observation.accuracyM ?? UNKNOWN_ACCURACY_M };
 
@@ -27,9 +27,7 @@ export function PlaceSection({ observation, obscuringReason }: Props) {
           pin={pin}
           accuracyM={pin.accuracyM}
           isObscured={isPositionRounded}
-          onPress={() =>
-            navigation.navigate('Tabs', { screen: 'Map', params: { lat, lng } }, { pop: true })
-          }
+          onPress={() => openMap({ lat, lng })}
         />
       </View>
       {isPositionRounded ? (

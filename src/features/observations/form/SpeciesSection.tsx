@@ -18,8 +18,6 @@ import { getSpeciesName, type Species } from '~/lib/species';
 
 import { useObservationField } from './useObservationField';
 
-const RECENT_SPECIES_COUNT = 8;
-
 type Props = {
   species: Species | null | undefined;
   /** Says what others will not see of a record of this species. */
@@ -31,7 +29,7 @@ type Props = {
 export function SpeciesSection({ species, obscuringMessage, onSearch, onSelect }: Props) {
   const { t } = useTranslation();
   const language = useLanguage();
-  const recentSpecies = useRecentSpecies(RECENT_SPECIES_COUNT);
+  const recentSpecies = useRecentSpecies();
   const name = useObservationField('freeTextName');
   const isDescribing = !species && name.value !== null;
   const isBlank = !species && name.value === null;

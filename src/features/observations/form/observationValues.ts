@@ -5,12 +5,7 @@ import { enumValues } from '~/api/generated/limits';
 import type { OwnObservation } from '~/db/recordTypes';
 import { sharingSettingsSchema } from '~/features/sharing/sharingSettings';
 
-import {
-  coordinatesSchema,
-  pinSchema,
-  UNKNOWN_ACCURACY_M,
-  type Pin,
-} from '../location/coordinates';
+import { coordinatesSchema, isMeasuredPin, pinSchema } from '../location/coordinates';
 
 /** What the form holds, valid or not. It is plain JSON, and a draft stores it unchanged. */
 export const observationValuesSchema = z.object({
@@ -80,13 +75,10 @@ export function toObservationValues(record: OwnObservation): ObservationValues {
   };
 }
 
-function isMeasuredPin(pin: Pin | null): boolean {
-  return pin !== null && pin.accuracyM !== UNKNOWN_ACCURACY_M;
-}
-
 /** The position that GPS fills into a blank form is not the user's input. */
 export function hasUserInput(values: ObservationValues, initialValues: ObservationValues): boolean {
-  const isAutomaticPin = initialValues.pin === null && isMeasuredPin(values.pin);
+  const isAutomaticPin =
+    initialValues.pin === null && values.pin !== null && isMeasuredPin(values.pin);
   return !isEqual(isAutomaticPin ? { ...values, pin: null } : values, initialValues);
 }
 

@@ -3,12 +3,12 @@ import { View } from 'react-native';
 
 import { Text } from '~/components/Text';
 
-import { formatCoordinates, UNKNOWN_ACCURACY_M, type Pin } from './coordinates';
+import { formatCoordinates, isMeasuredPin, type Pin } from './coordinates';
 
 /** `isImported`: the source gave the position, so an unknown accuracy does not mean "by hand". */
 export function PositionSummary({ pin, isImported = false }: { pin: Pin; isImported?: boolean }) {
   const { t } = useTranslation();
-  const isMeasured = pin.accuracyM !== UNKNOWN_ACCURACY_M;
+  const isMeasured = isMeasuredPin(pin);
 
   return (
     <View accessible className="shrink grow">

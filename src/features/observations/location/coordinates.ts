@@ -18,6 +18,10 @@ export function createManualPin({ lat, lng }: Coordinates): Pin {
   return { lat, lng, accuracyM: UNKNOWN_ACCURACY_M };
 }
 
+export function isMeasuredPin({ accuracyM }: Pin): boolean {
+  return accuracyM !== UNKNOWN_ACCURACY_M;
+}
+
 /** 0, 0 is what a device or a file reports when it has no position. */
 export function isZeroPosition({ lat, lng }: Coordinates): boolean {
   return lat === 0 && lng === 0;
