@@ -61,7 +61,7 @@ async function createScenario() {
 
 const readScenario = await createScenario();
 
-/** Aims at the restricted resource where there is a choice, and with a body that can succeed. */
+/** Requests the restricted resource where there is a choice, with a body that can succeed. */
 function buildRestrictedRequest(operation: Operation, fixtures: Fixtures): ApiRequest {
   const { projectId, observationId } = fixtures;
   const insightsBody = { projectId, from: '2024-01-01', to: '2024-07-20' };

@@ -44,7 +44,7 @@ export async function createAlertContext() {
       await context.runJobs();
       return (await getInboxPage(user)).items;
     },
-    /** Runs the jobs that are waiting out their backoff too. */
+    /** Runs every job, including those whose backoff has not elapsed. */
     retryJobs: async () => {
       await context.database.query('UPDATE graphile_worker._private_jobs SET run_at = now()');
       await context.runJobs();

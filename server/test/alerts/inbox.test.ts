@@ -97,7 +97,7 @@ it.each<[string, (id: string) => Promise<unknown>]>([
 describe('an obscured record', () => {
   const tiger = { speciesId: THREATENED_SPECIES_ID };
 
-  it('shows no position, time, note, observer or local knowledge (field case 13)', async () => {
+  it('shows no position, time, note, observer or local knowledge', async () => {
     const subscriber = await createSubscriber(areaRule);
     const projectId = await insertProject(database, owner, [subscriber]);
     await database.query(sql`
@@ -116,7 +116,7 @@ describe('an obscured record', () => {
     expect(text).not.toContain(owner.id);
   });
 
-  it('is not listed between the records made just before and after it (field case 13)', async () => {
+  it('is not listed between the records made just before and after it', async () => {
     const subscriber = await createSubscriber(areaRule);
     const [firstId, tigerId, lastId] = await deliverRecords({}, tiger, {});
 
@@ -125,7 +125,7 @@ describe('an obscured record', () => {
     );
   });
 
-  it('matches a 200 m box around it and one elsewhere in its cell alike (field case 14)', async () => {
+  it('matches a 200 m box around it and one elsewhere in its cell alike', async () => {
     const createBoxSubscriber = (lng: number, lat: number) =>
       createSubscriber({
         kind: 'area',

@@ -85,7 +85,7 @@ describe('a new open record', () => {
     expect(await deliverInbox(subscriber)).toEqual([]);
   });
 
-  it('sends one notification and one push when its upload is repeated (field case 1)', async () => {
+  it('sends one notification and one push when its upload is repeated', async () => {
     const subscriber = await createSubscriber(COMMON_SPECIES_RULE);
     const upload = { id: randomUUID(), editId: randomUUID() };
     await putObservation(owner, upload);

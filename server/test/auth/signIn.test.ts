@@ -142,7 +142,7 @@ describe('sessions', () => {
     expect((await database.query('SELECT user_id AS id FROM sessions')).rows).toEqual([{ id }]);
   });
 
-  it('answers an expired token with 401 instead of the public copy (field case 15)', async () => {
+  it('answers an expired token with 401 instead of the public copy', async () => {
     const user = await context.createUser();
     clock.advance(SESSION_LIFETIME_MS);
 

@@ -28,7 +28,7 @@ const roundedRow = {
   informationWithheld: 'Exact position, time of day, observer and notes',
 };
 
-beforeEach(() => database.query('DELETE FROM observations').then(() => undefined));
+beforeEach(() => database.query('DELETE FROM observations'));
 
 it('gives a visitor the open records with licence and credit', async () => {
   const { id } = await putObservation(owner, { accuracyM: -1 });

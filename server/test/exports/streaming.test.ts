@@ -1,9 +1,9 @@
 import { randomBytes, randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { get, type IncomingMessage } from 'node:http';
-import type { AddressInfo } from 'node:net';
 import sql from 'sql-template-tag';
 import { afterEach, expect, it, vi } from 'vitest';
+import { getLoopbackPort } from '../../dev/getLoopbackPort.js';
 import { withTransaction } from '../../src/db/transaction.js';
 import { EXPORT_PAGE_SIZE, readOccurrenceBatches } from '../../src/features/exports/queries.js';
 import { resolveDataset } from '../../src/features/exports/selection.js';
@@ -35,7 +35,7 @@ afterEach(() => vi.restoreAllMocks());
 
 /** Resolves when the headers arrive, and reads nothing. */
 async function startDownload(format: string): Promise<IncomingMessage> {
-  const { port } = context.server.address() as AddressInfo;
+  const port = getLoopbackPort(context.server);
   const path = `/exports/observations?scope=open&format=${format}`;
   const [response] = await once(get({ host: '127.0.0.1', port, path, agent: false }), 'response');
   return response as IncomingMessage;

@@ -1,8 +1,8 @@
 import { once } from 'node:events';
-import type { AddressInfo } from 'node:net';
 import { text } from 'node:stream/consumers';
 import { SMTPServer } from 'smtp-server';
 import { expect, it, onTestFinished } from 'vitest';
+import { getLoopbackPort } from '../../dev/getLoopbackPort.js';
 import { createSmtpMailer } from '../../src/adapters/mail.js';
 
 it('delivers a message to the SMTP server at the configured URL', async () => {
@@ -20,7 +20,7 @@ it('delivers a message to the SMTP server at the configured URL', async () => {
   const socketServer = smtpServer.listen(0, '127.0.0.1');
   onTestFinished(() => smtpServer.close());
   await once(socketServer, 'listening');
-  const { port } = socketServer.address() as AddressInfo;
+  const port = getLoopbackPort(socketServer);
 
   const mailer = createSmtpMailer(`smtp://127.0.0.1:${port}`, 'no-reply@example.org');
   await mailer.send({ to: 'asha@example.org', subject: 'Code', text: '123456' });

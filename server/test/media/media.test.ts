@@ -63,7 +63,7 @@ describe('uploading', () => {
     expect((await getMetadata(key, size)).width).toBe(expectedWidth);
   });
 
-  it('returns the same key when an upload is repeated (field case 1)', async () => {
+  it('returns the same key when an upload is repeated', async () => {
     const photo = await createPhoto();
 
     expect(await uploadPhoto(owner, photo)).toBe(await uploadPhoto(owner, photo));

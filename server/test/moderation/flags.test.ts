@@ -12,9 +12,9 @@ const context = await createTestContext();
 const { database, visitor } = context;
 const owner = await context.createUser();
 const curator = await context.createUser({ role: 'curator' });
-const first = await context.createUser();
-const second = await context.createUser();
-const third = await context.createUser();
+const firstUser = await context.createUser();
+const secondUser = await context.createUser();
+const thirdUser = await context.createUser();
 
 async function getStatus(id: string) {
   return observationSchema.parse((await owner.get(`/observations/${id}`)).body).status;
@@ -22,12 +22,12 @@ async function getStatus(id: string) {
 
 describe('the threshold', () => {
   it.each<[string, ApiClient[], string]>([
-    ['two accounts', [first, second], 'synced'],
-    ['three accounts', [first, second, third], 'flagged'],
-    ['one account three times', [first, first, first], 'synced'],
+    ['two accounts', [firstUser, secondUser], 'synced'],
+    ['three accounts', [firstUser, secondUser, thirdUser], 'flagged'],
+    ['one account three times', [firstUser, firstUser, firstUser], 'synced'],
     ['one curator', [curator], 'flagged'],
-    ['two visitors and an account', [visitor, visitor, first], 'synced'],
-    ['a visitor and two accounts', [visitor, first, second], 'flagged'],
+    ['two visitors and an account', [visitor, visitor, firstUser], 'synced'],
+    ['a visitor and two accounts', [visitor, firstUser, secondUser], 'flagged'],
   ])('sets the status after flags by %s', async (_authors, authors, expectedStatus) => {
     const { id } = await putObservation(owner);
 
@@ -41,20 +41,22 @@ describe('the threshold', () => {
   it('counts three concurrent flags', async () => {
     const { id } = await putObservation(owner);
 
-    await Promise.all([first, second, third].map((author) => postFlag(author, id).expect(204)));
+    await Promise.all(
+      [firstUser, secondUser, thirdUser].map((author) => postFlag(author, id).expect(204)),
+    );
 
     expect(await getStatus(id)).toBe('flagged');
   });
 
   it('starts again from zero after an approval', async () => {
     const { id } = await putObservation(owner);
-    await postFlag(first, id);
-    await postFlag(second, id);
+    await postFlag(firstUser, id);
+    await postFlag(secondUser, id);
     await curator
       .post(`/reviews/${await openReview(curator, id)}/decisions`)
       .send({ action: 'approve' });
 
-    await postFlag(third, id).expect(204);
+    await postFlag(thirdUser, id).expect(204);
 
     expect(await getStatus(id)).toBe('synced');
   });
@@ -94,11 +96,11 @@ describe('what can be flagged', () => {
   });
 
   it("accepts a project's observation only from its members", async () => {
-    const projectId = await insertProject(database, owner, [first]);
+    const projectId = await insertProject(database, owner, [firstUser]);
     const { id } = await putObservation(owner, { sharing: 'project', projectId });
 
-    await postFlag(first, id).expect(204);
-    await postFlag(second, id).expect(404);
+    await postFlag(firstUser, id).expect(204);
+    await postFlag(secondUser, id).expect(404);
   });
 
   it('answers 404 for a private record, as for an unknown id', async () => {
@@ -115,7 +117,7 @@ describe('input', () => {
   it.each([' ', 'x'.repeat(501), 'a\0b'])('refuses an invalid reason (%#)', async (reason) => {
     const { id } = await putObservation(owner);
 
-    await postFlag(first, id, { reason }).expect(400);
+    await postFlag(firstUser, id, { reason }).expect(400);
   });
 
   it("limits an account's flags per hour", async () => {

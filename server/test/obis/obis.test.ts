@@ -3,10 +3,10 @@ import { createObisClient } from '../../src/adapters/obis.js';
 import { obisSampleSchema } from '../../src/features/obis/schemas.js';
 import { DAY_MS } from '../../src/lib/dates.js';
 import { TEST_START_TIME } from '../support/fakes.js';
-import { startObisServer } from '../support/obisServer.js';
+import { startFakeObisServer } from '../support/obisServer.js';
 import { createTestContext } from '../support/testContext.js';
 
-const obis = await startObisServer();
+const obis = await startFakeObisServer();
 const { visitor, database, clock } = await createTestContext({
   environment: { OBIS_URL: obis.baseUrl },
 });

@@ -98,7 +98,7 @@ describe('fields', () => {
 });
 
 describe('dates', () => {
-  it('accepts this morning in India while it is yesterday in UTC (field case 10)', async () => {
+  it('accepts this morning in India while it is yesterday in UTC', async () => {
     const observedAt = '2024-07-15T05:00:00+05:30';
     context.clock.set(observedAt);
 

@@ -50,7 +50,7 @@ describe('last writer wins', () => {
     expect((await putObservation(owner, { id, count: 4, updatedAt: FUTURE_TIME })).count).toBe(4);
   });
 
-  it('stores one record when its PUT arrives several times (field case 1)', async () => {
+  it('stores one record when its PUT arrives several times', async () => {
     const id = randomUUID();
     const copies = await Promise.all([1, 2, 3].map(() => putObservation(owner, { id })));
 
@@ -80,7 +80,7 @@ describe('last writer wins', () => {
 });
 
 describe('deletion', () => {
-  it('answers a late edit with 410, and the record stays deleted (field case 4)', async () => {
+  it('answers a late edit with 410, and the record stays deleted', async () => {
     const url = `/observations/${(await putObservation(owner)).id}`;
     await owner.delete(url).expect(204);
 
@@ -120,7 +120,7 @@ describe('change feed', () => {
     ]);
   });
 
-  it('returns the exact position of an obscured record (field case 15)', async () => {
+  it('returns the exact position of an obscured record', async () => {
     await putObservation(owner, { blurLocation: true });
 
     expect((await getChanges()).items).toMatchObject([{ record: EXACT_POSITION }]);

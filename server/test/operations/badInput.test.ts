@@ -35,13 +35,16 @@ async function getFixtures({ route }: Operation): Promise<Fixtures> {
   return route.method === 'get' ? readFixtures : createFixtures(await createFixtureOptions());
 }
 
-function send(operation: Operation, fixtures: Fixtures, mutation?: Mutation) {
+function sendOperation(operation: Operation, fixtures: Fixtures, mutation?: Mutation) {
   const request = buildRequest(operation, fixtures, mutation);
   return sendRequest(serverUrl, fixtures.token, operation, request);
 }
 
 async function listCursorValues(operation: Operation): Promise<string[]> {
-  const { text } = await send(operation, readFixtures, { fieldPath: 'query.limit', value: 1 });
+  const { text } = await sendOperation(operation, readFixtures, {
+    fieldPath: 'query.limit',
+    value: 1,
+  });
   const { nextCursor } = JSON.parse(text);
   return nextCursor ? listBadCursors(nextCursor) : [];
 }
@@ -71,7 +74,7 @@ function describeFailure(mutation: Mutation): string {
 describe('bad input', () => {
   it.each(operations)('causes no server error in $name', async (operation) => {
     let fixtures = await getFixtures(operation);
-    const validResponse = await send(operation, fixtures);
+    const validResponse = await sendOperation(operation, fixtures);
     expect(validResponse.status).toBeLessThan(500);
     expect(validResponse.text, 'examples.ts must make the request valid').not.toMatch(
       CODES_BEFORE_HANDLER,
@@ -79,11 +82,11 @@ describe('bad input', () => {
 
     const failures = [];
     for (const mutation of await listMutations(operation)) {
-      let { status } = await send(operation, fixtures, mutation);
+      let { status } = await sendOperation(operation, fixtures, mutation);
       if (status === 401) {
         // The previous request ended the session or deleted the account.
         fixtures = await getFixtures(operation);
-        ({ status } = await send(operation, fixtures, mutation));
+        ({ status } = await sendOperation(operation, fixtures, mutation));
       }
       if (status >= 500) failures.push(describeFailure(mutation));
     }

@@ -63,7 +63,7 @@ const GEOMETRIES = [
   { type: 'Point', coordinates: [180, -90] },
 ];
 
-/** Lists wrong types, boundaries, and values that are well formed but awkward for PostgreSQL. */
+/** Lists wrong types, boundaries, and well-formed values that PostgreSQL may reject. */
 export function listBadValues(fieldName: string, schema: Schema): unknown[] {
   return [...WRONG_TYPES, ...listValuesOfType(fieldName, schema)];
 }

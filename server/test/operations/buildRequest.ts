@@ -41,16 +41,16 @@ const VALUES_BY_FORMAT: Record<string, () => string> = {
 export function buildRequest(operation: Operation, fixtures: Fixtures, mutation?: Mutation) {
   const fixedPaths = Object.keys(getOperationExamples(operation, fixtures));
   if (mutation) fixedPaths.push(mutation.fieldPath);
-  const build = (fieldPaths: FieldPath[]) =>
+  const buildWithFields = (fieldPaths: FieldPath[]) =>
     buildValue(operation.schema, '', { operation, fixtures, fieldPaths, mutation }) as ApiRequest;
 
-  const request = build(fixedPaths);
+  const request = buildWithFields(fixedPaths);
   const issues = listIssues(operation, request);
   if (issues.length === 0 || issues.some(({ code }) => code !== 'custom')) return request;
 
   for (const fieldPath of listFields(operation.schema).keys()) {
     if (fieldPath.includes('.0')) continue;
-    const extendedRequest = build([...fixedPaths, fieldPath]);
+    const extendedRequest = buildWithFields([...fixedPaths, fieldPath]);
     if (passesValidation(operation, extendedRequest)) return extendedRequest;
   }
   return request;

@@ -32,7 +32,7 @@ const SECOND_SPECIES_ID = 'pavo-cristatus';
 const createdSchema = z.object({ id: z.string().default(''), key: z.string().default('') });
 
 /** Returns a function that calls an operation as `account`, and returns the new resource's id. */
-function createCaller(serverUrl: string, account: SignedInAccount) {
+function createSender(serverUrl: string, account: SignedInAccount) {
   return async (operationName: string, body?: unknown, params: object = {}) => {
     const request = { params: { id: randomUUID(), ...params }, query: {}, body };
     const operation = getOperation(operationName);
@@ -48,36 +48,39 @@ async function queryId(database: Queryable, query: Sql): Promise<string> {
 }
 
 async function createProjects({ serverUrl, database, caller, member }: FixtureOptions) {
-  const invite = (projectId: string, email: string) =>
+  const insertInvitation = (projectId: string, email: string) =>
     queryId(
       database,
       sql`INSERT INTO project_invitations (project_id, email, created_at)
           VALUES (${projectId}, ${email}, now()) RETURNING id`,
     );
-  const asMember = createCaller(serverUrl, member);
+  const sendAsMember = createSender(serverUrl, member);
   const project = { name: 'Valparai survey', areaGeo: buildRectangle([76, 10, 77, 11]) };
-  const projectId = await createCaller(serverUrl, caller)('POST /projects', project);
-  await asMember('POST /invitations/{id}/acceptance', undefined, {
-    id: await invite(projectId, member.email),
+  const projectId = await createSender(serverUrl, caller)('POST /projects', project);
+  await sendAsMember('POST /invitations/{id}/acceptance', undefined, {
+    id: await insertInvitation(projectId, member.email),
   });
   return {
     projectId,
-    sentInvitationId: await invite(projectId, `${randomUUID()}@example.org`),
-    receivedInvitationId: await invite(await asMember('POST /projects', project), caller.email),
+    sentInvitationId: await insertInvitation(projectId, `${randomUUID()}@example.org`),
+    receivedInvitationId: await insertInvitation(
+      await sendAsMember('POST /projects', project),
+      caller.email,
+    ),
   };
 }
 
 export async function createFixtures(options: FixtureOptions) {
   const { serverUrl, database, caller, member } = options;
-  const asCaller = createCaller(serverUrl, caller);
-  const asMember = createCaller(serverUrl, member);
+  const sendAsCaller = createSender(serverUrl, caller);
+  const sendAsMember = createSender(serverUrl, member);
   const areaId = `zone-${randomUUID()}`;
   await saveAreas(database, [buildArea(areaId)]);
   const projects = await createProjects(options);
   const { projectId } = projects;
 
-  const alertId = await asCaller('PUT /alerts/{id}', { kind: 'news', topic: 'forests' });
-  const articleId = await asCaller('PUT /articles/{id}', {
+  const alertId = await sendAsCaller('PUT /alerts/{id}', { kind: 'news', topic: 'forests' });
+  const articleId = await sendAsCaller('PUT /articles/{id}', {
     kind: 'news',
     title: 'Pond',
     lang: 'en',
@@ -85,17 +88,17 @@ export async function createFixtures(options: FixtureOptions) {
     bodyRich: 'Pond',
     isPublished: true,
   });
-  const photoKey = await asCaller('POST /media');
-  const observationId = await asCaller(
+  const photoKey = await sendAsCaller('POST /media');
+  const observationId = await sendAsCaller(
     'PUT /observations/{id}',
     buildObservation({ projectId, photoKeys: [photoKey], speciesId: SECOND_SPECIES_ID }),
   );
-  const unidentifiedId = await asMember(
+  const unidentifiedId = await sendAsMember(
     'PUT /observations/{id}',
     buildObservation({ speciesId: null, freeTextName: 'Frog' }),
   );
-  await asCaller('POST /flags', { targetId: unidentifiedId, reason: 'wrong_species' });
-  await asCaller(
+  await sendAsCaller('POST /flags', { targetId: unidentifiedId, reason: 'wrong_species' });
+  await sendAsCaller(
     'POST /observations/{id}/suggestions',
     { speciesId: COMMON_SPECIES_ID },
     { id: unidentifiedId },
@@ -119,8 +122,8 @@ export async function createFixtures(options: FixtureOptions) {
     unidentifiedId,
     reviewId: await getRelatedId(sql`reviews`),
     suggestionId: await getRelatedId(sql`species_suggestions`),
-    annotationId: await asCaller('PUT /annotations/{id}', buildAnnotation()),
-    importId: await asCaller('POST /imports', { ...file, projectId }),
-    reportId: await asCaller('POST /reports', { title: 'Pond', selection }),
+    annotationId: await sendAsCaller('PUT /annotations/{id}', buildAnnotation()),
+    importId: await sendAsCaller('POST /imports', { ...file, projectId }),
+    reportId: await sendAsCaller('POST /reports', { title: 'Pond', selection }),
   };
 }

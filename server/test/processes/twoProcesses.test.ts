@@ -36,7 +36,7 @@ async function signIn() {
   return { first, second, getClient: (index: number) => (index % 2 === 0 ? first : second) };
 }
 
-function repeat<Result>(count: number, operation: (index: number) => PromiseLike<Result>) {
+function runConcurrently<Result>(count: number, operation: (index: number) => PromiseLike<Result>) {
   return Promise.all(Array.from({ length: count }, (_, index) => operation(index)));
 }
 
@@ -53,7 +53,7 @@ describe('sessions', () => {
   it('counts the code requests of both processes against one limit', async () => {
     const email = `${randomUUID()}@example.org`;
 
-    const responses = await repeat(8, (index) =>
+    const responses = await runConcurrently(8, (index) =>
       supertest(index % 2 === 0 ? firstUrl : secondUrl)
         .post('/auth/request-code')
         .send({ email }),
@@ -68,7 +68,7 @@ describe('sync', () => {
     const { getClient } = await signIn();
     const url = `/observations/${randomUUID()}`;
 
-    const responses = await repeat(6, (index) =>
+    const responses = await runConcurrently(6, (index) =>
       getClient(index).put(url).send(buildObservation()).expect(200),
     );
 
@@ -79,7 +79,7 @@ describe('sync', () => {
     const { first, getClient } = await signIn();
     const url = `/observations/${randomUUID()}`;
 
-    await repeat(9, (index) => {
+    await runConcurrently(9, (index) => {
       const count = 9 - index;
       const edit = buildObservation({ count, updatedAt: `2024-07-16T00:00:0${count}Z` });
       return getClient(index).put(url).send(edit);
@@ -101,7 +101,7 @@ describe('sync', () => {
     const { first, getClient } = await signIn();
     const expectedIds = Array.from({ length: 30 }, () => randomUUID());
     let isWriting = true;
-    const writes = repeat(expectedIds.length, (index) =>
+    const writes = runConcurrently(expectedIds.length, (index) =>
       getClient(index).put(`/observations/${expectedIds[index]}`).send(buildObservation()),
     ).finally(() => (isWriting = false));
     const receivedIds: string[] = [];
@@ -136,7 +136,7 @@ it("counts the pushes of both processes against one user's daily limit", async (
   await subscriber.first.post('/devices').send({ token }).expect(204);
   await subscriber.first.put(`/alerts/${randomUUID()}`).send(rule).expect(200);
 
-  await repeat(3 * limits.pushesPerDay, (index) =>
+  await runConcurrently(3 * limits.pushesPerDay, (index) =>
     observer
       .getClient(index)
       .put(`/observations/${randomUUID()}`)

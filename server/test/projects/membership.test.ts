@@ -75,10 +75,18 @@ describe.each<[string, (team: Team) => PromiseLike<unknown>]>([
 
   it('leaves no record in the project when saving at the same time', async () => {
     const team = await createTeam();
-    const save = () =>
+    const saveRecord = () =>
       putObservation(team.member, { projectId: team.projectId, sharing: 'project' });
 
-    await Promise.all([save(), save(), endMembership(team), save(), save(), save(), save()]);
+    await Promise.all([
+      saveRecord(),
+      saveRecord(),
+      endMembership(team),
+      saveRecord(),
+      saveRecord(),
+      saveRecord(),
+      saveRecord(),
+    ]);
 
     const { body } = await team.member.get('/changes?since=0');
     expect(body.items).toMatchObject(Array(6).fill({ record: privateRecord }));

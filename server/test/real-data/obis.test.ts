@@ -3,11 +3,11 @@ import path from 'node:path';
 import { beforeEach, expect, it } from 'vitest';
 import { z } from 'zod';
 import { obisSampleSchema } from '../../src/features/obis/schemas.js';
-import { startObisServer } from '../support/obisServer.js';
+import { startFakeObisServer } from '../support/obisServer.js';
 import { getReferenceDataDirectory } from '../support/realData.js';
 import { createTestContext } from '../support/testContext.js';
 
-const obis = await startObisServer();
+const obis = await startFakeObisServer();
 const { visitor, database } = await createTestContext({ environment: { OBIS_URL: obis.baseUrl } });
 const OBIS_PATH = '/obis/occurrences?bbox=68,6,98,24';
 

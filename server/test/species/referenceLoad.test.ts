@@ -6,13 +6,13 @@ import { createTestContext } from '../support/testContext.js';
 import { loadSpeciesFiles, type SpeciesFiles } from './referenceFiles.js';
 
 const { database } = await createTestContext();
-const load = (files: SpeciesFiles) => loadSpeciesFiles(database, files);
+const loadFiles = (files: SpeciesFiles) => loadSpeciesFiles(database, files);
 const getSpecies = (id: string) => findSpecies(database, id);
 const buildRow = (name: string, status = 'LC') =>
   `${name},animal,birds,Testidae,${status},soib,iucn`;
 
 test('a species is stored with its names, synonyms, source and licence', async () => {
-  await load({
+  await loadFiles({
     species: ['Channa gachua,animal,fishes,Channidae,,fishbase,'],
     vernacular_names: [
       'Channa gachua,en,Dwarf snakehead,fishbase,true',
@@ -39,7 +39,7 @@ test('a species is stored with its names, synonyms, source and licence', async (
 });
 
 test('a sourced name displaces a model-labelled one, which stays searchable', async () => {
-  await load({
+  await loadFiles({
     species: [buildRow('Milvus migrans')],
     vernacular_names: ['Milvus migrans,hi,काली चील,wikidata,true'],
   });
@@ -50,7 +50,7 @@ test('a sourced name displaces a model-labelled one, which stays searchable', as
 });
 
 test('a model-labelled name never replaces a sourced one', async () => {
-  await load({
+  await loadFiles({
     species: [buildRow('Testus primus')],
     vernacular_names: ['Testus primus,hi,पहला,wikidata,true'],
     vernacular_names_model_labelled: ['Testus primus,hi,दूसरा', 'Testus primus,ta,முதல்'],
@@ -63,7 +63,7 @@ test('a model-labelled name never replaces a sourced one', async () => {
 });
 
 test('the seed list never overwrites the catalogue', async () => {
-  await load({
+  await loadFiles({
     species: [buildRow('Pavo cristatus', 'NT')],
     vernacular_names: ['Pavo cristatus,en,Blue Peafowl,soib,true'],
   });
@@ -76,7 +76,7 @@ test('the seed list never overwrites the catalogue', async () => {
 });
 
 test('both lists of sensitive species set the mark and leave the sourced category', async () => {
-  await load({
+  await loadFiles({
     species: [buildRow('Testus splitus'), buildRow('Testus localis')],
     sensitive_species: ['Testus splitus'],
     threatened_model_labelled: ['Testus localis,animal,birds,CR,Testidae'],
@@ -87,7 +87,7 @@ test('both lists of sensitive species set the mark and leave the sourced categor
 });
 
 test('a traded seed species stays sensitive though the catalogue does not mark it', async () => {
-  await load({ species: [buildRow('Eryx johnii', 'NT')] });
+  await loadFiles({ species: [buildRow('Eryx johnii', 'NT')] });
   expect(await getSpecies('eryx-johnii')).toMatchObject({ source: 'soib', isSensitive: true });
 });
 
@@ -96,7 +96,7 @@ test('a reload keeps the fields that a curator has set and updates the others', 
     UPDATE species SET status = 'EN', curator_fields = '{status,names:hi}' WHERE id = 'upupa-epops';
     DELETE FROM species_names WHERE species_id = 'upupa-epops' AND language = 'hi'`);
 
-  await load({
+  await loadFiles({
     species: [buildRow('Upupa epops')],
     vernacular_names: ['Upupa epops,hi,हुदहुद,wikidata,true', 'Upupa epops,en,Hoopoe,soib,true'],
   });
@@ -108,7 +108,7 @@ test('a reload keeps the fields that a curator has set and updates the others', 
 });
 
 test('a renamed species keeps its id, also when the seed list is loaded again', async () => {
-  await load({
+  await loadFiles({
     species: [buildRow('Alexandrinus krameri')],
     synonyms: ['Psittacula krameri,Alexandrinus krameri,soib'],
   });
@@ -120,8 +120,8 @@ test('a renamed species keeps its id, also when the seed list is loaded again', 
 
 test('a name that its source has withdrawn is removed', async () => {
   const species = [buildRow('Testus tertius')];
-  await load({ species, vernacular_names: ['Testus tertius,en,Wrong,soib,true'] });
-  await load({ species, vernacular_names: ['Testus tertius,en,Right,soib,true'] });
+  await loadFiles({ species, vernacular_names: ['Testus tertius,en,Wrong,soib,true'] });
+  await loadFiles({ species, vernacular_names: ['Testus tertius,en,Right,soib,true'] });
 
   expect(await getSpecies('testus-tertius')).toMatchObject({ localNames: { en: 'Right' } });
   expect((await getSpecies('testus-tertius'))?.otherNames).toEqual({});
@@ -154,7 +154,7 @@ describe('a bad file is refused with its name and row', () => {
     ],
     ['a missing species.csv', {}, /species\.csv cannot be read/],
   ])('%s', async (_description, files, expectedMessage) => {
-    await expect(load(files)).rejects.toThrow(expectedMessage);
+    await expect(loadFiles(files)).rejects.toThrow(expectedMessage);
     expect(await getSpecies('testus-validus')).toBeUndefined();
   });
 });

@@ -1,12 +1,12 @@
 import { once } from 'node:events';
 import { createServer, type ServerResponse } from 'node:http';
-import type { AddressInfo } from 'node:net';
 import { afterAll } from 'vitest';
+import { getLoopbackPort } from '../../dev/getLoopbackPort.js';
 
 type Responder = (response: ServerResponse) => void;
 
-/** A loopback server in OBIS's role. It is closed after the file's last test. */
-export async function startObisServer() {
+/** A loopback server whose responses a test sets. It is closed after the file's last test. */
+export async function startFakeObisServer() {
   const requestUrls: URL[] = [];
   let respond: Responder = (response) => response.writeHead(500).end();
 
@@ -18,7 +18,7 @@ export async function startObisServer() {
   afterAll(() => void server.close().closeAllConnections());
 
   return {
-    baseUrl: `http://127.0.0.1:${(server.address() as AddressInfo).port}/v3`,
+    baseUrl: `http://127.0.0.1:${getLoopbackPort(server)}/v3`,
     requestUrls,
     setResponder: (responder: Responder) => void (respond = responder),
     setResponse(status: number, body: string) {

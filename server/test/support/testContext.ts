@@ -28,8 +28,6 @@ interface TestContextOptions {
   dependencies?: Partial<Dependencies>;
 }
 
-export type TestContext = Awaited<ReturnType<typeof createTestContext>>;
-
 /**
  * Serves the real app on a fresh database with the seed species, a fake clock and a fake mailer.
  * Await it at the top level of a test file; it is closed after the file's last test.

@@ -116,7 +116,7 @@ describe('when a species loses its protection', () => {
 describe('the fields of an obscured record', () => {
   const tiger = { speciesId: THREATENED_SPECIES_ID, notes: 'den behind the tank', projectId };
 
-  it('has no note, time, accuracy or observer for others (field case 13)', async () => {
+  it('has no note, time, accuracy or observer for others', async () => {
     const { id } = await putObservation(owner, tiger);
 
     expect(await getObservation(member, id)).toMatchObject({
@@ -156,7 +156,7 @@ describe('the fields of an obscured record', () => {
     });
   });
 
-  it('gives the same answers wherever in its cell and day it is (field case 14)', async () => {
+  it('gives the same answers wherever in its cell and day it is', async () => {
     const boxes = [
       '76.969,10.339,76.971,10.341',
       '77.02,10.27,77.022,10.272',
