@@ -8,7 +8,7 @@ import type {
   Polygon,
 } from 'geojson';
 
-import type { Bounds } from './mercator';
+import type { Bounds, LngLat } from './mercator';
 
 export interface Coordinates {
   lat: number;
@@ -45,6 +45,10 @@ export function toRectangle([west, south, east, north]: Bounds): Polygon {
 
 export function getBoundsAround({ lat, lng }: Coordinates, radiusDegrees: number): Bounds {
   return [lng - radiusDegrees, lat - radiusDegrees, lng + radiusDegrees, lat + radiusDegrees];
+}
+
+export function getBoundsCenter([west, south, east, north]: Bounds): LngLat {
+  return [(west + east) / 2, (south + north) / 2];
 }
 
 export function getObscuredCell(publicPosition: Coordinates): Polygon {

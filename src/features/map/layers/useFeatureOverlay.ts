@@ -1,4 +1,4 @@
-import type { Feature, Geometry } from 'geojson';
+import type { Feature } from 'geojson';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -6,21 +6,19 @@ import type { MapSource } from '~/adapters/map/types';
 import type { Schemas } from '~/api/schemas';
 import type { OfflineArea } from '~/db/offlineAreas';
 import {
+  getBoundsCenter,
   getGeometryBounds,
-  getObscuredCell,
   toBounds,
   toCollection,
   toFeature,
-  toPoint,
-  toRectangle,
   type Coordinates,
 } from '~/lib/geoJson';
-import type { Bounds, LngLat } from '~/lib/mercator';
 
 import { useAreaText } from '../areas/useAreaText';
 import type { MapLabel } from '../base/placeLabels';
 import { useMapColors } from '../base/useMapColors';
-import type { MapAnnotation, MapItem } from '../mapItems';
+import type { MapItem } from '../mapItems';
+import { createShapeConverters, type Shape } from './createShapeConverters';
 import { buildFeatureLayers } from './featureLayers';
 import type { MapFeatures } from './useMapFeatures';
 
@@ -30,14 +28,6 @@ const ZONE_LABEL_MIN_ZOOM = 7.5;
 
 type SourceId = keyof ReturnType<typeof buildFeatureLayers>;
 
-interface Shape {
-  geometry: Geometry;
-  label?: string;
-  color?: string;
-  /** Makes the shape pressable. */
-  item?: MapItem;
-}
-
 interface FeatureOverlayOptions {
   features: MapFeatures;
   focusedArea: Schemas['Area'] | undefined;
@@ -45,17 +35,6 @@ interface FeatureOverlayOptions {
   userPosition: Coordinates | null;
   zoom: number;
   onItemPress: (item: MapItem) => void;
-}
-
-const getCenter = ([west, south, east, north]: Bounds): LngLat => [
-  (west + east) / 2,
-  (south + north) / 2,
-];
-
-function getAnnotationGeometry({ geometry, isObscured }: MapAnnotation): Geometry {
-  if (!isObscured) return geometry;
-  const [lng, lat] = getCenter(getGeometryBounds(geometry));
-  return getObscuredCell({ lat, lng });
 }
 
 /** Converts `data` only when it or `toShapes` changes: a new collection is sent to the renderer again. */
@@ -82,65 +61,26 @@ export function useFeatureOverlay({
   const layers = useMemo(() => buildFeatureLayers(colors), [colors]);
   const { speciesId } = features;
 
-  const convert = useMemo(() => {
-    const getAreaColor = ({ kind, color, zoneType }: Schemas['Area']) => {
-      if (kind === 'habitat') return color ?? colors.habitat;
-      return zoneType === 'wetland' ? colors.wetland : colors.zone;
-    };
-    const toAreaShape = (area: Schemas['Area']): Shape => ({
-      geometry: area.geometry,
-      label: getAreaName(area),
-      color: getAreaColor(area),
-      item: { kind: 'area', area },
-    });
-    return {
-      area: (area: Schemas['Area']) => [toAreaShape(area)],
-      areas: (areas: Schemas['Area'][]) => areas.map(toAreaShape),
-      outlines: (areas: Schemas['Area'][]) => areas.map(({ geometry }) => ({ geometry })),
-      range: (range: Schemas['SpeciesRange']): Shape[] =>
-        range.geometry
-          ? [
-              {
-                geometry: range.geometry,
-                label: t('map.layers.range'),
-                item: { kind: 'range', speciesId, range },
-              },
-            ]
-          : [],
-      annotations: (annotations: MapAnnotation[]) =>
-        annotations.map((annotation): Shape => ({
-          geometry: getAnnotationGeometry(annotation),
-          label: annotation.title ?? t(`annotations.category.${annotation.category}`),
-          item: { kind: 'annotation', annotation },
-        })),
-      obis: ({ items, credit }: Schemas['ObisSample']) =>
-        items.map((occurrence): Shape => ({
-          geometry: toPoint(occurrence),
-          label: occurrence.scientificName,
-          item: { kind: 'obis', occurrence, credit },
-        })),
-      offlineAreas: (areas: OfflineArea[]) =>
-        areas
-          .filter(({ state }) => state === 'complete')
-          .map(({ bounds }) => ({ geometry: toRectangle(bounds) })),
-      position: (position: Coordinates) => [{ geometry: toPoint(position) }],
-    };
-  }, [colors, getAreaName, speciesId, t]);
+  const converters = useMemo(
+    () => createShapeConverters({ colors, getAreaName, speciesId, t }),
+    [colors, getAreaName, speciesId, t],
+  );
 
-  const annotations = useShapes(features.annotations, convert.annotations);
-  const bottomToTop: [SourceId, ReturnType<typeof useShapes>][] = [
-    ['habitats', useShapes(features.habitats, convert.areas)],
-    ['districts', useShapes(features.districts, convert.outlines)],
-    ['range', useShapes(features.range, convert.range)],
-    ['focused-area', useShapes(options.focusedArea, convert.area)],
-    ['zones', useShapes(features.zones, convert.areas)],
-    ['offline-areas', useShapes(options.offlineAreas, convert.offlineAreas)],
+  const annotations = useShapes(features.annotations, converters.convertAnnotations);
+  // Bottom to top.
+  const orderedShapes: [SourceId, ReturnType<typeof useShapes>][] = [
+    ['habitats', useShapes(features.habitats, converters.convertAreas)],
+    ['districts', useShapes(features.districts, converters.convertOutlines)],
+    ['range', useShapes(features.range, converters.convertRange)],
+    ['focused-area', useShapes(options.focusedArea, converters.convertArea)],
+    ['zones', useShapes(features.zones, converters.convertAreas)],
+    ['offline-areas', useShapes(options.offlineAreas, converters.convertOfflineAreas)],
     ['annotations', annotations],
-    ['obis', useShapes(features.obisSample, convert.obis)],
-    ['user', useShapes(options.userPosition, convert.position)],
+    ['obis', useShapes(features.obisSample, converters.convertObisSample)],
+    ['user', useShapes(options.userPosition, converters.convertPosition)],
   ];
 
-  const sources = bottomToTop.map(([id, { shapes, data }]): MapSource => {
+  const sources = orderedShapes.map(([id, { shapes, data }]): MapSource => {
     const onFeaturePress = (featureId: string) => {
       const item = shapes[Number(featureId)]?.item;
       if (item) onItemPress(item);
@@ -156,14 +96,14 @@ export function useFeatureOverlay({
             id: `annotation-${index}`,
             kind: 'annotation',
             text: label,
-            position: getCenter(getGeometryBounds(geometry)),
+            position: getBoundsCenter(getGeometryBounds(geometry)),
           })),
           ...[...(zoom < ZONE_LABEL_MIN_ZOOM ? [] : features.zones), ...features.districts].map(
             (area) => ({
               id: `area-${area.id}`,
               kind: area.kind,
               text: getAreaName(area),
-              position: getCenter(toBounds(area.bbox)),
+              position: getBoundsCenter(toBounds(area.bbox)),
             }),
           ),
         ];
