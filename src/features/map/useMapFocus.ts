@@ -8,7 +8,7 @@ import type { MapFilters } from './filters/mapFilters';
 import type { MapViewport } from './useMapViewport';
 import type { MapFocus } from './useOpenMap';
 
-/** India, with room in the north for the search field and the chips. */
+/** India, with a margin in the north for the search field and the chips. */
 export const COUNTRY_VIEW_BOUNDS: Bounds = [69.5, 6.5, 96, 42];
 
 interface FocusState {

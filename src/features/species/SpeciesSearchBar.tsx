@@ -18,7 +18,7 @@ import { useRecentSpecies } from './useRecentSpecies';
 const RESULT_COUNT = 20;
 const MAX_RESULTS_HEIGHT = 288;
 
-/** Leaves room for the keyboard, the field and a header on a small phone. */
+/** Leaves space for the keyboard, the field and a header on a small phone. */
 const MAX_WINDOW_FRACTION = 0.3;
 
 type Props = {
@@ -33,7 +33,7 @@ type Props = {
 };
 
 /**
- * A focused search field with its results above it, which rides above the keyboard. Mount it as a
+ * A focused search field with its results above it, which stays above the keyboard. Mount it as a
  * screen's last child while a species is being chosen.
  */
 export function SpeciesSearchBar({ title, onSelect, onFreeText, onClose, maxLength }: Props) {

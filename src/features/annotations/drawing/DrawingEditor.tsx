@@ -74,13 +74,18 @@ export function DrawingEditor({
   const [isRestored] = useState(Boolean(restoredShape));
   const [selectedIndex, setSelectedIndex] = useState<number | null>(null);
   const geometry = useMemo(() => toGeometry(drawing), [drawing]);
-  const hasCrossing = useMemo(() => geometry !== null && isSelfIntersecting(geometry), [geometry]);
+  const hasSelfIntersection = useMemo(
+    () => geometry !== null && isSelfIntersecting(geometry),
+    [geometry],
+  );
   const canUndo = drawing.previous !== null;
   const hasChanges = canUndo || isRestored;
   const limitMessage = isAtVertexLimit(drawing)
     ? t('annotations.drawing.vertexLimit', { max: MAX_VERTEX_COUNT })
     : null;
-  const problem = hasCrossing ? t('annotations.drawing.selfIntersecting') : limitMessage;
+  const errorMessage = hasSelfIntersection
+    ? t('annotations.drawing.selfIntersecting')
+    : limitMessage;
 
   const reportChange = useEffectEvent(({ shape, vertices }: UnfinishedShape) =>
     onChange?.(hasChanges && vertices.length > 0 ? { shape, vertices } : null),
@@ -130,8 +135,8 @@ export function DrawingEditor({
         pointerEvents="box-none"
         className="absolute inset-x-3 top-3 flex-row items-start justify-between gap-2"
       >
-        {problem ? (
-          <Notice tone="danger" message={problem} className="flex-1" />
+        {errorMessage ? (
+          <Notice tone="danger" message={errorMessage} className="flex-1" />
         ) : (
           <MapHint text={t(`annotations.drawing.hint.${drawing.shape}`)} />
         )}
@@ -169,7 +174,7 @@ export function DrawingEditor({
         <DrawingToolbar
           vertexCount={drawing.vertices.length}
           canUndo={canUndo}
-          canFinish={geometry !== null && !hasCrossing}
+          canFinish={geometry !== null && !hasSelfIntersection}
           onCancel={cancelDrawing}
           onUndo={() => applyAction({ type: 'undo' })}
           onDone={() => geometry && onDone(geometry)}

@@ -21,14 +21,17 @@ export function AreaSearch({ onSelect }: { onSelect: (area: Schemas['AreaSummary
   const { t } = useTranslation();
   const { api } = useServices();
   const [text, setText] = useState('');
-  const q = text.trim();
-  const hasQuery = q.length >= MIN_QUERY_LENGTH;
+  const searchText = text.trim();
+  const hasQuery = searchText.length >= MIN_QUERY_LENGTH;
   const query = useQuery({
-    queryKey: ['area-search', q],
+    queryKey: ['area-search', searchText],
     queryFn: ({ signal }) =>
-      api.request((client) => client.GET('/areas/search', { params: { query: { q } } }), {
-        signal,
-      }),
+      api.request(
+        (client) => client.GET('/areas/search', { params: { query: { q: searchText } } }),
+        {
+          signal,
+        },
+      ),
     enabled: hasQuery,
     placeholderData: keepPreviousData,
     meta: { isPersisted: false },

@@ -58,7 +58,7 @@ function estimateTextWidth(text: string, fontSize: number): number {
   return Math.min(MAX_LABEL_WIDTH, letterCount * letterWidth);
 }
 
-function overlaps(first: ScreenBox, second: ScreenBox): boolean {
+function intersectsBox(first: ScreenBox, second: ScreenBox): boolean {
   return (
     first.x < second.x + second.width &&
     second.x < first.x + first.width &&
@@ -126,7 +126,8 @@ export function placeLabels(labels: MapLabel[], options: PlacementOptions): Plac
       projectToScreen(label.position, camera, size),
       textSize,
     ).find(
-      ({ box }) => isOnScreen(box, size) && !occupiedBoxes.some((other) => overlaps(box, other)),
+      ({ box }) =>
+        isOnScreen(box, size) && !occupiedBoxes.some((other) => intersectsBox(box, other)),
     );
     if (!candidate) continue;
 

@@ -1,3 +1,4 @@
+import { clsx } from 'clsx';
 import { Pressable, View } from 'react-native';
 
 import { Icon, type IconName } from '~/components/Icon';
@@ -5,7 +6,7 @@ import { Text } from '~/components/Text';
 import { useAnnouncement } from '~/hooks/useAnnouncement';
 import { FLOATING_SHADOW } from '~/theme/colors';
 
-export interface MapNoteProps {
+interface MapNoteProps {
   icon: IconName;
   message: string;
   isWarning?: boolean;
@@ -18,7 +19,10 @@ export function MapNote({ icon, message, isWarning = false, onPress }: MapNotePr
   useAnnouncement(isWarning ? message : undefined);
   const content = (
     <View
-      className={`flex-row items-center gap-1.5 rounded-2xl border border-outline py-1.5 pl-2.5 pr-3 ${isWarning ? 'bg-warning-soft' : 'bg-surface'}`}
+      className={clsx(
+        'flex-row items-center gap-1.5 rounded-2xl border border-outline py-1.5 pl-2.5 pr-3',
+        isWarning ? 'bg-warning-soft' : 'bg-surface',
+      )}
       style={{ boxShadow: FLOATING_SHADOW }}
     >
       <Icon name={icon} size={16} tone={tone} />

@@ -30,13 +30,13 @@ export function FilterChips({ filters, speciesName, onChange, onSearchSpecies }:
     {
       sheet: 'taxon',
       value: speciesName ?? (group && t(`common.groups.${group}`)),
-      idleLabel: t('map.filters.allTaxa'),
+      defaultLabel: t('map.filters.allTaxa'),
     },
-    { sheet: 'dates', value: dateRangeText, idleLabel: t('map.filters.anyTime') },
+    { sheet: 'dates', value: dateRangeText, defaultLabel: t('map.filters.anyTime') },
     {
       sheet: 'season',
       value: season && t(`common.seasons.${season}`),
-      idleLabel: t('map.filters.allSeasons'),
+      defaultLabel: t('map.filters.allSeasons'),
     },
   ] as const;
 
@@ -46,11 +46,11 @@ export function FilterChips({ filters, speciesName, onChange, onSearchSpecies }:
         {hasFilters(filters) && (
           <Chip isFloating icon="close" label={t('common.clear')} onPress={() => onChange({})} />
         )}
-        {chips.map(({ sheet, value, idleLabel }) => (
+        {chips.map(({ sheet, value, defaultLabel }) => (
           <Chip
             key={sheet}
             isFloating
-            label={value ?? idleLabel}
+            label={value ?? defaultLabel}
             isSelected={value !== undefined}
             trailingIcon="chevron-down"
             onPress={() => setOpenSheet(sheet)}

@@ -3,7 +3,7 @@ import type { MapColors } from '~/theme/mapColors';
 
 import { buildShapeLayers } from './shapeLayers';
 
-/** Further out, the outlines of hundreds of zones merge into specks. */
+/** Below this zoom, the outlines of hundreds of zones are too small to distinguish. */
 const ZONE_OUTLINE_MIN_ZOOM = 5;
 
 /** The style of each source but the observations', by source id. `color` is a feature property. */

@@ -1,17 +1,17 @@
 import { useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 
+import { useIsOnline } from '~/services/useIsOnline';
 import { useOwnAnnotations } from '~/services/useOwnAnnotations';
+import { useServices } from '~/services/useServices';
 
 import type { MapAnnotation } from '../mapItems';
 import type { MapExtent } from '../useMapViewport';
-import { useIsOnline } from '~/services/useIsOnline';
-import { useServices } from '~/services/useServices';
 import { getGridDegrees, snapBounds } from './snapBounds';
 import { VIEWPORT_QUERY_OPTIONS } from './viewportQueryOptions';
 
 const MAX_SHARED_ANNOTATION_COUNT = 200;
-/** Further out, other people's drawings are specks that only crowd the records. */
+/** Below this zoom, other people's annotations are too small to read and overlap the records. */
 const SHARED_ANNOTATION_MIN_ZOOM = 6;
 
 /** The user's own annotations, sent or not, and those in view that other people share. */

@@ -1,7 +1,7 @@
 import { keepPreviousData } from '@tanstack/react-query';
 
 /**
- * The viewport is part of each query key, so a late response lands under its own key and cannot
+ * The viewport is part of each query key, so a late response is cached under its own key and cannot
  * replace a newer one. The previous features stay on the map while the next ones load.
  */
 export const VIEWPORT_QUERY_OPTIONS = {

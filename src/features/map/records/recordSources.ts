@@ -10,7 +10,7 @@ import { TAXON_COLORS } from '~/theme/taxonColors';
 import { buildObscuredCellLayers } from '../layers/shapeLayers';
 import { getMarkRadius, type RecordMark } from './clusterMarks';
 
-/** Below this zoom a 0.1° cell is smaller than a point, so a soft dot stands in for it. */
+/** Below this zoom a 0.1° cell is smaller than a point, so it is drawn as a translucent dot. */
 const CELL_MIN_ZOOM = 7;
 const HALO_WIDTH = 4;
 const LARGE_CLUSTER_COUNT = 100;
@@ -19,7 +19,7 @@ export function getMarkId({ record, lat, lng }: RecordMark): string {
   return record?.id ?? `cluster-${lng}-${lat}`;
 }
 
-/** Small clusters are paler, so that the eye goes to the large ones. */
+/** Small clusters are paler, which emphasises the large ones. */
 export function getClusterColors(count: number, colors: MapColors) {
   return count < LARGE_CLUSTER_COUNT
     ? { fill: colors.smallCluster, stroke: colors.cluster, text: colors.smallClusterText }
@@ -90,7 +90,7 @@ export function buildRecordSources(
       haloColor: colors.unsent,
       haloRadius: getMarkRadius(mark.count) + 2 * HALO_WIDTH,
     });
-  const isHiddenPoint = ({ isObscured, count }: RecordMark) => isObscured && count === 1;
+  const isObscuredPoint = ({ isObscured, count }: RecordMark) => isObscured && count === 1;
 
   return [
     {
@@ -103,7 +103,7 @@ export function buildRecordSources(
     },
     {
       id: 'obscured-dots',
-      data: toCollection(sent.filter(isHiddenPoint).map(toCircle)),
+      data: toCollection(sent.filter(isObscuredPoint).map(toCircle)),
       layers: [5, 9].map((circleRadius) => ({
         id: `obscured-dots-${circleRadius}`,
         type: 'circle',
@@ -113,7 +113,7 @@ export function buildRecordSources(
     },
     {
       id: 'records',
-      data: toCollection(sent.filter((mark) => !isHiddenPoint(mark)).map(toCircle)),
+      data: toCollection(sent.filter((mark) => !isObscuredPoint(mark)).map(toCircle)),
       layers: buildMarkLayers('records', 1.5),
     },
     {

@@ -4,7 +4,7 @@ import { getOfflineObservation } from '~/db/offlineAreaData';
 import { getObservationQueryKey } from '~/services/observationCache';
 import { useServices } from '~/services/useServices';
 
-/** Opens Observation Detail, and hands it an offline area's copy in case it has none of its own. */
+/** Opens Observation Detail, after seeding an empty query cache with an offline area's copy. */
 export function useOpenRecord(): (observationId: string) => Promise<void> {
   const navigation = useNavigation();
   const { database, queryClient, session } = useServices();

@@ -16,7 +16,7 @@ import { buildRecordSources, getClusterColors, getMarkId } from './recordSources
 /** Leaves some markers for place names. */
 const MAX_COUNT_LABELS = MAX_MARKER_COUNT - 10;
 
-/** What `BaseMap` needs to draw the marks: circles and cells, their counts, and their footprints. */
+/** What `BaseMap` needs to draw the marks: circles and cells, their counts, and their screen boxes. */
 export function useRecordOverlay(
   marks: Record<'sent' | 'unsent', RecordMark[]>,
   { camera, size, bounds }: MapViewport,

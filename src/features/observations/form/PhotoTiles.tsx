@@ -1,4 +1,4 @@
-import clsx from 'clsx';
+import { clsx } from 'clsx';
 import { Pressable, View } from 'react-native';
 
 import { Icon, type IconName } from '~/components/Icon';

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import clsx from 'clsx';
+import { clsx } from 'clsx';
 import range from 'lodash/range';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';

@@ -97,7 +97,7 @@ export function SpeciesSection({ species, obscuringMessage, onSearch, onSelect }
   );
 }
 
-/** Looks like a search field. The real one docks above the keyboard. */
+/** Looks like a search field. It opens `SpeciesSearchBar` above the keyboard. */
 function SearchButton({ onPress }: { onPress: () => void }) {
   const { t } = useTranslation();
   return (

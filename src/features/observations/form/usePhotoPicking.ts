@@ -22,7 +22,7 @@ export type PhotoProblem =
 
 export type PhotoPicking = ReturnType<typeof usePhotoPicking>;
 
-function getFailureProblem(error: unknown): PhotoProblem {
+function getPhotoProblem(error: unknown): PhotoProblem {
   return getErrorCode(error) === 'phone_storage_full' ? 'storageFull' : 'failed';
 }
 
@@ -53,7 +53,7 @@ export function usePhotoPicking(draft: FormDraft) {
         setValue('photos', [...getValues('photos'), photo]);
         await draft.flush();
       } catch (error) {
-        setProblem(getFailureProblem(error));
+        setProblem(getPhotoProblem(error));
       }
       setPendingCount((count) => count - 1);
     }
@@ -61,11 +61,11 @@ export function usePhotoPicking(draft: FormDraft) {
 
   async function addLibraryPhotos(pickPhotos: () => Promise<LibraryPhoto[]>) {
     const photos = await pickPhotos().catch((error: unknown) => {
-      setProblem(getFailureProblem(error));
+      setProblem(getPhotoProblem(error));
       return [];
     });
     setValue('isLibraryOpen', false);
-    // The first photo may be from another day and place. Later ones join a settled sighting.
+    // The first photo may be from another day and place. Later ones do not change either.
     if (photos.length > 0 && getValues('photos').length === 0) {
       setValue('photoOrigin', getPhotoOrigin(photos));
     }

@@ -1,3 +1,5 @@
+import { setImmediate as flushPromises } from 'node:timers/promises';
+
 import { createFakeClock } from '../../../../test/fakes/createFakeClock';
 import { createFakeLocation } from '../../../../test/fakes/createFakeLocation';
 import { TRACKING_TIMEOUT_MS, trackPosition } from './trackPosition';
@@ -10,7 +12,7 @@ function createTestContext() {
 
   async function startTracking() {
     const cancelTracking = trackPosition({ location, clock }, listeners);
-    await new Promise(setImmediate);
+    await flushPromises();
     return cancelTracking;
   }
 

@@ -27,7 +27,7 @@ function getImportCount({ status }: OwnImport): ListedCount {
   return { kind: 'import', status, count: 1 };
 }
 
-/** A draft's content is its form's business, so a search leaves drafts out. */
+/** Only a draft's form can interpret its content, so a search excludes drafts. */
 export async function loadRecordList(
   db: SqlExecutor,
   accountId: string,

@@ -15,7 +15,7 @@ export function DiscardButton({ entry }: { entry: QueueEntry }) {
   const isDeletion = entry.kind === 'deletion' || entry.kind === 'importUndo';
   const isEdit = Boolean(entry.record?.serverCopy);
 
-  function getQuestion() {
+  function getConfirmationText() {
     if (entry.kind === 'import')
       return { title: t('imports.undo.title'), message: t('imports.undo.unsentMessage') };
     if (entry.kind === 'flag')
@@ -27,7 +27,7 @@ export function DiscardButton({ entry }: { entry: QueueEntry }) {
 
   function confirmDiscard() {
     return dialogs.confirm({
-      ...getQuestion(),
+      ...getConfirmationText(),
       confirmLabel: t('common.discard'),
       cancelLabel: t('common.cancel'),
       isDestructive: true,

@@ -19,7 +19,7 @@ const EDITABLE_ERROR_CODES = [
   'too_many_vertices',
 ];
 
-/** The ways forward for an item whose last attempt failed. */
+/** The actions for an item whose last attempt failed. */
 export function QueueEntryActions({ entry }: { entry: QueueEntry }) {
   const { t } = useTranslation();
   const { queue } = useServices();

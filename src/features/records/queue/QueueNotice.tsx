@@ -8,7 +8,7 @@ import { useServices } from '~/services/useServices';
 import { describeSyncSummary } from '../describeSyncSummary';
 import { useSyncSummary } from '../useSyncSummary';
 
-/** Explains what holds up the whole queue, with the action that releases it. */
+/** Explains what blocks the whole queue, with the action that unblocks it. */
 export function QueueNotice() {
   const { t } = useTranslation();
   const navigation = useNavigation();

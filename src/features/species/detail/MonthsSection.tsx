@@ -10,7 +10,7 @@ import { Text } from '~/components/Text';
 import { LIFE_STAGE_COLORS } from '~/theme/chartColors';
 import { useTheme } from '~/theme/ThemeProvider';
 
-/** From the bottom up. Stages stand on the axis, where their months are easiest to compare. */
+/** From the bottom up. Stages start at the axis, where their months are easiest to compare. */
 const STACKED_STAGES = [...enumValues.LifeStage, 'none'] as const;
 
 export function MonthsSection({ monthCounts }: { monthCounts: Schemas['SpeciesMonthCount'][] }) {

@@ -39,7 +39,7 @@ export function SpeciesHeader({ species, photo }: Props) {
       )}
       <View className="gap-3 p-4">
         <View className="flex-row items-center gap-3">
-          {/* The silhouette stands for the group. At a photo's size it would pass for the species. */}
+          {/* The silhouette shows the group. At a photo's size it would be mistaken for the species. */}
           {!photo && <TaxonThumbnail group={species.group} size={64} />}
           <View className="flex-1">
             <Text role="heading" variant="title" isItalic={!hasLocalName} selectable>
