@@ -1,6 +1,8 @@
 import { readdir } from 'node:fs/promises';
 import { expect, it } from 'vitest';
 import { putAnnotation } from '../factories/annotations.js';
+import { putObservation } from '../factories/observations.js';
+import { uploadPhoto } from '../factories/photos.js';
 import {
   CONSENT,
   getProject,
@@ -8,7 +10,6 @@ import {
   postInvitation,
   postProject,
 } from '../factories/projects.js';
-import { putObservation, uploadPhoto } from '../support/factories.js';
 import { createTestContext } from '../support/testContext.js';
 
 const context = await createTestContext();

@@ -7,8 +7,8 @@ import {
   type alertRuleInputSchema,
 } from '../../src/features/alerts/schemas.js';
 import { createPageSchema } from '../../src/http/paging.js';
+import { COMMON_SPECIES_ID, EXACT_POSITION } from '../factories/observations.js';
 import type { ApiClient } from '../support/apiClient.js';
-import { COMMON_SPECIES_ID, EXACT_POSITION } from '../support/factories.js';
 import { TEST_START_TIME } from '../support/fakes.js';
 import { createTestContext } from '../support/testContext.js';
 

@@ -2,7 +2,8 @@ import sql from 'sql-template-tag';
 import { describe, expect, it } from 'vitest';
 import { MINUTE_MS } from '../../src/lib/dates.js';
 import { buildRectangle } from '../factories/geojson.js';
-import { insertProject, putObservation, THREATENED_SPECIES_ID } from '../support/factories.js';
+import { putObservation, THREATENED_SPECIES_ID } from '../factories/observations.js';
+import { insertProject } from '../factories/projects.js';
 import {
   COMMON_SPECIES_RULE,
   createAlertContext,

@@ -7,10 +7,10 @@ import { buildArea } from '../factories/areas.js';
 import { buildRectangle } from '../factories/geojson.js';
 import {
   COMMON_SPECIES_ID,
-  insertProject,
   putObservation,
   THREATENED_SPECIES_ID,
-} from '../support/factories.js';
+} from '../factories/observations.js';
+import { insertProject } from '../factories/projects.js';
 import {
   COMMON_SPECIES_RULE,
   createAlertContext,

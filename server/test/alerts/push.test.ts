@@ -3,7 +3,7 @@ import { createExpoPushClient } from '../../src/adapters/push.js';
 import { checkPushReceipts, RECEIPT_DELAY_MS } from '../../src/features/push/receipts.js';
 import { DAY_MS } from '../../src/lib/dates.js';
 import { limits } from '../../src/limits.js';
-import { putObservation, THREATENED_SPECIES_ID } from '../support/factories.js';
+import { putObservation, THREATENED_SPECIES_ID } from '../factories/observations.js';
 import { COMMON_SPECIES_RULE, createAlertContext, registerPushToken } from './alertContext.js';
 
 const context = await createAlertContext();

@@ -4,7 +4,7 @@ import { saveAreas } from '../../src/features/areas/saveAreas.js';
 import { limits } from '../../src/limits.js';
 import { buildArea } from '../factories/areas.js';
 import { buildRectangle, buildSelfIntersectingPolygon } from '../factories/geojson.js';
-import { COMMON_SPECIES_ID } from '../support/factories.js';
+import { COMMON_SPECIES_ID } from '../factories/observations.js';
 import { createTestContext } from '../support/testContext.js';
 import { COMMON_SPECIES_RULE, putRule } from './alertContext.js';
 

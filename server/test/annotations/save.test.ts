@@ -5,7 +5,8 @@ import type { Annotation } from '../../src/features/annotations/schemas.js';
 import { changePageSchema } from '../../src/features/changes/schemas.js';
 import { buildAnnotation, EXACT_OUTLINE, putAnnotation } from '../factories/annotations.js';
 import { buildCircle, buildSelfIntersectingPolygon } from '../factories/geojson.js';
-import { insertProject, putObservation } from '../support/factories.js';
+import { putObservation } from '../factories/observations.js';
+import { insertProject } from '../factories/projects.js';
 import { createTestContext } from '../support/testContext.js';
 
 const context = await createTestContext();

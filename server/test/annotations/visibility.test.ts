@@ -2,8 +2,8 @@ import { beforeEach, describe, expect, it } from 'vitest';
 import { annotationSchema } from '../../src/features/annotations/schemas.js';
 import { createPageSchema } from '../../src/http/paging.js';
 import { EXACT_OUTLINE, putAnnotation } from '../factories/annotations.js';
+import { insertProject } from '../factories/projects.js';
 import type { ApiClient } from '../support/apiClient.js';
-import { insertProject } from '../support/factories.js';
 import { createTestContext } from '../support/testContext.js';
 
 const context = await createTestContext();

@@ -2,8 +2,8 @@ import { beforeEach, describe, expect, it } from 'vitest';
 import { saveRanges, type RangeRow } from '../../src/features/ranges/saveRanges.js';
 import { speciesRangeSchema } from '../../src/features/ranges/schemas.js';
 import { buildRectangle } from '../factories/geojson.js';
+import { putObservation, THREATENED_SPECIES_ID } from '../factories/observations.js';
 import type { ApiClient } from '../support/apiClient.js';
-import { putObservation, THREATENED_SPECIES_ID } from '../support/factories.js';
 import { createTestContext } from '../support/testContext.js';
 
 const context = await createTestContext();

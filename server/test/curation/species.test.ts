@@ -3,8 +3,8 @@ import type { SpeciesChange } from '../../src/features/curation/species/schemas.
 import { loadSeedSpecies } from '../../src/features/species/loadSeedSpecies.js';
 import { findSpecies } from '../../src/features/species/queries.js';
 import { catalogueManifestSchema, speciesSchema } from '../../src/features/species/schemas.js';
+import { EXACT_POSITION, putObservation, ROUNDED_POSITION } from '../factories/observations.js';
 import { loadSpeciesFiles } from '../species/referenceFiles.js';
-import { EXACT_POSITION, putObservation, ROUNDED_POSITION } from '../support/factories.js';
 import { createTestContext } from '../support/testContext.js';
 
 const context = await createTestContext();

@@ -2,8 +2,12 @@ import { beforeEach, describe, expect, it } from 'vitest';
 import { saveAreas } from '../../src/features/areas/saveAreas.js';
 import { buildArea } from '../factories/areas.js';
 import { buildRectangle } from '../factories/geojson.js';
+import {
+  EXACT_POSITION,
+  putObservation,
+  THREATENED_SPECIES_ID,
+} from '../factories/observations.js';
 import { CONSENT, joinProject, postProject } from '../factories/projects.js';
-import { EXACT_POSITION, putObservation, THREATENED_SPECIES_ID } from '../support/factories.js';
 import { createTestContext } from '../support/testContext.js';
 import { downloadArchive, downloadCsvRows, downloadExport } from './downloadExport.js';
 

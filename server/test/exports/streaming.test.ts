@@ -8,7 +8,7 @@ import { withTransaction } from '../../src/db/transaction.js';
 import { EXPORT_PAGE_SIZE, readOccurrenceBatches } from '../../src/features/exports/queries.js';
 import { resolveDataset } from '../../src/features/exports/selection.js';
 import { insertObservations } from '../../src/features/observations/bulkInsert.js';
-import { COMMON_SPECIES_ID, EXACT_POSITION } from '../support/factories.js';
+import { COMMON_SPECIES_ID, EXACT_POSITION } from '../factories/observations.js';
 import { createTestContext } from '../support/testContext.js';
 import { downloadCsvRows, downloadExport } from './downloadExport.js';
 

@@ -1,4 +1,7 @@
+import { randomUUID } from 'node:crypto';
+import sql from 'sql-template-tag';
 import type { z } from 'zod';
+import type { Queryable } from '../../src/db/pool.js';
 import { projectSchema, type projectInputSchema } from '../../src/features/projects/schemas.js';
 import type { ApiClient } from '../support/apiClient.js';
 import type { TestUser } from '../support/testContext.js';
@@ -36,4 +39,20 @@ export async function postInvitation(lead: ApiClient, projectId: string, email: 
 export async function joinProject(lead: ApiClient, projectId: string, member: TestUser) {
   const invitationId = await postInvitation(lead, projectId, member.email);
   await member.post(`/invitations/${invitationId}/acceptance`).expect(204);
+}
+
+/** Inserts a project that `lead` owns, and returns its id. */
+export async function insertProject(
+  database: Queryable,
+  lead: { id: string },
+  members: { id: string }[] = [],
+): Promise<string> {
+  const id = randomUUID();
+  const memberIds = [lead, ...members].map((member) => member.id);
+  await database.query(
+    sql`INSERT INTO projects (id, owner_id, name) VALUES (${id}, ${lead.id}, 'Valparai survey')`,
+  );
+  await database.query(sql`
+    INSERT INTO project_members (project_id, user_id) SELECT ${id}, unnest(${memberIds}::uuid[])`);
+  return id;
 }

@@ -3,7 +3,7 @@ import { describe, expect, it, vi } from 'vitest';
 import { withMaintenanceConnection, getDatabaseName } from '../../src/db/administration.js';
 import { limits } from '../../src/limits.js';
 import { routes } from '../../src/routes.js';
-import { putObservation } from '../support/factories.js';
+import { putObservation } from '../factories/observations.js';
 import { createTestContext } from '../support/testContext.js';
 
 const context = await createTestContext();

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { beforeEach, describe, expect, it, vi } from 'vitest';
 import { enqueueJob } from '../../src/jobs/enqueueJob.js';
 import { redactMessage } from '../../src/logger.js';
-import { buildObservation, EXACT_POSITION } from '../support/factories.js';
+import { buildObservation, EXACT_POSITION } from '../factories/observations.js';
 import { createTestContext } from '../support/testContext.js';
 
 const context = await createTestContext();

@@ -2,15 +2,15 @@ import { randomUUID } from 'node:crypto';
 import { beforeEach, describe, expect, it } from 'vitest';
 import { getIndiaDay } from '../../src/lib/dates.js';
 import { listSuggestions, postSuggestion } from '../factories/moderation.js';
-import type { ApiClient } from '../support/apiClient.js';
 import {
   COMMON_SPECIES_ID,
   EXACT_POSITION,
   putObservation,
   ROUNDED_POSITION,
   THREATENED_SPECIES_ID,
-  uploadPhoto,
-} from '../support/factories.js';
+} from '../factories/observations.js';
+import { uploadPhoto } from '../factories/photos.js';
+import type { ApiClient } from '../support/apiClient.js';
 import { createTestContext } from '../support/testContext.js';
 
 const UNIDENTIFIED = { speciesId: null, freeTextName: 'Brown animal' };

@@ -5,13 +5,9 @@ import { z } from 'zod';
 import { queryRows } from '../../src/db/queries.js';
 import { importSummarySchema, type ImportRow } from '../../src/features/imports/schemas.js';
 import { ownObservationSchema } from '../../src/features/observations/schemas.js';
-import {
-  COMMON_SPECIES_ID,
-  EXACT_POSITION,
-  insertProject,
-  putObservation,
-  uploadPhoto,
-} from '../support/factories.js';
+import { COMMON_SPECIES_ID, EXACT_POSITION, putObservation } from '../factories/observations.js';
+import { uploadPhoto } from '../factories/photos.js';
+import { insertProject } from '../factories/projects.js';
 import { createTestContext } from '../support/testContext.js';
 
 const context = await createTestContext();

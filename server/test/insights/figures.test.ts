@@ -7,7 +7,8 @@ import { insertObservations } from '../../src/features/observations/bulkInsert.j
 import { putAnnotation } from '../factories/annotations.js';
 import { buildArea } from '../factories/areas.js';
 import { buildSelfIntersectingPolygon } from '../factories/geojson.js';
-import { buildObservation, insertProject, THREATENED_SPECIES_ID } from '../support/factories.js';
+import { buildObservation, THREATENED_SPECIES_ID } from '../factories/observations.js';
+import { insertProject } from '../factories/projects.js';
 import { createTestContext } from '../support/testContext.js';
 import {
   buildInput,

@@ -4,10 +4,10 @@ import { reportSchema } from '../../src/features/reports/schemas.js';
 import type { BoundingBox } from '../../src/lib/coordinates.js';
 import {
   EXACT_POSITION,
-  insertProject,
   putObservation,
   THREATENED_SPECIES_ID,
-} from '../support/factories.js';
+} from '../factories/observations.js';
+import { insertProject } from '../factories/projects.js';
 import { createTestContext, type TestUser } from '../support/testContext.js';
 import { buildInput, createSiteFactory, getDetails, getInsights, onDay } from './support.js';
 

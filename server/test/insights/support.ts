@@ -5,8 +5,8 @@ import {
 } from '../../src/features/insights/schemas.js';
 import type { BoundingBox } from '../../src/lib/coordinates.js';
 import { buildRectangle } from '../factories/geojson.js';
+import { putObservation, type ObservationBody } from '../factories/observations.js';
 import type { ApiClient } from '../support/apiClient.js';
-import { putObservation, type ObservationBody } from '../support/factories.js';
 
 export const PERIOD = { from: '2024-01-01', to: '2024-07-20' };
 

@@ -9,14 +9,14 @@ import {
   type NewObservation,
 } from '../../src/features/observations/bulkInsert.js';
 import type { BoundingBox } from '../../src/lib/coordinates.js';
-import type { ApiClient } from '../support/apiClient.js';
 import {
   buildObservation,
   COMMON_SPECIES_ID,
   putObservation,
   ROUNDED_POSITION,
   THREATENED_SPECIES_ID,
-} from '../support/factories.js';
+} from '../factories/observations.js';
+import type { ApiClient } from '../support/apiClient.js';
 import { createTestContext } from '../support/testContext.js';
 
 const context = await createTestContext();

@@ -6,12 +6,8 @@ import { ORPHAN_LIFETIME_MS } from '../../src/features/media/removal.js';
 import { storePhoto } from '../../src/features/media/service.js';
 import { enqueueJob } from '../../src/jobs/enqueueJob.js';
 import { limits } from '../../src/limits.js';
-import {
-  buildObservation,
-  createPhoto,
-  putObservation,
-  uploadPhoto,
-} from '../support/factories.js';
+import { buildObservation, putObservation } from '../factories/observations.js';
+import { createPhoto, uploadPhoto } from '../factories/photos.js';
 import { createTestContext } from '../support/testContext.js';
 
 const context = await createTestContext();

@@ -4,8 +4,9 @@ import { observationSchema } from '../../src/features/observations/schemas.js';
 import { limits } from '../../src/limits.js';
 import { putAnnotation } from '../factories/annotations.js';
 import { findReview, openReview, postFlag } from '../factories/moderation.js';
+import { putObservation } from '../factories/observations.js';
+import { insertProject } from '../factories/projects.js';
 import type { ApiClient } from '../support/apiClient.js';
-import { insertProject, putObservation } from '../support/factories.js';
 import { createTestContext } from '../support/testContext.js';
 
 const context = await createTestContext();

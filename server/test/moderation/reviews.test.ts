@@ -4,12 +4,12 @@ import { reviewPageSchema, type ReviewAction } from '../../src/features/moderati
 import { putAnnotation } from '../factories/annotations.js';
 import { findReview, openReview, postFlag } from '../factories/moderation.js';
 import {
-  insertProject,
   putObservation,
   ROUNDED_POSITION,
   THREATENED_SPECIES_ID,
-  uploadPhoto,
-} from '../support/factories.js';
+} from '../factories/observations.js';
+import { uploadPhoto } from '../factories/photos.js';
+import { insertProject } from '../factories/projects.js';
 import { createTestContext } from '../support/testContext.js';
 
 const LATER_TIME = '2024-07-16T00:00:00.000Z';

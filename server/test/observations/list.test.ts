@@ -1,8 +1,9 @@
 import { describe, expect, it } from 'vitest';
 import { createPageSchema } from '../../src/http/paging.js';
 import { observationSchema } from '../../src/features/observations/schemas.js';
+import { putObservation, THREATENED_SPECIES_ID } from '../factories/observations.js';
+import { insertProject } from '../factories/projects.js';
 import type { ApiClient } from '../support/apiClient.js';
-import { insertProject, putObservation, THREATENED_SPECIES_ID } from '../support/factories.js';
 import { createTestContext } from '../support/testContext.js';
 
 const context = await createTestContext();

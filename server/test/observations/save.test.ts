@@ -3,10 +3,10 @@ import { beforeEach, describe, expect, it } from 'vitest';
 import {
   buildObservation,
   COMMON_SPECIES_ID,
-  insertProject,
   putObservation,
   type ObservationBody,
-} from '../support/factories.js';
+} from '../factories/observations.js';
+import { insertProject } from '../factories/projects.js';
 import { TEST_START_TIME } from '../support/fakes.js';
 import { createTestContext } from '../support/testContext.js';
 

@@ -4,7 +4,7 @@ import { withTransaction } from '../../src/db/transaction.js';
 import { changePageSchema } from '../../src/features/changes/schemas.js';
 import { insertObservations } from '../../src/features/observations/bulkInsert.js';
 import { MINUTE_MS } from '../../src/lib/dates.js';
-import { buildObservation, EXACT_POSITION, putObservation } from '../support/factories.js';
+import { buildObservation, EXACT_POSITION, putObservation } from '../factories/observations.js';
 import { createTestContext, type TestUser } from '../support/testContext.js';
 
 const EARLIER_TIME = '2024-07-16T00:00:00.000Z';

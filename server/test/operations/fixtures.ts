@@ -8,7 +8,7 @@ import { saveAreas } from '../../src/features/areas/saveAreas.js';
 import { buildAnnotation } from '../factories/annotations.js';
 import { buildArea } from '../factories/areas.js';
 import { buildRectangle } from '../factories/geojson.js';
-import { buildObservation, COMMON_SPECIES_ID } from '../support/factories.js';
+import { buildObservation, COMMON_SPECIES_ID } from '../factories/observations.js';
 import { getOperation } from './operations.js';
 import { sendRequest } from './sendRequest.js';
 

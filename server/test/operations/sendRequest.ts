@@ -1,5 +1,5 @@
 import { request as sendHttpRequest, FormData } from 'undici';
-import { createPhoto } from '../support/factories.js';
+import { createPhoto } from '../factories/photos.js';
 import type { Operation } from './operations.js';
 
 export interface ApiRequest {

@@ -3,7 +3,8 @@ import supertest from 'supertest';
 import { afterAll, describe, expect, it, vi } from 'vitest';
 import { changePageSchema } from '../../src/features/changes/schemas.js';
 import { limits } from '../../src/limits.js';
-import { buildObservation, COMMON_SPECIES_ID, createPhoto } from '../support/factories.js';
+import { buildObservation, COMMON_SPECIES_ID } from '../factories/observations.js';
+import { createPhoto } from '../factories/photos.js';
 import { startServerProcess, startStandIns } from '../support/serverProcess.js';
 import { createTestContext } from '../support/testContext.js';
 

@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import { putAnnotation } from '../factories/annotations.js';
+import { putObservation } from '../factories/observations.js';
 import { CONSENT, getProject, joinProject, postProject } from '../factories/projects.js';
-import { putObservation } from '../support/factories.js';
 import { createTestContext } from '../support/testContext.js';
 
 const context = await createTestContext();

@@ -1,14 +1,19 @@
 import { randomUUID } from 'node:crypto';
 import { expect, it } from 'vitest';
 import { buildRectangle, buildSelfIntersectingPolygon } from '../factories/geojson.js';
-import { buildProject, CONSENT, getProject, postProject } from '../factories/projects.js';
 import {
   COMMON_SPECIES_ID,
-  insertProject,
   putObservation,
   ROUNDED_POSITION,
   THREATENED_SPECIES_ID,
-} from '../support/factories.js';
+} from '../factories/observations.js';
+import {
+  buildProject,
+  CONSENT,
+  getProject,
+  insertProject,
+  postProject,
+} from '../factories/projects.js';
 import { createTestContext } from '../support/testContext.js';
 
 const context = await createTestContext();

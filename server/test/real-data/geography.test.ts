@@ -7,7 +7,7 @@ import { creditListSchema } from '../../src/features/credits/schemas.js';
 import { observationSchema } from '../../src/features/observations/schemas.js';
 import { createPageSchema } from '../../src/http/paging.js';
 import { loadReferenceData } from '../../src/reference-data/loadReferenceData.js';
-import { putObservation, ROUNDED_POSITION } from '../support/factories.js';
+import { putObservation, ROUNDED_POSITION } from '../factories/observations.js';
 import { getReferenceDataDirectory } from '../support/realData.js';
 import { createTestContext } from '../support/testContext.js';
 

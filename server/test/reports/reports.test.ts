@@ -7,9 +7,9 @@ import {
   type ReportInput,
 } from '../../src/features/reports/schemas.js';
 import { createPageSchema } from '../../src/http/paging.js';
+import { insertProject } from '../factories/projects.js';
 import { createSiteFactory, PERIOD } from '../insights/support.js';
 import type { ApiClient } from '../support/apiClient.js';
-import { insertProject } from '../support/factories.js';
 import { createTestContext } from '../support/testContext.js';
 
 const context = await createTestContext();

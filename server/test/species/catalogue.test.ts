@@ -3,7 +3,7 @@ import {
   catalogueManifestSchema,
   cataloguePageSchema,
 } from '../../src/features/species/schemas.js';
-import { putObservation } from '../support/factories.js';
+import { putObservation } from '../factories/observations.js';
 import { createTestContext } from '../support/testContext.js';
 
 const context = await createTestContext();

@@ -1,8 +1,10 @@
 import sql from 'sql-template-tag';
 import { expect, test } from 'vitest';
 import { speciesDetailSchema } from '../../src/features/species/detailSchemas.js';
+import { putObservation } from '../factories/observations.js';
+import { uploadPhoto } from '../factories/photos.js';
+import { insertProject } from '../factories/projects.js';
 import type { ApiClient } from '../support/apiClient.js';
-import { insertProject, putObservation, uploadPhoto } from '../support/factories.js';
 import { createTestContext } from '../support/testContext.js';
 
 const context = await createTestContext();

@@ -1,5 +1,6 @@
 import { expect, it } from 'vitest';
-import { insertProject, putObservation, type ObservationBody } from '../support/factories.js';
+import { putObservation, type ObservationBody } from '../factories/observations.js';
+import { insertProject } from '../factories/projects.js';
 import { createTestContext } from '../support/testContext.js';
 
 const localKnowledge = 'It calls before the first rain.';

@@ -4,16 +4,16 @@ import {
   observationStateSchema,
   type OwnObservation,
 } from '../../src/features/observations/schemas.js';
-import type { ApiClient } from '../support/apiClient.js';
 import {
   COMMON_SPECIES_ID,
   EXACT_POSITION,
-  insertProject,
   putObservation,
   ROUNDED_POSITION,
   THREATENED_SPECIES_ID,
-  uploadPhoto,
-} from '../support/factories.js';
+} from '../factories/observations.js';
+import { uploadPhoto } from '../factories/photos.js';
+import { insertProject } from '../factories/projects.js';
+import type { ApiClient } from '../support/apiClient.js';
 import { createTestContext } from '../support/testContext.js';
 
 const context = await createTestContext();

@@ -3,17 +3,17 @@ import { beforeEach, describe, expect, it, vi } from 'vitest';
 import { withTransaction } from '../../src/db/transaction.js';
 import { insertObservations } from '../../src/features/observations/bulkInsert.js';
 import { observationSchema } from '../../src/features/observations/schemas.js';
-import type { ApiClient } from '../support/apiClient.js';
 import {
   buildObservation,
   COMMON_SPECIES_ID,
   EXACT_POSITION,
-  insertProject,
   putObservation,
   ROUNDED_POSITION,
   THREATENED_SPECIES_ID,
   type ObservationBody,
-} from '../support/factories.js';
+} from '../factories/observations.js';
+import { insertProject } from '../factories/projects.js';
+import type { ApiClient } from '../support/apiClient.js';
 import { createTestContext } from '../support/testContext.js';
 
 const LATER_TIME = '2024-07-17T00:00:00.000Z';
