@@ -3,7 +3,7 @@ import { act, fireEvent } from '@testing-library/react-native';
 import type { LngLat } from '~/lib/mercator';
 
 import type { RenderedApp } from './renderApp';
-import { pressButton } from './screenActions';
+import { pressButtons } from './screenActions';
 
 export async function moveMap(app: RenderedApp, center: LngLat, zoom: number) {
   const map = await app.findByTestId('map-view');
