@@ -5,8 +5,9 @@ import { Section } from '~/components/layout/Section';
 import { FactRow } from '~/components/lists/FactRow';
 import { useAdapters } from '~/hooks/useAdapters';
 import { useReportedAction } from '~/hooks/useReportedAction';
+import { formatLicence } from '~/lib/licences';
 
-import { formatLicence, type ObservationView } from './observationView';
+import type { ObservationView } from './observationView';
 import { SharingFacts } from './SharingFacts';
 
 export function ProvenanceSection({ observation }: { observation: ObservationView }) {

@@ -1,5 +1,6 @@
 import type { Schemas } from '~/api/schemas';
 import type { OwnObservation } from '~/db/recordTypes';
+import { formatCredit } from '~/lib/licences';
 
 import type { CreditedPhoto } from '../photos/PhotoPager';
 
@@ -25,15 +26,9 @@ export type ObservationView = Omit<
   isFlagged: boolean;
 };
 
-/** Spells an SPDX identifier as Creative Commons does: `CC-BY-NC-4.0` is "CC BY-NC 4.0". */
-export function formatLicence(licence: string): string {
-  return licence.replace(/^CC-/, 'CC ').replace(/^(CC.*)-(\d\.\d)$/, '$1 $2');
-}
-
 function getPhotoCredit(key: string | null, credits: Schemas['PhotoCredit'][] = []): string | null {
   const entry = credits.find((credit) => credit.key === key);
-  if (!entry) return null;
-  return entry.licence ? `${entry.credit} · ${formatLicence(entry.licence)}` : entry.credit;
+  return entry ? formatCredit(entry) : null;
 }
 
 export function toServerView(observation: Schemas['Observation']): ObservationView {

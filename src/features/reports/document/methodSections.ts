@@ -1,5 +1,5 @@
 import type { Schemas } from '~/api/schemas';
-import { formatLicence } from '~/features/observations/detail/observationView';
+import { formatLicence } from '~/lib/licences';
 
 import { buildNumberCell } from './cells';
 import type { Block, DocumentLocale, DocumentSection } from './types';

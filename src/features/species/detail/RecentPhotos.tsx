@@ -7,16 +7,13 @@ import { Section } from '~/components/layout/Section';
 import { TaxonThumbnail } from '~/components/TaxonThumbnail';
 import { Text } from '~/components/Text';
 import { useFormat } from '~/hooks/useFormat';
+import { formatCredit } from '~/lib/licences';
 import type { TaxonGroup } from '~/lib/taxonGroups';
 import { usePhotoSource } from '~/services/usePhotoSource';
 
 const PHOTO_SIZE = 132;
 
 type Photo = Schemas['SpeciesPhoto'];
-
-export function getPhotoCredit({ credit, licence }: Photo): string {
-  return [credit, licence].filter(Boolean).join(' · ');
-}
 
 export function RecentPhotos({ photos, group }: { photos: Photo[]; group: TaxonGroup }) {
   const { t } = useTranslation();
@@ -61,7 +58,7 @@ function PhotoTile({ photo, group }: { photo: Photo; group: TaxonGroup }) {
         {date}
       </Text>
       <Text variant="caption" tone="muted" numberOfLines={1}>
-        {getPhotoCredit(photo)}
+        {formatCredit(photo)}
       </Text>
     </Pressable>
   );

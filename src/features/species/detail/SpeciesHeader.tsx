@@ -8,11 +8,11 @@ import { PhotoCaption } from '~/components/PhotoCaption';
 import { RedListBadge } from '~/components/RedListBadge';
 import { TaxonThumbnail } from '~/components/TaxonThumbnail';
 import { Text } from '~/components/Text';
+import { formatCredit } from '~/lib/licences';
 import { isObscuredSpecies, type Species } from '~/lib/species';
 import { usePhotoSource } from '~/services/usePhotoSource';
 
 import { useSpeciesName } from '../useSpeciesName';
-import { getPhotoCredit } from './RecentPhotos';
 
 const PHOTO_HEIGHT = 220;
 
@@ -22,7 +22,7 @@ export function SpeciesHeader({ species, photo }: Props) {
   const { t } = useTranslation();
   const name = useSpeciesName(species);
   const source = usePhotoSource(photo?.key, 'full');
-  const credit = photo && getPhotoCredit(photo);
+  const credit = photo && formatCredit(photo);
   const hasLocalName = name !== species.scientificName;
 
   return (

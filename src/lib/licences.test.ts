@@ -1,4 +1,4 @@
-import { formatLicence } from './observationView';
+import { formatCredit, formatLicence } from './licences';
 
 test.each([
   ['CC-BY-4.0', 'CC BY 4.0'],
@@ -7,4 +7,8 @@ test.each([
   ['GODL-India', 'GODL-India'],
 ])('formatLicence spells %s as %s', (licence, expectedText) => {
   expect(formatLicence(licence)).toBe(expectedText);
+});
+
+test('formatCredit spells the licence after the author', () => {
+  expect(formatCredit({ credit: 'A. Rao', licence: 'CC-BY-4.0' })).toBe('A. Rao · CC BY 4.0');
 });
