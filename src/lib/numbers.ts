@@ -24,3 +24,8 @@ export function formatNumber(
 ): string {
   return getNumberFormat(language, options).format(value);
 }
+
+/** An area or a length that is computed from an outline has at most three reliable digits. */
+export function roundMeasure(value: number): number {
+  return Number(value.toPrecision(3));
+}

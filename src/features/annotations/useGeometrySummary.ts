@@ -5,15 +5,11 @@ import { useTranslation } from 'react-i18next';
 import { formatCoordinates } from '~/features/observations/location/coordinates';
 import { toFeature } from '~/lib/geoJson';
 import { toLngLat } from '~/lib/mercator';
+import { roundMeasure } from '~/lib/numbers';
 
 import type { DrawnGeometry } from './drawing/drawing';
 
 const SQUARE_METERS_PER_HECTARE = 10_000;
-
-/** A drawn shape is no more precise than this. */
-function roundMeasure(value: number): number {
-  return Number(value.toPrecision(3));
-}
 
 /** Returns a point's coordinates, a line's length or a polygon's area, as text. */
 export function useGeometrySummary(geometry: DrawnGeometry): string {

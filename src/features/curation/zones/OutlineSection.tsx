@@ -11,8 +11,8 @@ import { IconTile } from '~/components/IconTile';
 import { Section } from '~/components/layout/Section';
 import { Notice } from '~/components/Notice';
 import { Text } from '~/components/Text';
-import { roundArea } from '~/features/map/areas/roundArea';
 import { EmbeddedMap } from '~/features/map/EmbeddedMap';
+import { roundMeasure } from '~/lib/numbers';
 
 import type { ZoneFile } from './useZoneFile';
 
@@ -21,7 +21,8 @@ type Props = { file: ZoneFile; zone: Schemas['Area'] | undefined; error: string 
 export function OutlineSection({ file, zone, error }: Props) {
   const { t } = useTranslation();
   const shownOutline = file.outline ?? zone;
-  const formatArea = (areaKm2: number) => t('map.squareKilometres', { value: roundArea(areaKm2) });
+  const formatArea = (areaKm2: number) =>
+    t('map.squareKilometres', { value: roundMeasure(areaKm2) });
 
   const listChoices = ({ whole, parts }: Schemas['ZonePreview']) =>
     [whole, ...parts].map((outline, index) => ({

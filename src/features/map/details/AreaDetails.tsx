@@ -8,9 +8,9 @@ import { FactRow } from '~/components/lists/FactRow';
 import { Notice } from '~/components/Notice';
 import { Text } from '~/components/Text';
 import { toBounds } from '~/lib/geoJson';
+import { roundMeasure } from '~/lib/numbers';
 
 import { AreaIcon } from '../areas/AreaIcon';
-import { roundArea } from '../areas/roundArea';
 import { useAreaText } from '../areas/useAreaText';
 import { useOpenMap } from '../useOpenMap';
 import { DetailHeading } from './DetailHeading';
@@ -36,7 +36,7 @@ export function AreaDetails({ area, onClose }: { area: Schemas['Area']; onClose:
           {area.areaKm2 !== null && (
             <FactRow
               label={t('map.size')}
-              value={t('map.squareKilometres', { value: roundArea(area.areaKm2) })}
+              value={t('map.squareKilometres', { value: roundMeasure(area.areaKm2) })}
             />
           )}
           <FactRow label={t('map.licence')} value={area.licence} />

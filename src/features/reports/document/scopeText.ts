@@ -1,6 +1,7 @@
 import { apiLimits } from '~/api/generated/limits';
 import type { Schemas } from '~/api/schemas';
 import { formatDate } from '~/lib/dates';
+import { roundMeasure } from '~/lib/numbers';
 import { getStateName } from '~/lib/stateNames';
 
 import type { DocumentLocale } from './types';
@@ -18,7 +19,7 @@ export function describeArea(
 ): string {
   const kindName =
     kind !== 'drawn' && t(kind === 'project' ? 'insights.projectArea' : `map.kinds.${kind}`);
-  const size = t('map.squareKilometres', { value: Number(areaKm2.toPrecision(3)) });
+  const size = t('map.squareKilometres', { value: roundMeasure(areaKm2) });
   return [kindName, stateName && getStateName(stateName, language), size]
     .filter(Boolean)
     .join(' · ');
