@@ -1,22 +1,18 @@
-import { useNavigation } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 
 import { useDiscardConfirmation } from './useDiscardConfirmation';
 
-/**
- * Guards a form's unsaved changes, and closes its screen once they are saved. Closing in an effect lets the
- * guard be removed first.
- */
-export function useFormExit({
-  hasUnsavedChanges,
-  isSaved,
-}: {
-  hasUnsavedChanges: boolean;
-  isSaved: boolean;
-}): void {
+type FormStatus = { hasUnsavedChanges: boolean; isSaved: boolean };
+
+/** Guards a form's unsaved changes, and closes its screen once they are saved. */
+export function useFormExit({ hasUnsavedChanges, isSaved }: FormStatus): void {
   const navigation = useNavigation();
+  const isFocused = useIsFocused();
   useDiscardConfirmation(hasUnsavedChanges && !isSaved);
+
+  // An effect runs after the guard is removed. `goBack` closes the top screen, whichever calls it.
   useEffect(() => {
-    if (isSaved) navigation.goBack();
-  }, [isSaved, navigation]);
+    if (isSaved && isFocused) navigation.goBack();
+  }, [isSaved, isFocused, navigation]);
 }

@@ -1,8 +1,8 @@
 import { act, fireEvent, waitFor } from '@testing-library/react-native';
 
 import { buildOwnObservation } from '../factories/buildOwnObservation';
-import { pressButton } from '../support/observationForm';
 import { renderApp, type RenderedApp } from '../support/renderApp';
+import { fillField, pressButton } from '../support/screenActions';
 import { setUpTestServer } from '../support/testServer';
 
 const server = setUpTestServer();
@@ -79,4 +79,33 @@ test('signing out first says how many records are unsent', async () => {
     { message: expect.stringContaining('3 items have not been sent') },
   ]);
   expect(app.services.session.store.getState().status).toBe('signedIn');
+});
+
+describe('the display name form', () => {
+  async function typeDisplayName() {
+    const account = await server.createAccount();
+    const app = await renderApp({ server, account, route: 'DisplayName' });
+    await fillField(app, 'Your name', 'Meera');
+    return app;
+  }
+
+  test('asks before it discards a typed name', async () => {
+    const app = await typeDisplayName();
+
+    await pressButton(app, 'Back');
+
+    expect(app.adapters.dialogs.confirmations).toMatchObject([{ title: 'Leave without saving?' }]);
+  });
+
+  test('leaves open a screen that was opened during its save', async () => {
+    const app = await typeDisplayName();
+    const response = app.adapters.http.holdResponse('PATCH /me');
+    await pressButton(app, 'Save');
+    await app.navigate('Language');
+
+    response.release();
+    await app.findByText('Your name is saved');
+
+    expect(app.getByText('हिन्दी')).toBeOnTheScreen();
+  });
 });

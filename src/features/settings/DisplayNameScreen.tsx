@@ -1,5 +1,4 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useNavigation } from '@react-navigation/native';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
@@ -12,28 +11,26 @@ import { ScrollContent } from '~/components/layout/ScrollContent';
 import { useToast } from '~/components/overlays/ToastProvider';
 import { ErrorNotice } from '~/components/states/ErrorNotice';
 import { useUpdateProfile } from '~/features/auth/useUpdateProfile';
+import { useFormExit } from '~/hooks/useFormExit';
 import { useSession } from '~/services/useSession';
 
 export function DisplayNameScreen() {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const showToast = useToast();
   const { user } = useSession();
   const profileUpdate = useUpdateProfile();
   const schema = z.object({
     displayName: z.string().trim().min(1, t('settings.displayNameRequired')),
   });
-  const { control, handleSubmit } = useForm({
+  const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(schema),
     defaultValues: { displayName: user?.displayName ?? '' },
   });
+  useFormExit({ hasUnsavedChanges: formState.isDirty, isSaved: profileUpdate.isSuccess });
 
-  const save = handleSubmit((profile) =>
+  const saveName = handleSubmit((profile) =>
     profileUpdate.mutate(profile, {
-      onSuccess: () => {
-        showToast({ message: t('settings.nameSaved') });
-        navigation.goBack();
-      },
+      onSuccess: () => showToast({ message: t('settings.nameSaved') }),
     }),
   );
 
@@ -48,10 +45,10 @@ export function DisplayNameScreen() {
           maxLength={fieldLimits.ProfileInput.displayName.maxLength}
           autoComplete="name"
           autoCapitalize="words"
-          onSubmitEditing={() => save()}
+          onSubmitEditing={() => saveName()}
         />
         <ErrorNotice error={profileUpdate.error} />
-        <Button label={t('common.save')} isLoading={profileUpdate.isPending} onPress={save} />
+        <Button label={t('common.save')} isLoading={profileUpdate.isPending} onPress={saveName} />
       </ScrollContent>
     </Screen>
   );

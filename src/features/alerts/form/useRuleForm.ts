@@ -1,13 +1,12 @@
-import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import isEqual from 'lodash/isEqual';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { getErrorMessage } from '~/api/getErrorMessage';
 import { useToast } from '~/components/overlays/ToastProvider';
 import { useAdapters } from '~/hooks/useAdapters';
-import { useDiscardConfirmation } from '~/hooks/useDiscardConfirmation';
+import { useFormExit } from '~/hooks/useFormExit';
 
 import { usePushSetting } from '../push/usePushSetting';
 import { clearUnusedValues, findMissingField, type RuleValues } from '../rules/ruleValues';
@@ -16,7 +15,6 @@ import { useRuleActions } from '../rules/useRuleActions';
 /** The state of the rule form. It closes the screen after a save or a deletion. */
 export function useRuleForm(initialValues: RuleValues, storedRuleId?: string) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const { ids } = useAdapters();
   const showToast = useToast();
   const { saveRule, deleteRule } = useRuleActions();
@@ -36,11 +34,10 @@ export function useRuleForm(initialValues: RuleValues, storedRuleId?: string) {
     },
   });
 
-  const hasChanges = !isEqual({ ...values, kind: initialValues.kind }, initialValues);
-  useDiscardConfirmation(hasChanges && !submission.isSuccess);
-  useEffect(() => {
-    if (submission.isSuccess && navigation.isFocused()) navigation.goBack();
-  }, [navigation, submission.isSuccess]);
+  useFormExit({
+    hasUnsavedChanges: !isEqual({ ...values, kind: initialValues.kind }, initialValues),
+    isSaved: submission.isSuccess,
+  });
 
   return {
     values,
