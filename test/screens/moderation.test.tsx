@@ -1,8 +1,8 @@
 import { act, fireEventAsync, waitFor } from '@testing-library/react-native';
 
-import { fillField, pressButton } from '../support/observationForm';
 import { putServerObservation } from '../support/putServerObservation';
 import { renderApp, type RenderedApp } from '../support/renderApp';
+import { fillField, pressButton } from '../support/screenActions';
 import { getResponseBody, setUpTestServer, type TestAccount } from '../support/testServer';
 
 const UNIDENTIFIED = { speciesId: null, freeTextName: 'Blue bird' };
@@ -47,6 +47,20 @@ test("a visitor's offline flag waits in the queue and is sent without signing in
 
   expect(app.adapters.http.requests).toContainEqual(expect.objectContaining({ path: '/flags' }));
   await waitFor(() => expect(app.queryByText(/^Wrong place or date ·/)).toBeNull());
+});
+
+test('a flag whose pasted note holds a NUL character is accepted', async () => {
+  const { id } = await putServerObservation(await server.createAccount());
+  const params = { kind: 'observation', id, title: 'Peafowl', isProjectOnly: false };
+  const app = await renderApp({ server, route: 'FlagRecord', params });
+  await fireEventAsync.press(await app.findByRole('radio', { name: 'Wrong place or date' }));
+  await fillField(app, app.t('moderation.flag.note'), 'In the\0 sea');
+
+  await pressButton(app, 'Send flag');
+  await app.findByText(app.t('moderation.flag.saved'));
+  await waitUntilSynced(app);
+
+  expect(await server.runSql(`SELECT note FROM flags WHERE note = 'In the sea'`)).toHaveLength(1);
 });
 
 test("the owner reads a curator's edit request, and the edit returns to the queue", async () => {

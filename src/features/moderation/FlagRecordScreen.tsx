@@ -11,6 +11,7 @@ import { fieldLimits } from '~/api/generated/limits';
 import { getErrorMessage } from '~/api/getErrorMessage';
 import { Button } from '~/components/Button';
 import { ControlledTextField } from '~/components/forms/ControlledTextField';
+import { createTextSchema } from '~/components/forms/textSchema';
 import { IconTile } from '~/components/IconTile';
 import { BottomBar } from '~/components/layout/BottomBar';
 import { Screen } from '~/components/layout/Screen';
@@ -33,7 +34,7 @@ function createFlagSchema(t: TFunction) {
   return z
     .object({
       reason: z.enum(FLAG_REASONS, t('moderation.flag.reasonRequired')),
-      note: z.string().trim(),
+      note: createTextSchema(t, fieldLimits.FlagInput.note),
     })
     .refine(({ reason, note }) => reason !== 'other' || note !== '', {
       path: ['note'],
