@@ -3,9 +3,9 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { Button } from '~/components/Button';
 import { SearchField } from '~/components/forms/SearchField';
 import { SegmentedControl } from '~/components/forms/SegmentedControl';
-import { Button } from '~/components/Button';
 import { IconButton } from '~/components/IconButton';
 import { BottomBar } from '~/components/layout/BottomBar';
 import { Screen } from '~/components/layout/Screen';
@@ -34,11 +34,10 @@ export function ContentEditorScreen() {
   const [sectionName, setSectionName] = useState<SectionName>('articles');
   const [text, setText] = useState('');
   const { ItemList, editorRoute } = SECTIONS[sectionName];
-  const openBlankEditor = () => navigation.navigate(editorRoute);
   const addAction = {
     icon: 'add',
     label: t(`curation.${sectionName}.add`),
-    onPress: openBlankEditor,
+    onPress: () => navigation.navigate(editorRoute),
   } as const;
 
   function changeSection(name: SectionName) {
@@ -57,7 +56,7 @@ export function ContentEditorScreen() {
           />
         </View>
         <View className="flex-1">
-          <ItemList searchText={text.trim()} onAdd={openBlankEditor} />
+          <ItemList searchText={text.trim()} addAction={addAction} />
         </View>
         <BottomBar className="flex-row items-center gap-2 px-3 py-2">
           <View className="flex-1">

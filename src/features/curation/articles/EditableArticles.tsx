@@ -8,7 +8,6 @@ import { Text } from '~/components/Text';
 import { ArticleCover } from '~/features/library/ArticleCover';
 import { useFormat } from '~/hooks/useFormat';
 import { LANGUAGE_NAMES } from '~/lib/languages';
-import { usePagedItems } from '~/services/usePagedItems';
 import { useServices } from '~/services/useServices';
 
 import { EditableList, type EditableListProps } from '../EditableList';
@@ -16,28 +15,15 @@ import { EditableList, type EditableListProps } from '../EditableList';
 const COVER_STYLE = { width: 56, height: 56, borderRadius: 12 };
 
 export function EditableArticles(props: EditableListProps) {
-  const { t } = useTranslation();
   const { api } = useServices();
-  const q = props.searchText || undefined;
-  const { query, loadNextPage } = usePagedItems({
-    queryKey: ['editable-articles', q],
-    fetchPage: (cursor, signal) =>
-      api.request(
-        (client) => client.GET('/editable-articles', { params: { query: { q, cursor } } }),
-        {
-          signal,
-        },
-      ),
-    isPersisted: false,
-  });
   return (
     <EditableList
       {...props}
-      query={query}
-      addLabel={t('curation.articles.add')}
-      getKey={({ id }) => id}
+      queryName="editable-articles"
+      fetchPage={(query, signal) =>
+        api.request((client) => client.GET('/editable-articles', { params: { query } }), { signal })
+      }
       renderRow={(article) => <ArticleRow article={article} />}
-      onEndReached={loadNextPage}
     />
   );
 }
