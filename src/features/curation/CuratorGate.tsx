@@ -6,16 +6,21 @@ import { EmptyState } from '~/components/states/EmptyState';
 import { SignedOutState } from '~/components/states/SignedOutState';
 import { useSession } from '~/services/useSession';
 
-type Props = { title: string; children: ReactNode };
+type Props = {
+  title: string;
+  /** Says what curators do on this screen. Defaults to the content editor's text. */
+  message?: string;
+  children: ReactNode;
+};
 
 /** Replaces a curators' screen for everyone else. The server enforces the role itself. */
-export function CuratorGate({ title, children }: Props) {
+export function CuratorGate({ title, message, children }: Props) {
   const { t } = useTranslation();
   const { status, isCurator } = useSession();
   const isSignedIn = status === 'signedIn';
   if (isSignedIn && isCurator) return children;
 
-  const message = t('curation.curatorsOnlyMessage');
+  const explanation = message ?? t('curation.curatorsOnlyMessage');
   return (
     <Screen title={title}>
       {isSignedIn ? (
@@ -23,10 +28,10 @@ export function CuratorGate({ title, children }: Props) {
           icon="lock-closed-outline"
           tone="neutral"
           title={t('curation.curatorsOnlyTitle')}
-          message={message}
+          message={explanation}
         />
       ) : (
-        <SignedOutState icon="lock-closed-outline" message={message} />
+        <SignedOutState icon="lock-closed-outline" message={explanation} />
       )}
     </Screen>
   );

@@ -10,25 +10,22 @@ import { Screen } from '~/components/layout/Screen';
 import { List } from '~/components/lists/List';
 import { EmptyState } from '~/components/states/EmptyState';
 import { QueryContent } from '~/components/states/QueryContent';
-import { SignedOutState } from '~/components/states/SignedOutState';
+import { CuratorGate } from '~/features/curation/CuratorGate';
 import { useRefreshableList } from '~/services/useRefreshableList';
 import { useServices } from '~/services/useServices';
-import { useSession } from '~/services/useSession';
 
 import { ReviewCard } from './queue/ReviewCard';
 
 export function ReviewQueueScreen() {
   const { t } = useTranslation();
-  const { status, isCurator } = useSession();
-  const message = t('moderation.queue.curatorsOnly');
-
-  function renderBody() {
-    if (status !== 'signedIn') return <SignedOutState icon="flag-outline" message={message} />;
-    if (isCurator) return <ReviewList />;
-    return <EmptyState icon="lock-closed-outline" tone="neutral" title={message} />;
-  }
-
-  return <Screen title={t('moderation.queue.title')}>{renderBody()}</Screen>;
+  const title = t('moderation.queue.title');
+  return (
+    <CuratorGate title={title} message={t('moderation.queue.curatorsOnly')}>
+      <Screen title={title}>
+        <ReviewList />
+      </Screen>
+    </CuratorGate>
+  );
 }
 
 function ReviewList() {
