@@ -1,6 +1,5 @@
-import { useState } from 'react';
-
-import { ChoiceSheet, type Choice } from '../overlays/ChoiceSheet';
+import { ChoicePicker } from '../overlays/ChoicePicker';
+import type { Choice } from '../overlays/ChoiceSheet';
 import type { FieldProps } from './Field';
 import { PickerField } from './PickerField';
 
@@ -12,22 +11,15 @@ type Props<Value> = FieldProps & {
 };
 
 export function ChoiceField<Value>({ choices, value, onChange, ...field }: Props<Value>) {
-  const [isOpen, setIsOpen] = useState(false);
   return (
-    <>
-      <PickerField
-        {...field}
-        value={choices.find((choice) => choice.value === value)?.label}
-        onPress={() => setIsOpen(true)}
-      />
-      <ChoiceSheet
-        title={field.label}
-        choices={choices}
-        value={value}
-        onChange={onChange}
-        isOpen={isOpen}
-        onClose={() => setIsOpen(false)}
-      />
-    </>
+    <ChoicePicker
+      title={field.label}
+      choices={choices}
+      value={value}
+      onChange={onChange}
+      renderControl={(selectedLabel, openSheet) => (
+        <PickerField {...field} value={selectedLabel} onPress={openSheet} />
+      )}
+    />
   );
 }

@@ -1,6 +1,5 @@
-import { useState } from 'react';
-
-import { ChoiceSheet, type Choice } from '../overlays/ChoiceSheet';
+import { ChoicePicker } from '../overlays/ChoicePicker';
+import type { Choice } from '../overlays/ChoiceSheet';
 import { LinkRow } from './LinkRow';
 import type { RowContent } from './Row';
 
@@ -12,22 +11,15 @@ type Props<Value> = RowContent & {
 
 /** A row that shows its value and opens a sheet of the other choices. */
 export function SelectRow<Value>({ choices, value, onChange, ...content }: Props<Value>) {
-  const [isOpen, setIsOpen] = useState(false);
   return (
-    <>
-      <LinkRow
-        {...content}
-        value={choices.find((choice) => choice.value === value)?.label}
-        onPress={() => setIsOpen(true)}
-      />
-      <ChoiceSheet
-        title={content.label}
-        choices={choices}
-        value={value}
-        onChange={onChange}
-        isOpen={isOpen}
-        onClose={() => setIsOpen(false)}
-      />
-    </>
+    <ChoicePicker
+      title={content.label}
+      choices={choices}
+      value={value}
+      onChange={onChange}
+      renderControl={(selectedLabel, openSheet) => (
+        <LinkRow {...content} value={selectedLabel} onPress={openSheet} />
+      )}
+    />
   );
 }
