@@ -15,8 +15,9 @@ import { useAdapters } from '~/hooks/useAdapters';
 import { useServices } from '~/services/useServices';
 import { useSession } from '~/services/useSession';
 
+import { ConsequenceLine } from './ConsequenceLine';
 import { ProjectSection, type PreviewedProject } from './ProjectSection';
-import { ConsequenceLine, RecordCounts } from './RecordCounts';
+import { RecordCounts } from './RecordCounts';
 import { useDeviceErasure } from './useDeviceErasure';
 
 type Props = { preview: Schemas['DeletionPreview']; onFailure: () => void };

@@ -1,13 +1,12 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Schemas } from '~/api/schemas';
-import { PickerField } from '~/components/forms/PickerField';
+import { ChoiceField } from '~/components/forms/ChoiceField';
 import { Section } from '~/components/layout/Section';
-import { ChoiceSheet } from '~/components/overlays/ChoiceSheet';
 import { useMemberName } from '~/features/projects/useMemberName';
 
-import { ConsequenceLine, RecordCounts } from './RecordCounts';
+import { ConsequenceLine } from './ConsequenceLine';
+import { RecordCounts } from './RecordCounts';
 
 export type PreviewedProject = Schemas['DeletionPreview']['projects'][number];
 
@@ -21,7 +20,6 @@ type Props = {
 export function ProjectSection({ project, successorId, onChange }: Props) {
   const { t } = useTranslation();
   const getMemberName = useMemberName();
-  const [isChoosing, setIsChoosing] = useState(false);
   const choices = [
     ...project.successors.map((member) => ({ value: member.id, label: getMemberName(member) })),
     { value: null, label: t('accountDeletion.noSuccessor') },
@@ -34,20 +32,13 @@ export function ProjectSection({ project, successorId, onChange }: Props) {
         <ConsequenceLine text={t('accountDeletion.projectDeleted')} />
       )}
       {project.successors.length > 0 && (
-        <PickerField
+        <ChoiceField
           label={t('accountDeletion.successor')}
-          value={choices.find(({ value }) => value === successorId)?.label}
-          onPress={() => setIsChoosing(true)}
+          choices={choices}
+          value={successorId}
+          onChange={onChange}
         />
       )}
-      <ChoiceSheet
-        title={t('accountDeletion.successor')}
-        choices={choices}
-        value={successorId}
-        onChange={onChange}
-        isOpen={isChoosing}
-        onClose={() => setIsChoosing(false)}
-      />
     </Section>
   );
 }
