@@ -17,8 +17,8 @@ export function LocalKnowledgeQuote({ text, communityName }: Props) {
       <Text selectable>{text}</Text>
       <Text variant="caption" tone="secondary">
         {communityName === null
-          ? t('species.unnamedCommunityCredit')
-          : t('observations.localKnowledge.credit', { community: communityName })}
+          ? t('common.unnamedCommunityCredit')
+          : t('common.communityCredit', { community: communityName })}
       </Text>
     </View>
   );

@@ -11,6 +11,6 @@ export function useFormatSize(): (sizeBytes: number) => string {
   return (sizeBytes) => {
     const megabytes = sizeBytes / BYTES_PER_MEGABYTE;
     const value = formatNumber(megabytes, { maximumFractionDigits: megabytes < 10 ? 1 : 0 });
-    return t('offlineAreas.megabytes', { value });
+    return t('common.megabytes', { value });
   };
 }

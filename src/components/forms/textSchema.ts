@@ -7,5 +7,5 @@ export function createTextSchema(t: TFunction, { maxLength }: { maxLength: numbe
     .string()
     .overwrite((text) => text.replaceAll('\0', ''))
     .trim()
-    .max(maxLength, t('observations.errors.tooLong', { max: maxLength }));
+    .max(maxLength, t('common.tooLong', { max: maxLength }));
 }

@@ -12,7 +12,7 @@ export function DayHeading({ day }: { day: string }) {
   const { formatDate } = useFormat();
   const now = useAdapters().clock.now();
 
-  if (day === getIndiaDay(now)) return <ListHeading title={t('records.today')} />;
-  if (day === getIndiaDay(subDays(now, 1))) return <ListHeading title={t('records.yesterday')} />;
+  if (day === getIndiaDay(now)) return <ListHeading title={t('common.today')} />;
+  if (day === getIndiaDay(subDays(now, 1))) return <ListHeading title={t('common.yesterday')} />;
   return <ListHeading title={formatDate(day)} />;
 }

@@ -45,13 +45,13 @@ export function DayRangeSheet(props: Props) {
       <View className="gap-3 px-4 pt-3">
         <DateField
           {...dateLimits}
-          label={t('map.filters.from')}
+          label={t('common.from')}
           value={range.from ? toIndiaInstant(range.from) : undefined}
           onChange={(date) => onChangeFrom(getIndiaDay(date))}
         />
         <DateField
           {...dateLimits}
-          label={t('map.filters.to')}
+          label={t('common.to')}
           value={range.to ? toIndiaInstant(range.to) : undefined}
           onChange={(date) => onChangeTo(getIndiaDay(date))}
         />
