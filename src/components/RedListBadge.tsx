@@ -1,11 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { RED_LIST_COLORS, type RedListCategory } from '~/theme/redListColors';
+import type { RedListStatus } from '~/lib/species';
+import { RED_LIST_COLORS } from '~/theme/redListColors';
 
 import { Text } from './Text';
 
-type Props = { status: RedListCategory; isSpelledOut?: boolean };
+type Props = { status: RedListStatus; isSpelledOut?: boolean };
 
 export function RedListBadge({ status, isSpelledOut = false }: Props) {
   const { t } = useTranslation();

@@ -54,7 +54,6 @@ export function getSeason(instant: Instant): Season {
 const DATE_STYLES = {
   day: { day: 'numeric', month: 'short', year: 'numeric' },
   longDay: { day: 'numeric', month: 'long', year: 'numeric' },
-  weekday: { weekday: 'long', day: 'numeric', month: 'long', year: 'numeric' },
   time: { hour: 'numeric', minute: '2-digit' },
   dayAndTime: {
     day: 'numeric',
@@ -67,7 +66,6 @@ const DATE_STYLES = {
   longMonth: { month: 'long' },
   narrowMonth: { month: 'narrow' },
   monthAndYear: { month: 'short', year: 'numeric' },
-  year: { year: 'numeric' },
 } satisfies Record<string, Intl.DateTimeFormatOptions>;
 
 export type DateStyle = keyof typeof DATE_STYLES;

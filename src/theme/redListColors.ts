@@ -1,7 +1,9 @@
+import type { RedListStatus } from '~/lib/species';
+
 const DARK_TEXT = '#1F2937';
 
 /** The IUCN Red List's own colours, the same in light and dark. */
-export const RED_LIST_COLORS = {
+export const RED_LIST_COLORS: Record<RedListStatus, { fill: string; text: string }> = {
   CR: { fill: '#B53523', text: '#FFFFFF' },
   EN: { fill: '#E48B47', text: DARK_TEXT },
   VU: { fill: '#F6CB47', text: DARK_TEXT },
@@ -10,5 +12,3 @@ export const RED_LIST_COLORS = {
   DD: { fill: '#C3C3C3', text: DARK_TEXT },
   NE: { fill: '#E5E5E5', text: DARK_TEXT },
 };
-
-export type RedListCategory = keyof typeof RED_LIST_COLORS;

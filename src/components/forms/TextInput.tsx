@@ -4,9 +4,7 @@ import { TextInput as NativeTextInput, type TextInputProps as NativeProps } from
 import { useTheme } from '~/theme/ThemeProvider';
 import { getFontFamily, getFontSize, MAX_SYSTEM_FONT_SCALE } from '~/theme/typography';
 
-export type TextInputHandle = NativeTextInput;
-
-export type TextInputProps = NativeProps & { ref?: Ref<TextInputHandle> };
+export type TextInputProps = NativeProps & { ref?: Ref<NativeTextInput> };
 
 /** An input in the app's font and colours, with no label or border. Forms use TextField. */
 export function TextInput({ style, ...props }: TextInputProps) {

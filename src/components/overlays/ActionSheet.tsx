@@ -5,7 +5,6 @@ import { Sheet, type SheetProps } from './Sheet';
 export type Action = {
   label: string;
   icon: IconName;
-  description?: string;
   isDestructive?: boolean;
   onPress: () => void;
 };
@@ -13,11 +12,10 @@ export type Action = {
 export function ActionSheet({ actions, ...sheet }: SheetProps & { actions: Action[] }) {
   return (
     <Sheet {...sheet}>
-      {actions.map(({ label, icon, description, isDestructive, onPress }) => (
+      {actions.map(({ label, icon, isDestructive, onPress }) => (
         <Row
           key={label}
           label={label}
-          description={description}
           labelTone={isDestructive ? 'danger' : 'primary'}
           leading={<Icon name={icon} size={22} tone={isDestructive ? 'danger' : 'brand'} />}
           onPress={() => {
