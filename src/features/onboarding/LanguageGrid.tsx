@@ -5,13 +5,11 @@ import { Icon } from '~/components/Icon';
 import { Text } from '~/components/Text';
 import { useSettings, useUpdateSettings } from '~/hooks/useSettings';
 import { LANGUAGE_NAMES, LANGUAGES } from '~/lib/languages';
-import { useTheme } from '~/theme/ThemeProvider';
 
 /** Each language in its own script, with its English name for whoever chose the wrong one. */
 export function LanguageGrid() {
   const selectedLanguage = useSettings((settings) => settings.language);
   const updateSettings = useUpdateSettings();
-  const { colors } = useTheme();
   return (
     <View role="radiogroup" className="flex-row flex-wrap gap-2">
       {LANGUAGES.map((language) => {
@@ -25,9 +23,8 @@ export function LanguageGrid() {
             onPress={() => updateSettings({ language })}
             className={clsx(
               'grow basis-2/5 flex-row items-center rounded-2xl border-2 px-3 py-2 active:opacity-70',
-              isSelected ? 'border-brand' : 'border-transparent',
+              isSelected ? 'border-brand bg-brand-soft' : 'border-transparent bg-warm-surface',
             )}
-            style={{ backgroundColor: colors[isSelected ? 'brand-soft' : 'warm-surface'] }}
           >
             <View className="flex-1">
               <Text variant="heading">{nativeName}</Text>

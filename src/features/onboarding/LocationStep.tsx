@@ -7,7 +7,6 @@ import { PageIntro } from '~/components/layout/PageIntro';
 import { ScrollContent } from '~/components/layout/ScrollContent';
 import { Text } from '~/components/Text';
 import { useAdapters } from '~/hooks/useAdapters';
-import { useTheme } from '~/theme/ThemeProvider';
 
 import { StepFooter } from './StepFooter';
 
@@ -20,7 +19,6 @@ const ASSURANCES = [
 export function LocationStep({ onDone }: { onDone: () => void }) {
   const { t } = useTranslation();
   const { location } = useAdapters();
-  const { colors } = useTheme();
   return (
     <>
       <ScrollContent className="gap-6 px-5 pt-6">
@@ -29,7 +27,7 @@ export function LocationStep({ onDone }: { onDone: () => void }) {
           title={t('onboarding.locationTitle')}
           message={t('onboarding.locationMessage')}
         />
-        <View className="gap-4 rounded-2xl p-4" style={{ backgroundColor: colors['warm-surface'] }}>
+        <View className="gap-4 rounded-2xl bg-warm-surface p-4">
           {ASSURANCES.map(({ icon, key }) => (
             <View key={key} className="flex-row items-center gap-3">
               <IconTile icon={icon} size={40} />
