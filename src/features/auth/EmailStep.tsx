@@ -30,7 +30,7 @@ export function EmailStep({ initialEmail, onCodeSent }: Props) {
     mutationFn: (email: string) => requestCode(email),
     onSuccess: (_result, email) => onCodeSent(email),
   });
-  const submit = handleSubmit(({ email }) => codeRequest.mutate(email));
+  const submitEmail = handleSubmit(({ email }) => codeRequest.mutate(email));
 
   return (
     <View className="gap-5">
@@ -49,13 +49,13 @@ export function EmailStep({ initialEmail, onCodeSent }: Props) {
         autoCapitalize="none"
         autoCorrect={false}
         returnKeyType="send"
-        onSubmitEditing={() => submit()}
+        onSubmitEditing={() => submitEmail()}
       />
       <ErrorNotice error={codeRequest.error} />
       <Button
         label={t(codeRequest.isError ? 'common.retry' : 'auth.sendCode')}
         isLoading={codeRequest.isPending}
-        onPress={submit}
+        onPress={submitEmail}
       />
     </View>
   );

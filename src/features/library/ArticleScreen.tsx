@@ -25,7 +25,7 @@ export function ArticleScreen({ route }: StaticScreenProps<{ articleId: string }
   const { serverQuery, savedQuery, storeCopy, deleteCopy } = useArticle(route.params.articleId);
   const article = serverQuery.data ?? savedQuery.data;
   const isSaved = Boolean(savedQuery.data);
-  const isGone = hasStatus(serverQuery.error, 404);
+  const isNotFound = hasStatus(serverQuery.error, 404);
 
   async function toggleSaved(shownArticle: Schemas['Article']) {
     if (isSaved) {
@@ -46,14 +46,16 @@ export function ArticleScreen({ route }: StaticScreenProps<{ articleId: string }
       return (
         <View className="flex-1 bg-surface">
           <ScrollContent>
-            {isGone && <Notice tone="warning" message={t('library.goneCopy')} className="m-3" />}
+            {isNotFound && (
+              <Notice tone="warning" message={t('library.goneCopy')} className="m-3" />
+            )}
             <ArticleView article={article} />
           </ScrollContent>
         </View>
       );
     }
     if (!serverQuery.error || savedQuery.isPending) return <SkeletonDocument />;
-    if (!isGone) return <ErrorState error={serverQuery.error} onRetry={serverQuery.refetch} />;
+    if (!isNotFound) return <ErrorState error={serverQuery.error} onRetry={serverQuery.refetch} />;
     return (
       <EmptyState
         icon="book-outline"

@@ -8,9 +8,9 @@ import { usePullToRefresh } from '~/hooks/usePullToRefresh';
 import { usePagedItems } from '~/services/usePagedItems';
 import { useServices } from '~/services/useServices';
 
-import { NoResultsState } from '../NoResultsState';
 import { ArticleCards } from './ArticleCards';
 import type { ArticleFilter } from './articleFilter';
+import { NoResultsState } from './NoResultsState';
 
 type Props = {
   kind: Schemas['ArticleKind'];
@@ -33,9 +33,7 @@ export function PublishedArticles({ kind, filter, isFiltered, onClearFilter }: P
     fetchPage: (cursor, signal) =>
       api.request(
         (client) => client.GET('/articles', { params: { query: { ...search, cursor } } }),
-        {
-          signal,
-        },
+        { signal },
       ),
     isPersisted: !search.q,
   });

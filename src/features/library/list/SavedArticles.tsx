@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { EmptyState } from '~/components/states/EmptyState';
 import { QueryContent } from '~/components/states/QueryContent';
 
-import { NoResultsState } from '../NoResultsState';
 import { ArticleCards } from './ArticleCards';
 import { matchesFilter, type ArticleFilter } from './articleFilter';
+import { NoResultsState } from './NoResultsState';
 import { useSavedArticles } from './useSavedArticles';
 
 type Props = { filter: ArticleFilter; onClearFilter: () => void; onBrowse: () => void };
