@@ -1,4 +1,5 @@
 import { fireEvent, waitFor } from '@testing-library/react-native';
+import { RefreshControl } from 'react-native';
 
 import { listOfflineObservationIds } from '~/db/offlineAreaData';
 
@@ -49,6 +50,17 @@ test('a new project opens with its creator as the lead', async () => {
 
   expect(await app.findByRole('button', { name: 'Edit project' })).toBeOnTheScreen();
   expect(app.adapters.dialogs.confirmations).toEqual([]);
+});
+
+test('pulling the list down shows the spinner until the response arrives', async () => {
+  const app = await renderApp({ server, account: await server.createAccount(), route: 'Projects' });
+  await app.findByText(app.t('projects.emptyTitle'));
+  const { held } = app.adapters.http.holdResponse('GET /projects');
+
+  fireEvent(app.UNSAFE_getByType(RefreshControl), 'refresh');
+  await held;
+
+  expect(app.UNSAFE_getByType(RefreshControl).props.refreshing).toBe(true);
 });
 
 test('an invitee reads the consent note and joins', async () => {

@@ -7,6 +7,7 @@ import { List } from '~/components/lists/List';
 import { EmptyState } from '~/components/states/EmptyState';
 import { QueryContent } from '~/components/states/QueryContent';
 import { useOwnProjectsQuery } from '~/features/sharing/useOwnProjects';
+import { usePullToRefresh } from '~/hooks/usePullToRefresh';
 
 import { useInvitations } from '../projectQueries';
 import { InvitationCard } from './InvitationCard';
@@ -18,6 +19,9 @@ export function ProjectList() {
   const navigation = useNavigation();
   const projects = useOwnProjectsQuery();
   const invitations = useInvitations();
+  const refreshProps = usePullToRefresh(() =>
+    Promise.all([projects.refetch(), invitations.refetch()]),
+  );
 
   return (
     <QueryContent query={projects}>
@@ -27,8 +31,7 @@ export function ProjectList() {
             hasCards
             data={[...(invitations.data?.items ?? []), ...items]}
             keyExtractor={({ id }) => id}
-            refreshing={false}
-            onRefresh={() => Promise.all([projects.refetch(), invitations.refetch()])}
+            {...refreshProps}
             renderItem={({ item }) =>
               'leadName' in item ? (
                 <InvitationCard invitation={item} />
