@@ -50,6 +50,7 @@ export function buildCompletenessSection(
       label: t('insights.completeness.share'),
       hint: t('insights.completeness.shareHint'),
       text: formatNumber(richness / chao1, language, { style: 'percent' }),
+      value: `${Math.round((100 * richness) / chao1)}%`,
     },
   ];
   const total = rarefaction.at(-1)?.recordCount ?? 0;

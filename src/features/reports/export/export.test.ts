@@ -2,6 +2,7 @@ import Papa from 'papaparse';
 
 import { createI18n } from '~/i18n/createI18n';
 
+import { buildCompletenessSection } from '../document/detailSections';
 import type { ReportDocument } from '../document/types';
 import { renderCsv } from './renderCsv';
 import { renderHtml } from './renderHtml';
@@ -61,6 +62,14 @@ test('the CSV has plain numbers in place of formatted ones', () => {
     'Change',
     '-5',
   ]);
+});
+
+test('a Bengali CSV has the share of recorded species in Latin digits', async () => {
+  const locale = { t: (await createI18n('bn')).t, language: 'bn' } as const;
+  const diversity = { shannon: 1, simpson: 0.5, chao1: 20, rarefaction: [] };
+  const sections = [buildCompletenessSection(diversity, 17, locale)];
+
+  expect(listCsvCells({ title: '', facts: [], sections })).toContain('85%');
 });
 
 test.each([
