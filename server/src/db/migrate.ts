@@ -20,22 +20,7 @@ const UNDEFINED_TABLE = '42P01';
  * loads the seed species and articles. Returns the names of the migrations that it applied.
  */
 export async function migrateDatabase(databaseUrl: string): Promise<string[]> {
-  await createDatabaseIfMissing(databaseUrl);
-  const migrations = await withConnection(databaseUrl, async (client) => {
-    await enablePostgis(client);
-    return runner({
-      dbClient: client,
-      dir: MIGRATIONS_DIRECTORY,
-      direction: 'up',
-      migrationsTable: 'schema_migrations',
-      singleTransaction: false,
-      // A branch can be merged after a migration with a higher number has been applied.
-      checkOrder: false,
-      advisoryLockMode: 'wait',
-      log: () => undefined,
-    });
-  });
-
+  const appliedNames = await applyMigrations(databaseUrl);
   const pool = createPool(databaseUrl);
   try {
     await installJobSchema({ pgPool: pool });
@@ -44,6 +29,27 @@ export async function migrateDatabase(databaseUrl: string): Promise<string[]> {
   } finally {
     await pool.end();
   }
+  return appliedNames;
+}
+
+/** Applies at most `count` of the pending migrations, and returns their names. */
+export async function applyMigrations(databaseUrl: string, count = Infinity): Promise<string[]> {
+  await createDatabaseIfMissing(databaseUrl);
+  const migrations = await withConnection(databaseUrl, async (client) => {
+    await enablePostgis(client);
+    return runner({
+      dbClient: client,
+      dir: MIGRATIONS_DIRECTORY,
+      direction: 'up',
+      count,
+      migrationsTable: 'schema_migrations',
+      singleTransaction: false,
+      // A branch can be merged after a migration with a higher number has been applied.
+      checkOrder: false,
+      advisoryLockMode: 'wait',
+      log: () => undefined,
+    });
+  });
   return migrations.map((migration) => migration.name);
 }
 

@@ -96,7 +96,7 @@ describe('POST /insights', () => {
     ).toBe(1);
   });
 
-  it('counts each record and species once in an area that is read in parts', async () => {
+  it('counts each record and species once in an area of many cells', async () => {
     const records = Array.from({ length: 600 }, (_, index) => ({
       ...buildObservation({ lng: 20 + (index % 30) / 10, lat: 40 + Math.floor(index / 30) / 10 }),
       id: randomUUID(),

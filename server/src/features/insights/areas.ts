@@ -1,7 +1,7 @@
 import sql, { type Sql } from 'sql-template-tag';
 import type { Queryable } from '../../db/pool.js';
 import { queryOptionalRow } from '../../db/queries.js';
-import { assertValidGeometry } from '../../geometry/assertValidGeometry.js';
+import { assertValidGeometry, GEOMETRY_PROBLEMS } from '../../geometry/assertValidGeometry.js';
 import { ApiError, type ProblemCode } from '../../http/problems.js';
 import { limits } from '../../limits.js';
 import type { Viewer } from '../../visibility/viewer.js';
@@ -14,9 +14,7 @@ const OUTLINE_TOLERANCE = 1 / 600;
 export const AREA_PROBLEMS: ProblemCode[] = [
   'not_found',
   'area_without_outline',
-  'invalid_geometry',
-  'self_intersecting_geometry',
-  'too_many_vertices',
+  ...GEOMETRY_PROBLEMS,
 ];
 
 /** Unlike the geography type, this projection takes a drawn edge of 180° or more. */

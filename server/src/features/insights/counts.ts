@@ -1,53 +1,40 @@
-import sql from 'sql-template-tag';
 import type { Queryable } from '../../db/pool.js';
-import { queryRows } from '../../db/queries.js';
-import { getSeason } from '../../lib/dates.js';
-import { speciesColumns } from '../species/queries.js';
-import type { Species } from '../species/schemas.js';
+import { SEASON_MONTHS, type Season } from '../../lib/dates.js';
 import { sum } from './diversity.js';
-import { listMonths } from './periods.js';
-import type { SpeciesCount } from './schemas.js';
-import { selectRecords, type Selection } from './selection.js';
+import { forEachRecord, UNIDENTIFIED } from './packedRecords.js';
+import type { Selection } from './selection.js';
+import type { SpeciesTotal } from './species.js';
 
-export interface SpeciesTotal {
-  speciesKey: number;
-  recordCount: number;
+export interface SpeciesMonths extends SpeciesTotal {
+  /** Bit n is set if the species has a record in month n of any year. */
+  monthMask: number;
 }
 
-export const isThreatened = sql`species.status IN ('VU', 'EN', 'CR')`;
+/** The bits of a `monthMask` that belong to `season`. */
+export function getSeasonMask(season: Season): number {
+  return sum(SEASON_MONTHS[season].map((month) => 1 << month));
+}
 
-const MONTH_SEASONS = listMonths({ from: '2000-01-01', to: '2000-12-31' }).map(getSeason);
+/** `recordCount` and `monthCounts` include the unidentified records, which `species` leaves out. */
+export async function countRecords(database: Queryable, selection: Selection) {
+  // By month as yyyymm. Months without records are absent.
+  const monthCounts = new Map<number, number>();
+  const speciesByKey = new Map<number, SpeciesMonths>();
+  await forEachRecord(database, selection, (speciesKey, yearMonth) => {
+    monthCounts.set(yearMonth, (monthCounts.get(yearMonth) ?? 0) + 1);
 
-/** The season of `observed_month`. */
-export const observedSeason = sql`(${MONTH_SEASONS}::text[])[observed_month % 100]`;
-
-/** `recordCount` includes the unidentified records, which `species` leaves out. */
-export async function countBySpecies(database: Queryable, selection: Selection) {
-  const rows = await queryRows<{ speciesKey: number | null; recordCount: number }>(
-    database,
-    sql`SELECT species_key AS "speciesKey", count(*) AS "recordCount"
-        FROM (${selectRecords(selection, sql`o.species_key`)}) AS records GROUP BY species_key`,
-  );
+    let species = speciesByKey.get(speciesKey);
+    if (!species) {
+      species = { speciesKey, recordCount: 0, monthMask: 0 };
+      speciesByKey.set(speciesKey, species);
+    }
+    species.recordCount += 1;
+    species.monthMask |= 1 << (yearMonth % 100);
+  });
+  speciesByKey.delete(UNIDENTIFIED);
   return {
-    recordCount: sum(rows.map((row) => row.recordCount)),
-    species: rows.filter((row): row is SpeciesTotal => row.speciesKey !== null),
+    recordCount: sum([...monthCounts.values()]),
+    monthCounts,
+    species: [...speciesByKey.values()],
   };
-}
-
-/** Adds each species' names and category. The most recorded come first. */
-export async function describeSpeciesTotals(
-  database: Queryable,
-  totals: SpeciesTotal[],
-  limit: number | null = null,
-): Promise<SpeciesCount[]> {
-  const rows = await queryRows<Species & { recordCount: number }>(
-    database,
-    sql`SELECT ${speciesColumns}, record_count AS "recordCount"
-        FROM unnest(${totals.map((total) => total.speciesKey)}::integer[],
-                    ${totals.map((total) => total.recordCount)}::integer[])
-          AS totals (species_key, record_count)
-        JOIN species USING (species_key)
-        ORDER BY record_count DESC, species.id LIMIT ${limit}`,
-  );
-  return rows.map(({ recordCount, ...species }) => ({ species, recordCount }));
 }

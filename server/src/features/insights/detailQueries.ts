@@ -6,9 +6,9 @@ import { publicScope } from '../../visibility/scopes.js';
 import { listCountedScopes, publicObserverId } from '../../visibility/statistics.js';
 import type { LifeStage } from '../observations/schemas.js';
 import { OPEN_LICENCE } from '../../visibility/observationFields.js';
-import { isThreatened, observedSeason, type SpeciesTotal } from './counts.js';
 import type { InsightDetails } from './schemas.js';
 import { publicPoint, selectRecords, type Selection } from './selection.js';
+import { isThreatened, type SpeciesTotal } from './species.js';
 
 /** An obscured record lies within this distance of its public position, on each axis. */
 const HALF_CELL_DEGREES = 0.05;
@@ -47,20 +47,6 @@ export function countNearbyThreatened(database: Queryable, selection: Selection)
         WHERE NOT ST_Intersects(${area.geometry}, point)
           AND ST_Intersects(${area.geometry}, ST_Expand(point, ${HALF_CELL_DEGREES}))
         GROUP BY species_key`,
-  );
-}
-
-/** December counts towards the next year. Seasons without records are absent. */
-export function countBySeasonYear(database: Queryable, selection: Selection) {
-  return queryRows<Omit<InsightDetails['seasonYears'][number], 'isPartial'>>(
-    database,
-    sql`SELECT year, season, sum(record_count)::integer AS "recordCount",
-               count(species_key) AS richness
-        FROM (SELECT observed_month / 100 + (observed_month % 100 = 12)::integer AS year,
-                     ${observedSeason} AS season, species_key, count(*) AS record_count
-              FROM (${selectRecords(selection, sql`o.species_key, o.observed_month`)}) AS records
-              GROUP BY year, season, species_key) AS totals
-        GROUP BY year, season`,
   );
 }
 

@@ -1,10 +1,9 @@
 import type { Queryable } from '../../db/pool.js';
 import { lifeStageSchema } from '../observations/schemas.js';
-import { countBySpecies, describeSpeciesTotals, type SpeciesTotal } from './counts.js';
+import { countRecords } from './counts.js';
 import {
   countAttributes,
   countNearbyThreatened,
-  countBySeasonYear,
   countThreatAnnotations,
   measureEffort,
 } from './detailQueries.js';
@@ -15,9 +14,11 @@ import {
   computeSimpsonIndex,
   sum,
 } from './diversity.js';
-import { getPreviousPeriod, getSeasonYearsPeriod, listSeasonYears } from './periods.js';
+import { getPreviousPeriod } from './periods.js';
 import type { InsightDetails } from './schemas.js';
+import { compareSeasonYears } from './seasonYears.js';
 import type { Selection } from './selection.js';
+import { describeSpeciesTotals, type SpeciesTotal } from './species.js';
 import { MIN_RECORD_COUNT } from './summary.js';
 
 const MAX_LISTED_CHANGE_COUNT = 25;
@@ -54,7 +55,7 @@ async function comparePreviousPeriod(
   species: SpeciesTotal[],
 ) {
   const period = getPreviousPeriod(selection);
-  const previous = await countBySpecies(database, { ...selection, ...period });
+  const previous = await countRecords(database, { ...selection, ...period });
   return {
     ...period,
     recordCount: previous.recordCount,
@@ -62,21 +63,6 @@ async function comparePreviousPeriod(
     newlyRecorded: await describeDifference(database, species, previous.species),
     notRecordedAgain: await describeDifference(database, previous.species, species),
   };
-}
-
-/** Starts with the first year that has a record. */
-async function compareSeasonYears(database: Queryable, selection: Selection) {
-  const extended = { ...selection, ...getSeasonYearsPeriod(selection) };
-  const rows = await countBySeasonYear(database, extended);
-  const firstYear = Math.min(...rows.map((row) => row.year));
-  return listSeasonYears(extended)
-    .filter(({ year }) => year >= firstYear)
-    .map((entry) => ({
-      ...entry,
-      recordCount: 0,
-      richness: 0,
-      ...rows.find((row) => row.year === entry.year && row.season === entry.season),
-    }));
 }
 
 async function summarizeAttributes(database: Queryable, selection: Selection) {
@@ -97,7 +83,7 @@ export async function computeInsightDetails(
   database: Queryable,
   selection: Selection,
 ): Promise<InsightDetails> {
-  const { species } = await countBySpecies(database, selection);
+  const { species } = await countRecords(database, selection);
   const nearbyTotals = await countNearbyThreatened(database, selection);
   return {
     effort: await measureEffort(database, selection),

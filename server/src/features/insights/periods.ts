@@ -14,6 +14,11 @@ const getMonthIndex = (day: string) => Number(day.slice(0, 4)) * 12 + Number(day
 const getMonthStart = (monthIndex: number) =>
   formatDay(Date.UTC(Math.floor(monthIndex / 12), monthIndex % 12));
 
+/** Converts YYYY-MM to yyyymm, and YYYY-MM-DD to yyyymmdd. */
+export function toDateNumber(date: string): number {
+  return Number(date.replaceAll('-', ''));
+}
+
 /** Every month that the period touches, as YYYY-MM. */
 export function listMonths({ from, to }: Period): string[] {
   const firstIndex = getMonthIndex(from);
@@ -36,7 +41,7 @@ export function getPreviousPeriod(period: Period): Period {
 }
 
 /** December belongs to the next year's winter. */
-function getSeasonYear(day: string): number {
+export function getSeasonYear(day: string): number {
   return Math.floor((getMonthIndex(day) + 1) / 12);
 }
 

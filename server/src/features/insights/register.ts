@@ -1,19 +1,19 @@
 import sql, { join } from 'sql-template-tag';
 import type { Queryable } from '../../db/pool.js';
 import { queryRow, queryRows } from '../../db/queries.js';
-import { SEASONS, type Season } from '../../lib/dates.js';
+import { SEASONS } from '../../lib/dates.js';
 import { buildFilterCondition } from '../../visibility/filters.js';
 import { listCountedScopes } from '../../visibility/statistics.js';
 import type { Account } from '../../visibility/viewer.js';
 import { speciesColumns } from '../species/queries.js';
 import type { Species } from '../species/schemas.js';
 import { findProjectArea } from './areas.js';
-import { observedSeason } from './counts.js';
+import { getSeasonMask } from './counts.js';
 import type { SpeciesRegister } from './schemas.js';
 
 interface RegisterRow extends Species {
   recordCount: number;
-  seasons: Season[];
+  monthMask: number;
   firstObservedOn: string;
   lastObservedOn: string;
 }
@@ -42,9 +42,9 @@ export async function computeSpeciesRegister(
   );
   const rows = await queryRows<RegisterRow>(
     database,
-    sql`SELECT ${speciesColumns}, "recordCount", seasons, "firstObservedOn", "lastObservedOn"
+    sql`SELECT ${speciesColumns}, "recordCount", "monthMask", "firstObservedOn", "lastObservedOn"
         FROM (SELECT species_key, count(*) AS "recordCount",
-                     array_agg(DISTINCT ${observedSeason}) AS seasons,
+                     bit_or(1 << observed_month % 100) AS "monthMask",
                      min(observed_on) AS "firstObservedOn", max(observed_on) AS "lastObservedOn"
               FROM ${records} GROUP BY species_key) AS totals
         JOIN species USING (species_key)
@@ -52,10 +52,10 @@ export async function computeSpeciesRegister(
   );
 
   const entries = rows.map(
-    ({ recordCount, seasons, firstObservedOn, lastObservedOn, ...species }) => ({
+    ({ recordCount, monthMask, firstObservedOn, lastObservedOn, ...species }) => ({
       species,
       recordCount,
-      seasons: SEASONS.filter((season) => seasons.includes(season)),
+      seasons: SEASONS.filter((season) => (monthMask & getSeasonMask(season)) !== 0),
       firstObservedOn,
       lastObservedOn,
     }),
