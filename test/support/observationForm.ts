@@ -7,8 +7,6 @@ import type { Coordinates } from '~/lib/geoJson';
 import type { RenderedApp } from './renderApp';
 import { fillField, pressButton } from './screenActions';
 
-export { fillField, pressButton };
-
 export async function chooseSpecies(app: RenderedApp, scientificName: string): Promise<void> {
   await pressButton(app, app.t('observations.species.search'));
   await fillField(app, app.t('species.searchPlaceholder'), scientificName);
