@@ -56,9 +56,16 @@ export function createQueryStorage(database: Database, accountId: string): KeyVa
 }
 
 /** Lists the account's entries whose key starts with `keyPrefix`. */
-export function listCachedQueries(db: SqlExecutor, accountId: string, keyPrefix: string) {
+/** The latest come first. SQLite reads a `limit` of -1 as no limit. */
+export function listCachedQueries(
+  db: SqlExecutor,
+  accountId: string,
+  keyPrefix: string,
+  limit = -1,
+) {
   return db.getAll<{ key: string; value: string }>(
-    'SELECT key, value FROM cached_queries WHERE account_id = ? AND instr(key, ?) = 1',
-    [accountId, keyPrefix],
+    `SELECT key, value FROM cached_queries WHERE account_id = ? AND instr(key, ?) = 1
+     ORDER BY rowid DESC LIMIT ?`,
+    [accountId, keyPrefix, limit],
   );
 }

@@ -1,5 +1,6 @@
 import type { QueryState } from '@tanstack/react-query';
 
+import { listCachedQueries } from '~/db/cachedQueries';
 import type { SqlExecutor } from '~/db/connection';
 
 import { getStorageKey } from './createQueryClient';
@@ -15,11 +16,8 @@ export async function listSavedResponses<Data>(
   accountId: string,
   queryName: string,
 ): Promise<Data[]> {
-  const rows = await db.getAll<{ value: string }>(
-    `SELECT value FROM cached_queries WHERE account_id = ? AND instr(key, ?) = 1
-     ORDER BY rowid DESC LIMIT ?`,
-    [accountId, getStorageKey(`[${JSON.stringify(queryName)},`), MAX_RESPONSE_COUNT],
-  );
+  const keyPrefix = getStorageKey(`[${JSON.stringify(queryName)},`);
+  const rows = await listCachedQueries(db, accountId, keyPrefix, MAX_RESPONSE_COUNT);
   return rows.flatMap(({ value }) => {
     const { state }: { state: QueryState<Data> } = JSON.parse(value);
     return state.data ?? [];
