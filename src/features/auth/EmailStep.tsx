@@ -7,6 +7,7 @@ import { z } from 'zod';
 
 import { Button } from '~/components/Button';
 import { ControlledTextField } from '~/components/forms/ControlledTextField';
+import { createEmailSchema } from '~/components/forms/emailSchema';
 import { PageIntro } from '~/components/layout/PageIntro';
 import { ErrorNotice } from '~/components/states/ErrorNotice';
 import { useSession } from '~/services/useSession';
@@ -16,12 +17,7 @@ type Props = { initialEmail: string; onCodeSent: (email: string) => void };
 export function EmailStep({ initialEmail, onCodeSent }: Props) {
   const { t } = useTranslation();
   const { requestCode } = useSession();
-  const schema = z.object({
-    email: z
-      .string()
-      .trim()
-      .pipe(z.email(t('auth.invalidEmail'))),
-  });
+  const schema = z.object({ email: createEmailSchema(t) });
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(schema),
     defaultValues: { email: initialEmail },

@@ -1,20 +1,20 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { Screen } from '~/components/layout/Screen';
 import { ScrollContent } from '~/components/layout/ScrollContent';
 import { useToast } from '~/components/overlays/ToastProvider';
+import { useScreenExit } from '~/hooks/useScreenExit';
 
 import { SignInForm } from './SignInForm';
 
 export function SignInScreen() {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const { closeScreen } = useScreenExit();
   const showToast = useToast();
 
   const finishSignIn = () => {
     showToast({ message: t('auth.signedIn') });
-    if (navigation.isFocused()) navigation.goBack();
+    closeScreen();
   };
 
   return (

@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
+import type { StaticScreenProps } from '@react-navigation/native';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
@@ -8,29 +8,26 @@ import { fieldLimits } from '~/api/generated/limits';
 import type { Schemas } from '~/api/schemas';
 import { Button } from '~/components/Button';
 import { ControlledTextField } from '~/components/forms/ControlledTextField';
+import { createEmailSchema } from '~/components/forms/emailSchema';
 import { BottomBar } from '~/components/layout/BottomBar';
 import { PageIntro } from '~/components/layout/PageIntro';
 import { Screen } from '~/components/layout/Screen';
 import { ScrollContent } from '~/components/layout/ScrollContent';
 import { useToast } from '~/components/overlays/ToastProvider';
 import { ErrorNotice } from '~/components/states/ErrorNotice';
+import { useScreenExit } from '~/hooks/useScreenExit';
 
 import { useProjectMutation } from './projectQueries';
 
 export function ProjectInviteScreen({ route }: StaticScreenProps<{ projectId: string }>) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const { closeScreen } = useScreenExit();
   const showToast = useToast();
   const params = { path: { id: route.params.projectId } };
   const invitation = useProjectMutation((api, body: Schemas['InvitationInput']) =>
     api.request((client) => client.POST('/projects/{id}/invitations', { params, body })),
   );
-  const schema = z.object({
-    email: z
-      .string()
-      .trim()
-      .pipe(z.email(t('auth.invalidEmail'))),
-  });
+  const schema = z.object({ email: createEmailSchema(t) });
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(schema),
     defaultValues: { email: '' },
@@ -40,7 +37,7 @@ export function ProjectInviteScreen({ route }: StaticScreenProps<{ projectId: st
     invitation.mutate(body, {
       onSuccess() {
         showToast({ message: t('projects.invite.sent', body) });
-        navigation.goBack();
+        closeScreen();
       },
     }),
   );

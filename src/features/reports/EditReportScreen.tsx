@@ -1,8 +1,9 @@
-import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
+import type { StaticScreenProps } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { Screen } from '~/components/layout/Screen';
 import { QueryContent } from '~/components/states/QueryContent';
+import { useScreenExit } from '~/hooks/useScreenExit';
 
 import { ReportForm } from './ReportForm';
 import { useChangeReport, useReport } from './reportQueries';
@@ -10,7 +11,7 @@ import { useChangeReport, useReport } from './reportQueries';
 export function EditReportScreen({ route }: StaticScreenProps<{ reportId: string }>) {
   const { reportId } = route.params;
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const { closeScreen } = useScreenExit();
   const query = useReport(reportId);
   const change = useChangeReport(reportId);
   return (
@@ -22,7 +23,7 @@ export function EditReportScreen({ route }: StaticScreenProps<{ reportId: string
             submitLabel={t('common.save')}
             request={change}
             onSubmit={change.mutate}
-            onSaved={() => navigation.goBack()}
+            onSaved={closeScreen}
           />
         )}
       </QueryContent>

@@ -1,4 +1,4 @@
-import { StackActions, useNavigation, type StaticScreenProps } from '@react-navigation/native';
+import type { StaticScreenProps } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -11,6 +11,7 @@ import { SwitchRow } from '~/components/lists/SwitchRow';
 import { SignedOutState } from '~/components/states/SignedOutState';
 import { useOwnProjects } from '~/features/sharing/useOwnProjects';
 import { useAdapters } from '~/hooks/useAdapters';
+import { useScreenExit } from '~/hooks/useScreenExit';
 import { useSession } from '~/services/useSession';
 
 import { formatPeriod } from './document/scopeText';
@@ -24,7 +25,7 @@ export function NewReportScreen({ route }: Props) {
   const { selection, areaName } = route.params;
   const { t } = useTranslation();
   const locale = useDocumentLocale();
-  const navigation = useNavigation();
+  const { replaceScreen } = useScreenExit();
   const { ids } = useAdapters();
   const { user } = useSession();
   const hasProjects = useOwnProjects().length > 0;
@@ -50,7 +51,7 @@ export function NewReportScreen({ route }: Props) {
         submitLabel={t('common.save')}
         request={creation}
         onSubmit={(text) => creation.mutate({ ...text, ...scope, selection })}
-        onSaved={({ id }) => navigation.dispatch(StackActions.replace('Report', { reportId: id }))}
+        onSaved={({ id }) => replaceScreen('Report', { reportId: id })}
       >
         <Section note={t('reports.snapshotHint')}>
           <FactRow label={t('insights.method.area')} value={areaName} />

@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { UseMutationResult } from '@tanstack/react-query';
-import { useEffect, useEffectEvent, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
@@ -14,7 +14,7 @@ import { BottomBar } from '~/components/layout/BottomBar';
 import { ScrollContent } from '~/components/layout/ScrollContent';
 import { Section } from '~/components/layout/Section';
 import { ErrorNotice } from '~/components/states/ErrorNotice';
-import { useDiscardConfirmation } from '~/hooks/useDiscardConfirmation';
+import { useFormExit } from '~/hooks/useFormExit';
 
 const LIMITS = fieldLimits.ReportInput;
 
@@ -55,11 +55,11 @@ export function ReportForm({
   });
 
   const savedReport = request.data;
-  useDiscardConfirmation(formState.isDirty && !savedReport);
-  const handleSaved = useEffectEvent(onSaved);
-  useEffect(() => {
-    if (savedReport) handleSaved(savedReport);
-  }, [savedReport]);
+  useFormExit({
+    hasUnsavedChanges: formState.isDirty,
+    isSaved: savedReport !== undefined,
+    onSaved: () => savedReport && onSaved(savedReport),
+  });
 
   return (
     <>

@@ -1,4 +1,4 @@
-import { StackActions, useNavigation } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -7,6 +7,7 @@ import { IconButton } from '~/components/IconButton';
 import { ActionSheet, type Action } from '~/components/overlays/ActionSheet';
 import { useAdapters } from '~/hooks/useAdapters';
 import { useErrorToast } from '~/hooks/useErrorToast';
+import { useScreenExit } from '~/hooks/useScreenExit';
 
 import { useChangeReport, useDeleteReport } from './reportQueries';
 
@@ -14,6 +15,7 @@ import { useChangeReport, useDeleteReport } from './reportQueries';
 export function ReportMenu({ report }: { report: Schemas['Report'] }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { closeScreen } = useScreenExit();
   const { dialogs } = useAdapters();
   const showError = useErrorToast();
   const change = useChangeReport(report.id);
@@ -28,11 +30,6 @@ export function ReportMenu({ report }: { report: Schemas['Report'] }) {
       cancelLabel: t('common.cancel'),
     });
     if (isConfirmed) change.mutate({ isPublished: true }, { onError: showError });
-  }
-
-  /** With `target`, the pop removes this screen even if another has been opened above it. */
-  function closeScreen() {
-    navigation.dispatch({ ...StackActions.pop(), target: navigation.getState()?.key });
   }
 
   async function deleteReport() {

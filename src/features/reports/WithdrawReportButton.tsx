@@ -1,17 +1,17 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import type { Schemas } from '~/api/schemas';
 import { IconButton } from '~/components/IconButton';
 import { useAdapters } from '~/hooks/useAdapters';
 import { useErrorToast } from '~/hooks/useErrorToast';
+import { useScreenExit } from '~/hooks/useScreenExit';
 
 import { useWithdrawReport } from './reportQueries';
 
 /** A curator's action on another account's published report. */
 export function WithdrawReportButton({ report }: { report: Schemas['Report'] }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const { closeScreen } = useScreenExit();
   const { dialogs } = useAdapters();
   const showError = useErrorToast();
   const withdrawal = useWithdrawReport(report.id);
@@ -25,10 +25,7 @@ export function WithdrawReportButton({ report }: { report: Schemas['Report'] }) 
       isDestructive: true,
     });
     if (!isConfirmed) return;
-    withdrawal.mutate(undefined, {
-      onError: showError,
-      onSuccess: () => navigation.goBack(),
-    });
+    withdrawal.mutate(undefined, { onError: showError, onSuccess: closeScreen });
   }
 
   return (

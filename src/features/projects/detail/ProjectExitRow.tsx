@@ -1,8 +1,8 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { LinkRow } from '~/components/lists/LinkRow';
 import { RowGroup } from '~/components/lists/RowGroup';
+import { useScreenExit } from '~/hooks/useScreenExit';
 import { useSession } from '~/services/useSession';
 
 import type { Project } from '../projectQueries';
@@ -15,7 +15,7 @@ export function ProjectExitRow({
   project: Project;
 }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const { closeScreen } = useScreenExit();
   const { user } = useSession();
   const applyChange = useConfirmedChange();
   const action = isLead ? 'delete' : 'leave';
@@ -35,7 +35,7 @@ export function ProjectExitRow({
           : client.DELETE('/projects/{id}/members/{userId}', { params: { path } }),
       ),
     );
-    if (hasExited && navigation.isFocused()) navigation.goBack();
+    if (hasExited) closeScreen();
   };
 
   return (

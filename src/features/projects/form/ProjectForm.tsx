@@ -1,6 +1,4 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { StackActions, useNavigation } from '@react-navigation/native';
-import { useEffect } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -12,7 +10,8 @@ import { BottomBar } from '~/components/layout/BottomBar';
 import { ScrollContent } from '~/components/layout/ScrollContent';
 import { ErrorNotice } from '~/components/states/ErrorNotice';
 import { useAdapters } from '~/hooks/useAdapters';
-import { useDiscardConfirmation } from '~/hooks/useDiscardConfirmation';
+import { useFormExit } from '~/hooks/useFormExit';
+import { useScreenExit } from '~/hooks/useScreenExit';
 import { getIndiaDay } from '~/lib/dates';
 
 import type { Project } from '../projectQueries';
@@ -25,7 +24,7 @@ const LIMITS = fieldLimits.ProjectInput;
 
 export function ProjectForm({ project }: { project?: Project }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const { closeScreen, replaceScreen } = useScreenExit();
   const { clock } = useAdapters();
   const saving = useSaveProject(project?.id);
   const { control, handleSubmit, formState } = useForm({
@@ -33,15 +32,12 @@ export function ProjectForm({ project }: { project?: Project }) {
     defaultValues: getInitialValues(project, getIndiaDay(clock.now())),
   });
 
-  // Navigation runs in an effect, after the render that removes the discard confirmation.
-  const savedId = saving.data?.id;
-  const isNew = project === undefined;
-  useDiscardConfirmation(formState.isDirty && !savedId);
-  useEffect(() => {
-    if (!savedId) return;
-    if (isNew) navigation.dispatch(StackActions.replace('ProjectDetail', { projectId: savedId }));
-    else navigation.goBack();
-  }, [navigation, savedId, isNew]);
+  const openNewProject = () => replaceScreen('ProjectDetail', { projectId: saving.data?.id });
+  useFormExit({
+    hasUnsavedChanges: formState.isDirty,
+    isSaved: saving.isSuccess,
+    onSaved: project ? closeScreen : openNewProject,
+  });
 
   return (
     <>
