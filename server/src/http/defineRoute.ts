@@ -81,10 +81,10 @@ export function defineRoute<
     ...declaration,
     handle(context) {
       const input = {
-        ...context,
         params: params && parseInput(params, context.request.params, 'path'),
         query: query && parseInput(query, context.request.query, 'query'),
         body: body && parseInput(body, context.request.body, 'body'),
+        ...context,
       };
       // TypeScript cannot resolve the conditional types while their parameters are generic.
       return handler(input as Parameters<typeof handler>[0]);

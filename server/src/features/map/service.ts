@@ -28,9 +28,9 @@ async function getCoarseMap(database: Queryable, request: MapRequest): Promise<O
   const cells = await listCoarseCells(database, request);
   return {
     clusters: cells.filter(isCluster).map((cell) => ({
-      ...describeCluster(cell, request.grid),
       canSplit: true,
       isObscured: false,
+      ...describeCluster(cell, request.grid),
     })),
     points: await listPoints(database, request, cells.filter(isPoint)),
   };
@@ -40,15 +40,15 @@ async function getFineMap(database: Queryable, request: MapRequest): Promise<Obs
   const cells = await listFineCells(database, request);
   return {
     clusters: cells.filter(isCluster).map((cell) => ({
-      ...describeCluster(cell, request.grid),
       canSplit: !cell.isSinglePosition && request.grid.shift > MIN_SHIFT,
       isObscured: cell.isObscured,
+      ...describeCluster(cell, request.grid),
     })),
     points: cells.filter(isPoint).map((cell) => ({
       id: cell.id,
-      ...getMeanPosition(cell),
       group: cell.group,
       isObscured: cell.isObscured,
+      ...getMeanPosition(cell),
     })),
   };
 }
@@ -61,8 +61,9 @@ function isCluster(cell: CellTotal): boolean {
   return cell.count > 1;
 }
 
+// Spread this last: V8 builds an object that starts with a spread several times more slowly.
 function describeCluster(cell: CellTotal, { shift }: Grid) {
   const { x, y, count } = cell;
   const bbox = getGridBounds({ shift, minX: x, minY: y, maxX: x, maxY: y });
-  return { ...getMeanPosition(cell), count, bbox };
+  return { count, bbox, ...getMeanPosition(cell) };
 }
