@@ -1,7 +1,7 @@
 import { randomBytes } from 'node:crypto';
 import sql from 'sql-template-tag';
 import type { Queryable } from '../../db/pool.js';
-import { queryOptionalRow } from '../../db/queries.js';
+import { prepareQuery, queryOptionalRow } from '../../db/queries.js';
 import type { Dependencies } from '../../dependencies.js';
 import { DAY_MS } from '../../lib/dates.js';
 import { computeSha256 } from '../../lib/hashes.js';
@@ -23,10 +23,11 @@ export async function createSession(database: Queryable, userId: string, now: Da
 export function findSessionAccount({ database, clock }: Dependencies, token: string) {
   return queryOptionalRow<Account>(
     database,
-    sql`SELECT id, roles,
-               ARRAY(SELECT project_id FROM project_members WHERE user_id = users.id) AS "projectIds"
-        FROM sessions JOIN users ON users.id = sessions.user_id
-        WHERE token_hash = ${computeSha256(token)} AND expires_at > ${clock.now()}`,
+    prepareQuery(sql`
+      SELECT id, roles,
+             ARRAY(SELECT project_id FROM project_members WHERE user_id = users.id) AS "projectIds"
+      FROM sessions JOIN users ON users.id = sessions.user_id
+      WHERE token_hash = ${computeSha256(token)} AND expires_at > ${clock.now()}`),
   );
 }
 

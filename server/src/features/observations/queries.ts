@@ -1,6 +1,6 @@
 import sql, { empty, join, type Sql } from 'sql-template-tag';
 import type { Queryable } from '../../db/pool.js';
-import { queryOptionalRow, queryRow, queryRows } from '../../db/queries.js';
+import { prepareQuery, queryOptionalRow, queryRow, queryRows } from '../../db/queries.js';
 import { createPage } from '../../http/paging.js';
 import { selectChangeRange, type ChangeRange } from '../../records/changeVersions.js';
 import { buildFilterCondition, buildLocationIndexCondition } from '../../visibility/filters.js';
@@ -16,7 +16,7 @@ const allObservations = selectObservationRows(sql`observations`);
 export async function findVisibleObservation(database: Queryable, viewer: Viewer, id: string) {
   const row = await queryOptionalRow<ObservationRow>(
     database,
-    sql`${allObservations} WHERE o.id = ${id} AND ${buildVisibleCondition(viewer)}`,
+    prepareQuery(sql`${allObservations} WHERE o.id = ${id} AND ${buildVisibleCondition(viewer)}`),
   );
   return row && toObservation(row, viewer);
 }
@@ -24,7 +24,7 @@ export async function findVisibleObservation(database: Queryable, viewer: Viewer
 export async function getOwnObservation(database: Queryable, ownerId: string, id: string) {
   const row = await queryRow<ObservationRow>(
     database,
-    sql`${allObservations} WHERE o.id = ${id} AND o.user_id = ${ownerId}`,
+    prepareQuery(sql`${allObservations} WHERE o.id = ${id} AND o.user_id = ${ownerId}`),
   );
   return toOwnObservation(row);
 }
@@ -72,7 +72,9 @@ export async function listObservationStates(database: Queryable, viewer: Viewer,
 export async function listObservationChanges(database: Queryable, range: ChangeRange) {
   const rows = await queryRows<ObservationRow>(
     database,
-    selectObservationRows(sql`(SELECT * FROM observations ${selectChangeRange(range)})`),
+    prepareQuery(
+      selectObservationRows(sql`(SELECT * FROM observations ${selectChangeRange(range)})`),
+    ),
   );
   return rows.map(toOwnObservation);
 }
