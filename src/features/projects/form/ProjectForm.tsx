@@ -32,10 +32,11 @@ export function ProjectForm({ project }: { project?: Project }) {
     defaultValues: getInitialValues(project, getIndiaDay(clock.now())),
   });
 
-  const openNewProject = () => replaceScreen('ProjectDetail', { projectId: saving.data?.id });
+  const projectId = saving.data?.id;
+  const openNewProject = () => replaceScreen('ProjectDetail', { projectId });
   useFormExit({
     hasUnsavedChanges: formState.isDirty,
-    isSaved: saving.isSuccess,
+    isSaved: projectId !== undefined,
     onSaved: project ? closeScreen : openNewProject,
   });
 
