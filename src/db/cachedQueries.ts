@@ -55,8 +55,10 @@ export function createQueryStorage(database: Database, accountId: string): KeyVa
   };
 }
 
-/** Lists the account's entries whose key starts with `keyPrefix`. */
-/** The latest come first. SQLite reads a `limit` of -1 as no limit. */
+/**
+ * Lists the account's entries whose key starts with `keyPrefix`, the latest first. SQLite reads a
+ * `limit` of -1 as no limit.
+ */
 export function listCachedQueries(
   db: SqlExecutor,
   accountId: string,
