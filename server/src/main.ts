@@ -1,4 +1,3 @@
-import { once } from 'node:events';
 import { access, constants, mkdir } from 'node:fs/promises';
 import type { Logger } from 'pino';
 import { createApp } from './app.js';
@@ -32,6 +31,11 @@ function handleUncaughtErrors(logger: Logger): void {
   });
 }
 
+/** The listeners stay, because npm forwards a signal that its process group has already received. */
+function waitForShutdownSignal(): Promise<NodeJS.Signals> {
+  return new Promise((resolve) => process.on('SIGINT', resolve).on('SIGTERM', resolve));
+}
+
 await runCommand(async () => {
   const config = readConfig();
   await prepareMediaDirectory(config.MEDIA_DIRECTORY);
@@ -41,7 +45,7 @@ await runCommand(async () => {
   const { logger } = dependencies;
   handleUncaughtErrors(logger);
 
-  const signal = Promise.race([once(process, 'SIGINT'), once(process, 'SIGTERM')]);
+  const signal = waitForShutdownSignal();
   const server = await startServer(createApp(dependencies), dependencies);
   logger.info({ port: server.port }, 'Listening');
 

@@ -1,4 +1,6 @@
 import { randomUUID } from 'node:crypto';
+import { once } from 'node:events';
+import { request } from 'node:http';
 import supertest from 'supertest';
 import { afterAll, describe, expect, it, vi } from 'vitest';
 import { changePageSchema } from '../../src/features/changes/schemas.js';
@@ -153,4 +155,18 @@ it('exits with code 0 on SIGTERM while the other process keeps serving', async (
   expect(await servers[0].stop('SIGTERM')).toBe(0);
 
   await supertest(secondUrl).get('/health').expect(204);
+});
+
+it('finishes a request in progress when the signal is repeated during shutdown', async () => {
+  const headers = { 'content-type': 'application/json', expect: '100-continue' };
+  const codeRequest = request(`${secondUrl}/auth/request-code`, { method: 'POST', headers });
+  await once(codeRequest, 'continue');
+  void servers[1].stop('SIGINT');
+  await vi.waitFor(() => expect(fetch(`${secondUrl}/health`)).rejects.toThrow(), 5_000);
+
+  void servers[1].stop('SIGINT');
+  codeRequest.end(JSON.stringify({ email: `${randomUUID()}@example.org` }));
+
+  const [response] = await once(codeRequest, 'response');
+  expect(response).toMatchObject({ statusCode: 204 });
 });
