@@ -1,4 +1,5 @@
-import { userEvent, waitFor } from '@testing-library/react-native';
+import { fireEventAsync, userEvent, waitFor } from '@testing-library/react-native';
+import { Line } from 'victory-native';
 
 import { createDistrict } from '../support/createDistrict';
 import { renderApp } from '../support/renderApp';
@@ -37,6 +38,17 @@ test('"Where I am" shows a visitor the figures of the district', async () => {
 
   expect(await app.findByLabelText('Records: 10')).toBeOnTheScreen();
   expect(await app.findByText('Shannon index')).toBeOnTheScreen();
+});
+
+test('a month without records lies on the bottom edge of the trend chart', async () => {
+  const app = await renderApp({ server, route: 'Insights', params: { areaId } });
+  const chart = await app.findByLabelText(/^Records\. /);
+  const layout = { width: 300, height: 132 };
+
+  const canvasContainer = chart.find(({ props }) => props.onLayout !== undefined);
+  await fireEventAsync(canvasContainer, 'layout', { nativeEvent: { layout } });
+
+  expect(chart.findByType(Line).props.points[0]).toMatchObject({ yValue: 0, y: layout.height });
 });
 
 test('after a restart offline on a later day, the last figures show with their date', async () => {

@@ -52,12 +52,12 @@ export function LineChart({ chart, table }: { chart: LineChartData; table: Table
                 style={{ top: PLOT_HEIGHT * (1 - chart.reference.y / yMaximum) }}
               />
             )}
+            {/* No domainPadding: the library rounds a padded domain outwards, off the grid lines. */}
             <CartesianChart
               data={chart.points}
               xKey="x"
               yKeys={['y']}
               domain={{ x: [0, xMaximum], y: [0, yMaximum] }}
-              domainPadding={{ top: 1, bottom: 1 }}
               yAxis={[{ lineWidth: 0, labelOffset: 0 }]}
             >
               {({ points, chartBounds }) => (
