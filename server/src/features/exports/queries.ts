@@ -4,17 +4,18 @@ import { queryRow, queryRows } from '../../db/queries.js';
 import { toObservation } from '../../visibility/observationFields.js';
 import { selectObservationRows, type ObservationRow } from '../../visibility/observationRows.js';
 import { toOccurrence, type Occurrence } from './occurrence.js';
-import type { Dataset } from './selection.js';
+import { archiveCondition, type Dataset } from './selection.js';
 
 export const EXPORT_PAGE_SIZE = 5000;
 const BATCH_SIZE = 250;
 
-export async function countRecords(database: Queryable, { condition }: Dataset): Promise<number> {
-  const { rowCount } = await queryRow<{ rowCount: number }>(
+export function countRecords(database: Queryable, { condition }: Dataset) {
+  return queryRow<{ recordCount: number; archiveRecordCount: number }>(
     database,
-    sql`SELECT count(*) AS "rowCount" FROM observations AS o WHERE ${condition}`,
+    sql`SELECT count(*) AS "recordCount",
+               count(*) FILTER (WHERE ${archiveCondition}) AS "archiveRecordCount"
+        FROM observations AS o WHERE ${condition}`,
   );
-  return rowCount;
 }
 
 /**

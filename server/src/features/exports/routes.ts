@@ -3,7 +3,7 @@ import { enforceRateLimit } from '../../http/rateLimit.js';
 import { limits } from '../../limits.js';
 import { countRecords } from './queries.js';
 import { exportQuerySchema, exportSelectionSchema, exportSummarySchema } from './schemas.js';
-import { resolveDataset, restrictToArchive } from './selection.js';
+import { resolveDataset } from './selection.js';
 import { FILE_TYPES, sendExport } from './service.js';
 
 const access = {
@@ -21,13 +21,8 @@ export const exportsRoutes = [
     query: exportSelectionSchema,
     response: exportSummarySchema,
     problems: ['not_found'],
-    async handler({ query, viewer, dependencies: { database } }) {
-      const dataset = await resolveDataset(database, viewer, query);
-      return {
-        recordCount: await countRecords(database, dataset),
-        archiveRecordCount: await countRecords(database, restrictToArchive(dataset)),
-      };
-    },
+    handler: async ({ query, viewer, dependencies: { database } }) =>
+      countRecords(database, await resolveDataset(database, viewer, query)),
   }),
   defineRoute({
     method: 'get',

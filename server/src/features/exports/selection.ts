@@ -75,7 +75,7 @@ async function buildAreaCondition(database: Queryable, areaId: string): Promise<
 }
 
 /** GBIF requires a scientific name, and the archive's licence, CC BY, must cover every record. */
-const archiveCondition = sql`${publicScope.condition} AND o.species_key IS NOT NULL
+export const archiveCondition = sql`${publicScope.condition} AND o.species_key IS NOT NULL
   AND (o.source_licence IS NULL OR o.source_licence ~ '^(CC0|CC-BY)(-[0-9.]+)?$')`;
 
 /** An archive is published, so it holds only what a visitor sees, even of the caller's records. */
