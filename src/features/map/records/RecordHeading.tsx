@@ -50,7 +50,7 @@ export function RecordHeading({
           {record.isUnsent && <Badge tone="warning" icon="time-outline" label={t('map.unsent')} />}
         </View>
       </View>
-      {!isLarge && species && <RedListBadge status={species.status} />}
+      {!isLarge && species && species.status !== 'NE' && <RedListBadge status={species.status} />}
     </View>
   );
 }
