@@ -37,7 +37,7 @@ export function SuggestionCard({ suggestion, observation }: Props) {
   const isCurrent = species.id === observation.speciesId;
   const mayAccept = observation.isOwner || isCurator;
   const authorName = suggestion.isOwn
-    ? t('identification.you')
+    ? t('common.you')
     : (suggestion.authorName ?? t('moderation.roles.contributor'));
 
   return (
