@@ -75,6 +75,22 @@ test('an invitee reads the consent note and joins', async () => {
   expect(await app.findByText('2 members')).toBeOnTheScreen();
 });
 
+test("inviting a member's address is refused beside the field", async () => {
+  const { lead, member, projectId } = await createTeam();
+  const app = await renderApp({
+    server,
+    account: lead,
+    route: 'ProjectMembers',
+    params: { projectId },
+  });
+
+  await pressButton(app, 'Invite someone');
+  await fillField(app, 'Email address', member.email.toUpperCase());
+  await pressButton(app, 'Send invitation');
+
+  expect(await app.findByText('This person is already a member.')).toBeOnTheScreen();
+});
+
 test('a sighting started from a project has that project and its default sharing', async () => {
   const { member, projectId } = await createTeam({ defaultSharing: 'project' });
   const app = await renderApp({

@@ -17,7 +17,7 @@ import { useToast } from '~/components/overlays/ToastProvider';
 import { ErrorNotice } from '~/components/states/ErrorNotice';
 import { useScreenExit } from '~/hooks/useScreenExit';
 
-import { useProjectMutation } from './projectQueries';
+import { useProject, useProjectMutation } from './projectQueries';
 
 export function ProjectInviteScreen({ route }: StaticScreenProps<{ projectId: string }>) {
   const { t } = useTranslation();
@@ -27,7 +27,13 @@ export function ProjectInviteScreen({ route }: StaticScreenProps<{ projectId: st
   const invitation = useProjectMutation((api, body: Schemas['InvitationInput']) =>
     api.request((client) => client.POST('/projects/{id}/invitations', { params, body })),
   );
-  const schema = z.object({ email: createEmailSchema(t) });
+  const members = useProject(route.params.projectId).data?.members ?? [];
+  const schema = z.object({
+    email: createEmailSchema(t).refine(
+      (email) => members.every((member) => member.email !== email.toLowerCase()),
+      t('projects.invite.alreadyMember'),
+    ),
+  });
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(schema),
     defaultValues: { email: '' },
