@@ -91,6 +91,23 @@ test("inviting a member's address is refused beside the field", async () => {
   expect(await app.findByText('This person is already a member.')).toBeOnTheScreen();
 });
 
+test("a record outside India does not move the project's map", async () => {
+  const lead = await server.createAccount();
+  const projectId = await createServerProject(lead);
+  await putServerObservation(lead, { projectId, lat: 10.3, lng: 76.9 });
+  await putServerObservation(lead, { projectId, lat: 76.9, lng: 10.3 });
+
+  const app = await renderApp({
+    server,
+    account: lead,
+    route: 'ProjectDetail',
+    params: { projectId },
+  });
+
+  const map = await app.findByLabelText('Project area');
+  expect(map.props.camera.center).toEqual([expect.closeTo(76.9), expect.closeTo(10.3)]);
+});
+
 test('a sighting started from a project has that project and its default sharing', async () => {
   const { member, projectId } = await createTeam({ defaultSharing: 'project' });
   const app = await renderApp({

@@ -10,6 +10,7 @@ import { BaseMap } from '~/features/map/BaseMap';
 import { buildObscuredCellLayers, buildShapeLayers } from '~/features/map/layers/shapeLayers';
 import { useMapViewport } from '~/features/map/useMapViewport';
 import { useOpenMap } from '~/features/map/useOpenMap';
+import { isInsideIndia } from '~/features/observations/location/coordinates';
 import {
   getGeometryBounds,
   getObscuredCell,
@@ -26,6 +27,18 @@ function toFeatureCollection(geometries: Geometry[]) {
   return toCollection(geometries.map((geometry) => toFeature(geometry)));
 }
 
+/** A position abroad is usually a mistake, and framing it would move the rest out of view. */
+function getFramedBounds(areas: Geometry[], positions: Project['positions']) {
+  const toGeometry = (position: Project['positions'][number]) =>
+    position.isObscured ? getObscuredCell(position) : toPoint(position);
+  const positionsInIndia = positions.filter(isInsideIndia);
+  const framedPositions = areas.length + positionsInIndia.length > 0 ? positionsInIndia : positions;
+  return getGeometryBounds({
+    type: 'GeometryCollection',
+    geometries: [...areas, ...framedPositions.map(toGeometry)],
+  });
+}
+
 /** The project's area and its latest records. It needs at least one of the two. */
 export function ProjectMap({ areaGeo, positions }: Pick<Project, 'areaGeo' | 'positions'>) {
   const { t } = useTranslation();
@@ -40,10 +53,7 @@ export function ProjectMap({ areaGeo, positions }: Pick<Project, 'areaGeo' | 'po
     const areaLayers = buildShapeLayers('area', { color: colors.zone, pointOutlineColor });
     const pointLayers = buildShapeLayers('points', { color: colors.selection, pointOutlineColor });
     return {
-      bounds: getGeometryBounds({
-        type: 'GeometryCollection',
-        geometries: [...areas, ...cells, ...points],
-      }),
+      bounds: getFramedBounds(areas, positions),
       sources: [
         { id: 'area', data: toFeatureCollection(areas), layers: areaLayers },
         {
