@@ -81,6 +81,13 @@ test('a group filter leaves only that group', async () => {
   );
 });
 
+test("opening a record's position clears a filter that excludes the record", async () => {
+  const app = await renderApp({ server, route: 'Map', params: { speciesId: 'panthera-tigris' } });
+  await app.findByText('Clear');
+  await app.navigate('Map', { lat: 15, lng: 76 });
+  expect(await app.findByText('All species')).toBeOnTheScreen();
+});
+
 test('a late response for an earlier view does not replace the current view', async () => {
   const app = await renderApp({ server });
   const lateResponse = app.adapters.http.holdResponse(({ url }) => url.includes('zoom=13'));

@@ -30,8 +30,11 @@ export function useMapFocus(
   const [appliedParams, setAppliedParams] = useState<MapFocus>();
   if (params !== appliedParams) {
     setAppliedParams(params);
-    const { speciesId, areaId, isChoosingOfflineArea } = params ?? {};
-    updateFocus({ areaId, isChoosingOfflineArea, ...(speciesId && { filters: { speciesId } }) });
+    const { speciesId, areaId, lat, isChoosingOfflineArea } = params ?? {};
+    updateFocus({ areaId, isChoosingOfflineArea });
+    if (speciesId) updateFocus({ filters: { speciesId } });
+    // A position is that of a record, which the previous filters could exclude.
+    else if (lat !== undefined) updateFocus({ filters: {} });
   }
 
   const { data: area } = useArea(focus.areaId);
