@@ -31,8 +31,9 @@ export function AppNavigation() {
     [scheme, colors],
   );
 
+  // `collapsable={false}` forms a stacking context, so no `zIndex` inside it rises above a toast.
   return (
-    <View className="flex-1 bg-surface" style={{ paddingTop: top }}>
+    <View collapsable={false} className="flex-1 bg-surface" style={{ paddingTop: top }}>
       <SyncStatusBanner onPress={() => navigationRef.navigate('SyncQueue')} />
       <NavigationContainer
         ref={navigationRef}
