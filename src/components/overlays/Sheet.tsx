@@ -10,7 +10,7 @@ import { useBackButton } from '~/hooks/useBackButton';
 import { IconButton } from '../IconButton';
 import { Text } from '../Text';
 import { SheetContent, useSheetRegistration } from './SheetHost';
-import { SheetBackdrop, SheetBackground, SheetHandle } from './SheetParts';
+import { SHEET_LAYER_STYLE, SheetBackdrop, SheetBackground, SheetHandle } from './SheetParts';
 
 const MAX_HEIGHT_FRACTION = 0.88;
 
@@ -66,6 +66,7 @@ function OpenSheet({ onClose, title, children, className }: Omit<Props, 'isOpen'
       accessibilityRole="none"
       accessibilityLabel={null}
       maxDynamicContentSize={height * MAX_HEIGHT_FRACTION}
+      containerStyle={SHEET_LAYER_STYLE}
       backdropComponent={SheetBackdrop}
       backgroundComponent={SheetBackground}
       handleComponent={SheetHandle}

@@ -5,12 +5,20 @@ import {
 } from '@gorhom/bottom-sheet';
 import { View } from 'react-native';
 
+/** Stacks a sheet and its backdrop above the sync status banner, whose `zIndex` is 10. */
+export const SHEET_LAYER_STYLE = { zIndex: 20 };
+
 // The library's own parts carry English accessibility labels.
 
 /** Screen readers skip it, because every sheet has a close button. */
 export function SheetBackdrop(props: BottomSheetBackdropProps) {
   return (
-    <View aria-hidden pointerEvents="box-none" className="absolute inset-0">
+    <View
+      aria-hidden
+      pointerEvents="box-none"
+      className="absolute inset-0"
+      style={SHEET_LAYER_STYLE}
+    >
       <BottomSheetBackdrop
         {...props}
         appearsOnIndex={0}
