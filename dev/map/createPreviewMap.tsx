@@ -57,6 +57,8 @@ function PreviewMapView(props: MapViewProps) {
     instance.on('moveend', () => reportCamera(instance));
     instance.once('style.load', () => {
       loadedData.current.clear();
+      // MapLibre ignores its first resize event, which can carry the container's measured size.
+      instance.resize();
       setMap(instance);
     });
     // Screenshot scenes wait for this attribute.
