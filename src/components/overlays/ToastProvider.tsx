@@ -45,7 +45,7 @@ export function ToastProvider({ children }: { children: ReactNode }) {
   );
 }
 
-/** At the top, clear of the keyboard and the bottom bars. A swipe upwards dismisses it. */
+/** At the top, clear of the keyboard and the bottom bars. A tap or a swipe up dismisses it. */
 function ToastView({ toast, onDismiss }: { toast: Toast; onDismiss: () => void }) {
   const { top } = useSafeAreaInsets();
   const { message, action } = toast;
@@ -63,9 +63,16 @@ function ToastView({ toast, onDismiss }: { toast: Toast; onDismiss: () => void }
           className="min-h-12 flex-row flex-wrap items-center justify-end rounded-xl bg-inverse"
           style={{ boxShadow: FLOATING_SHADOW }}
         >
-          <Text variant="small" tone="on-inverse" className="shrink grow px-4 py-3">
-            {message}
-          </Text>
+          <Pressable
+            accessible={false}
+            tabIndex={-1}
+            onPress={onDismiss}
+            className="shrink grow px-4 py-3"
+          >
+            <Text variant="small" tone="on-inverse">
+              {message}
+            </Text>
+          </Pressable>
           {action && (
             <Pressable
               role="button"
