@@ -1,3 +1,4 @@
+import { addDays } from 'date-fns/addDays';
 import { subDays } from 'date-fns/subDays';
 import { subYears } from 'date-fns/subYears';
 import { useTranslation } from 'react-i18next';
@@ -19,10 +20,11 @@ interface DateRangeSheetProps extends SheetProps {
 export function DateRangeSheet({ range: { from, to }, onChange, ...sheet }: DateRangeSheetProps) {
   const { t } = useTranslation();
   const now = useAdapters().clock.now();
+  // Each period includes today.
   const presets = [
     { label: t('map.filters.anyTime'), from: undefined },
-    { label: t('map.filters.last30Days'), from: getIndiaDay(subDays(now, 30)) },
-    { label: t('map.filters.last12Months'), from: getIndiaDay(subYears(now, 1)) },
+    { label: t('map.filters.last30Days'), from: getIndiaDay(subDays(now, 29)) },
+    { label: t('map.filters.last12Months'), from: getIndiaDay(addDays(subYears(now, 1), 1)) },
   ];
 
   // A day beyond the other end of the range opens that end, so the range is never reversed.
