@@ -1,6 +1,6 @@
-import getPort from 'get-port';
 import type { Browser } from 'playwright-core';
 
+import { findFreePort } from '../stack/findFreePort';
 import { startPreviewBundler } from '../stack/startBundlers';
 import { startTemporaryServer } from '../stack/startTemporaryServer';
 import { launchChromium } from './launchChromium';
@@ -43,7 +43,7 @@ export async function startBrowserStack(options: BrowserStackOptions): Promise<B
     const apiUrl = options.apiUrl ?? (await startPart(startTemporaryServer(options)));
     const bundlerUrl =
       options.previewUrl ??
-      (await startPart(startPreviewBundler({ port: await getPort(), apiUrl })));
+      (await startPart(startPreviewBundler({ port: await findFreePort(), apiUrl })));
     const previewUrl = await startPart(startPreviewCache(bundlerUrl));
     return { browser, apiUrl, previewUrl, stop };
   } catch (error) {

@@ -1,9 +1,9 @@
 import { once } from 'node:events';
 import { createServer } from 'node:http';
 
-import getPort from 'get-port';
 import memoize from 'lodash/memoize';
 
+import { findFreePort } from '../stack/findFreePort';
 import { DEVICE_PAGE_PATH } from '../device/devicePage';
 
 interface CachedResponse {
@@ -48,7 +48,7 @@ export async function startPreviewCache(bundlerUrl: string) {
       () => response.writeHead(502).end(),
     );
   });
-  const port = await getPort();
+  const port = await findFreePort();
   await once(server.listen(port, 'localhost'), 'listening');
 
   return {

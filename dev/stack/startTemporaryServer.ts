@@ -3,9 +3,9 @@ import { mkdtemp, rm } from 'node:fs/promises';
 import os from 'node:os';
 import path from 'node:path';
 
-import getPort from 'get-port';
 import { escapeIdentifier } from 'pg';
 
+import { findFreePort } from './findFreePort';
 import { readDatabaseUrl } from './readDatabaseUrl';
 import { runSql } from './runSql';
 import { startServer } from './startServer';
@@ -40,7 +40,7 @@ export async function startTemporaryServer(options: {
   try {
     const server = await startServer({
       databaseUrl,
-      port: await getPort(),
+      port: await findFreePort(),
       outputMode: 'captured',
       environment: {
         MEDIA_DIRECTORY: mediaDirectory,
